@@ -1,0 +1,4 @@
+export * from "./formatCents";
+export * from "./parseCents";
+export * from "./percent";
+export * from "./sumCents";
