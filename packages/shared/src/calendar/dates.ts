@@ -1,18 +1,10 @@
 import moment from "moment";
 
-import type { IsoDate } from "../model";
+import type { DateRange, IsoDate } from "../model";
+import { fromDayNumber, getMonthStartDay, toDayNumber, toMonthNumber } from "./dayNumbers";
 
-const MILLISECONDS_PER_DAY = 86_400_000;
 const ISO_DATE_FORMAT = "YYYY-MM-DD";
-
-/** Returns the number of days from 1970-01-01 to `date`. */
-export function toDayNumber(date: IsoDate): number {
-  return Date.parse(date) / MILLISECONDS_PER_DAY;
-}
-
-export function fromDayNumber(dayNumber: number): IsoDate {
-  return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
-}
+const DAY_SUFFIXES = Array.from({ length: 31 }, (_, index) => String(index + 1).padStart(2, "0"));
 
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
   return fromDayNumber(toDayNumber(date) + dayCount);
@@ -26,6 +18,43 @@ export function addMonths(date: IsoDate, monthCount: number): IsoDate {
 /** Returns `endDate` minus `startDate` in days; negative when `endDate` is earlier. */
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
   return toDayNumber(endDate) - toDayNumber(startDate);
+}
+
+export function isDateInRange(date: IsoDate, range: DateRange): boolean {
+  return date >= range.startDate && date <= range.endDate;
+}
+
+/** Returns the calendar month that contains `date`. */
+export function getMonthRange(date: IsoDate): DateRange {
+  const monthNumber = toMonthNumber(toDayNumber(date));
+  return {
+    startDate: fromDayNumber(getMonthStartDay(monthNumber)),
+    endDate: fromDayNumber(getMonthStartDay(monthNumber + 1) - 1),
+  };
+}
+
+/** Formats each month once, which is several times as fast as formatting each day. */
+export function listDates({ startDate, endDate }: DateRange): IsoDate[] {
+  const dates: IsoDate[] = [];
+  const endDay = toDayNumber(endDate);
+  let day = toDayNumber(startDate);
+  for (let monthNumber = toMonthNumber(day); day <= endDay; monthNumber++) {
+    const monthStartDay = getMonthStartDay(monthNumber);
+    const lastDay = Math.min(endDay, getMonthStartDay(monthNumber + 1) - 1);
+    const monthPrefix = fromDayNumber(monthStartDay).slice(0, 8);
+    for (; day <= lastDay; day++) {
+      dates.push(monthPrefix + DAY_SUFFIXES[day - monthStartDay]);
+    }
+  }
+  return dates;
+}
+
+/** A sort comparator for ascending date order. */
+export function compareDates(first: IsoDate, second: IsoDate): number {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
 }
 
 /** Returns the calendar date of `instant` in the IANA zone `timeZone`. */

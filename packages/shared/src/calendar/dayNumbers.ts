@@ -1,0 +1,58 @@
+import type { DateRange, IsoDate } from "../model";
+
+const MILLISECONDS_PER_DAY = 86_400_000;
+const EPOCH_YEAR = 1970;
+/** 1970-01-01 was a Thursday. */
+const EPOCH_WEEKDAY_INDEX = 3;
+
+/** A range of day numbers, inclusive at both ends. */
+export interface DayRange {
+  startDay: number;
+  endDay: number;
+}
+
+/** Returns the number of days from 1970-01-01 to `date`. */
+export function toDayNumber(date: IsoDate): number {
+  // Math.floor yields a small integer, which indexes an array faster than a boxed quotient.
+  return Math.floor(Date.parse(date) / MILLISECONDS_PER_DAY);
+}
+
+export function fromDayNumber(dayNumber: number): IsoDate {
+  return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+}
+
+/** Throws a `RangeError` when a date is invalid or `endDate` is before `startDate`. */
+export function toDayRange({ startDate, endDate }: DateRange): DayRange {
+  const startDay = toDayNumber(startDate);
+  const endDay = toDayNumber(endDate);
+  if (Number.isNaN(startDay) || Number.isNaN(endDay)) {
+    throw new RangeError(`startDate ${startDate} and endDate ${endDate} must be YYYY-MM-DD dates`);
+  }
+  if (endDay < startDay) {
+    throw new RangeError(`endDate ${endDate} is before startDate ${startDate}`);
+  }
+  return { startDay, endDay };
+}
+
+export function fromDayRange({ startDay, endDay }: DayRange): DateRange {
+  return { startDate: fromDayNumber(startDay), endDate: fromDayNumber(endDay) };
+}
+
+/** Returns the number of months from January 1970 to the month of `dayNumber`. */
+export function toMonthNumber(dayNumber: number): number {
+  const date = new Date(dayNumber * MILLISECONDS_PER_DAY);
+  return (date.getUTCFullYear() - EPOCH_YEAR) * 12 + date.getUTCMonth();
+}
+
+export function getMonthStartDay(monthNumber: number): number {
+  return Math.floor(Date.UTC(EPOCH_YEAR, monthNumber) / MILLISECONDS_PER_DAY);
+}
+
+export function getYearOfDay(dayNumber: number): number {
+  return new Date(dayNumber * MILLISECONDS_PER_DAY).getUTCFullYear();
+}
+
+/** Returns 0 for Monday to 6 for Sunday. */
+export function getWeekdayIndex(dayNumber: number): number {
+  return (((dayNumber + EPOCH_WEEKDAY_INDEX) % 7) + 7) % 7;
+}

@@ -1,0 +1,107 @@
+import {
+  fromDayRange,
+  getMaxIntervalDays,
+  getPreviousRecurrenceDay,
+  type DayRange,
+} from "../calendar";
+import type { Cents, LeavePeriod, RecordFields } from "../model";
+import { applyPercent, applyRatio } from "../money";
+import { findPaidPercent, listLeaveRanges } from "./leave";
+import type { PaySource } from "./ledger";
+import { listSourceShifts } from "./shifts";
+import { listUnadjustedDays, type TermsPeriod } from "./termsPeriods";
+import type { RosterPay } from "./types";
+
+export type PayPeriod = TermsPeriod<RecordFields<"incomeSource">>;
+
+/** What one pay is worth before any override. */
+interface Earnings {
+  baseAmount: Cents;
+  /** Scales an amount by the fraction of this pay that remains after leave. */
+  applyLeave: (amount: Cents) => Cents;
+  roster: RosterPay | null;
+}
+
+export function computeFixedEarnings(
+  leavePeriods: readonly LeavePeriod[],
+  source: PaySource,
+  { terms }: PayPeriod,
+  scheduledDay: number,
+): Earnings {
+  const range = fromDayRange({ startDay: scheduledDay, endDay: scheduledDay });
+  const leaveRanges =
+    terms.frequency === "once" ? [] : listLeaveRanges(leavePeriods, source.id, range);
+  const paidPercent = findPaidPercent(leaveRanges, scheduledDay) ?? 100;
+  return {
+    baseAmount: terms.amount,
+    applyLeave: (amount) => applyPercent(amount, paidPercent),
+    roster: null,
+  };
+}
+
+export function computeRosterEarnings(
+  leavePeriods: readonly LeavePeriod[],
+  source: PaySource,
+  period: PayPeriod,
+  unadjustedDay: number,
+): Earnings {
+  const coveredDays = getCoveredDays(source, period, unadjustedDay);
+  const coveredDates = fromDayRange(coveredDays);
+  const leaveRanges = listLeaveRanges(leavePeriods, source.id, coveredDates);
+  const shifts = listSourceShifts(source, coveredDays);
+
+  const shiftCountsByRate = new Map<Cents, number>();
+  let baseAmount = 0;
+  let leaveShiftCount = 0;
+  // In hundredths of a cent, so that the pay is rounded once and not for each shift.
+  let paidHundredths = 0;
+  for (const { day, ratePerShift } of shifts) {
+    const paidPercent = findPaidPercent(leaveRanges, day);
+    baseAmount += ratePerShift;
+    paidHundredths += ratePerShift * (paidPercent ?? 100);
+    leaveShiftCount += paidPercent === null ? 0 : 1;
+    shiftCountsByRate.set(ratePerShift, (shiftCountsByRate.get(ratePerShift) ?? 0) + 1);
+  }
+
+  return {
+    baseAmount,
+    applyLeave: (amount) =>
+      baseAmount === 0 ? amount : applyRatio(amount, paidHundredths, baseAmount * 100),
+    roster: {
+      coveredDates: coveredDays.startDay <= coveredDays.endDay ? coveredDates : null,
+      shiftCount: shifts.length,
+      leaveShiftCount,
+      shiftsByRate: [...shiftCountsByRate].map(([ratePerShift, shiftCount]) => ({
+        ratePerShift,
+        shiftCount,
+      })),
+    },
+  };
+}
+
+/** Starts after the last day that any earlier pay covered, so a payday change pays each shift once. */
+function getCoveredDays(source: PaySource, period: PayPeriod, unadjustedDay: number): DayRange {
+  const { payLagDays } = period.terms;
+  let lastCoveredDay = getLastPayDay(period, unadjustedDay - 1) - payLagDays;
+  for (const earlierPeriod of source.periods.slice(0, source.periods.indexOf(period))) {
+    const { terms } = earlierPeriod;
+    const earlierLagDays = terms.frequency === "roster" ? terms.payLagDays : payLagDays;
+    lastCoveredDay = Math.max(
+      lastCoveredDay,
+      getLastPayDay(earlierPeriod, Infinity) - earlierLagDays,
+    );
+  }
+  if (lastCoveredDay === -Infinity) {
+    lastCoveredDay =
+      getPreviousRecurrenceDay(period.schedule.recurrence, unadjustedDay) - payLagDays;
+  }
+  return { startDay: lastCoveredDay + 1, endDay: unadjustedDay - payLagDays };
+}
+
+/** Returns the last unadjusted pay day of `period` up to `endDay`, or -Infinity without one. */
+function getLastPayDay(period: PayPeriod, endDay: number): number {
+  const { recurrence, lastDay } = period.schedule;
+  const searchDayCount = getMaxIntervalDays(recurrence) * (period.reassignedDays.size + 1);
+  const startDay = Math.min(endDay, period.endDay, lastDay) - searchDayCount;
+  return listUnadjustedDays(period, { startDay, endDay }).pop() ?? -Infinity;
+}

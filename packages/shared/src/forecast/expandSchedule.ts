@@ -1,0 +1,69 @@
+import { MAX_ADJUSTMENT_DAYS, toDayNumber, toUnadjustedRange, type DayRange } from "../calendar";
+import type { Source } from "./ledger";
+import type { SourceTerms } from "./schedules";
+import { listUnadjustedDays, type TermsPeriod } from "./termsPeriods";
+
+/** The unadjusted days of the occurrences that one period contributes to a range. */
+interface Expansion {
+  /** These follow their terms exactly, and their adjusted days are all in the range. */
+  regularDays: number[];
+  /** Overridden, replaced or one-off. The caller resolves each one and checks its date. */
+  irregularDays: number[];
+}
+
+/** The one expansion behind both the event lists and the day-indexed totals. */
+export function expandSchedule(source: Source, period: TermsPeriod, range: DayRange): Expansion {
+  const { overrides, linkedTransactions } = source;
+  const { firstDay, adjustment } = period.schedule;
+  if (period.terms.frequency === "once") {
+    return { regularDays: [], irregularDays: hasOccurrence(period, firstDay) ? [firstDay] : [] };
+  }
+
+  const days = listUnadjustedDays(period, toUnadjustedRange(range, adjustment));
+  if (overrides.size === 0 && linkedTransactions.size === 0) {
+    return { regularDays: days, irregularDays: [] };
+  }
+
+  const regularDays: number[] = [];
+  const irregularDays = new Set<number>();
+  for (const day of days) {
+    if (overrides.has(day) || linkedTransactions.has(day)) {
+      irregularDays.add(day);
+    } else {
+      regularDays.push(day);
+    }
+  }
+  overrides.forEach(({ actualDate }, day) => {
+    if (actualDate && isDayInRange(toDayNumber(actualDate), range) && hasOccurrence(period, day)) {
+      irregularDays.add(day);
+    }
+  });
+  return { regularDays, irregularDays: [...irregularDays] };
+}
+
+/** Lists the unadjusted days of the occurrences that can count on the other side of `day`. */
+export function listBoundaryDays(source: Source, day: number): number[] {
+  const range = { startDay: day - MAX_ADJUSTMENT_DAYS, endDay: day + MAX_ADJUSTMENT_DAYS };
+  const days = source.periods.flatMap((period) =>
+    period.terms.frequency === "once"
+      ? [period.schedule.firstDay]
+      : listUnadjustedDays(period, range),
+  );
+  return [...new Set([...days, ...source.overrides.keys(), ...source.linkedTransactions.keys()])];
+}
+
+/** Returns the period that schedules an occurrence on `unadjustedDay`. */
+export function findPeriod<Terms extends SourceTerms>(
+  periods: readonly TermsPeriod<Terms>[],
+  unadjustedDay: number,
+): TermsPeriod<Terms> | undefined {
+  return periods.find((period) => hasOccurrence(period, unadjustedDay));
+}
+
+function hasOccurrence(period: TermsPeriod, unadjustedDay: number): boolean {
+  return listUnadjustedDays(period, { startDay: unadjustedDay, endDay: unadjustedDay }).length > 0;
+}
+
+function isDayInRange(day: number, range: DayRange): boolean {
+  return day >= range.startDay && day <= range.endDay;
+}

@@ -1,0 +1,61 @@
+import {
+  getOccurrenceId,
+  type BudgetData,
+  type Cents,
+  type IsoDate,
+  type SetAside,
+} from "../model";
+import { isBillUnpaid } from "./billEvents";
+import { buildLedger, type Ledger } from "./ledger";
+import { resolveOccurrence } from "./occurrences";
+import type { BillEvent } from "./types";
+
+export interface SetAsideState {
+  setAside: SetAside;
+  /** Only an "open" one counts. "settled": its bill was paid or skipped, so it can restart. */
+  status: "open" | "settled" | "closed";
+  /** Null when unlinked, or when the bill has no occurrence on the set-aside's date. */
+  bill: BillEvent | null;
+  /** The date of `bill`, wherever that moved; otherwise the set-aside's own date. */
+  dueDate: IsoDate;
+  /** `target` less `saved`. */
+  shortfallAmount: Cents;
+  /** The part of `saved` that is in another account, and so not in the forecast. */
+  savedElsewhereAmount: Cents;
+}
+
+/** Lists the state of every set-aside, in the order of `budgetData.setAsides`. */
+export function listSetAsideStates(
+  budgetData: BudgetData,
+  { today }: { today: IsoDate },
+): SetAsideState[] {
+  return resolveSetAsides(buildLedger(budgetData, today));
+}
+
+export function resolveSetAsides(ledger: Ledger): SetAsideState[] {
+  return ledger.budgetData.setAsides.map((setAside) => {
+    const bill = findLinkedBill(ledger, setAside);
+    const dueDate = bill?.linkedTransaction?.date ?? bill?.date ?? setAside.dueDate;
+    const isSettled =
+      bill !== null &&
+      (bill.status === "skipped" || (!isBillUnpaid(bill) && dueDate <= ledger.today));
+    const billStatus = isSettled ? "settled" : "open";
+    return {
+      setAside,
+      status: setAside.isClosed ? "closed" : billStatus,
+      bill,
+      dueDate,
+      shortfallAmount: setAside.target - setAside.saved,
+      savedElsewhereAmount: setAside.saved - setAside.savedInAccountAmount,
+    };
+  });
+}
+
+function findLinkedBill(ledger: Ledger, setAside: SetAside): BillEvent | null {
+  const billId =
+    setAside.billId ?? ledger.budgetData.bills.find((bill) => bill.setAsideId === setAside.id)?.id;
+  const occurrence = billId
+    ? resolveOccurrence(ledger, getOccurrenceId(billId, setAside.dueDate))
+    : null;
+  return occurrence?.eventType === "bill" ? occurrence : null;
+}

@@ -1,0 +1,51 @@
+import { compareDates, fromDayNumber, toDayRange, type DayRange } from "../calendar";
+import type { BudgetData, Cents, DateRange, IsoDate } from "../model";
+import { findPaidPercent, listLeaveRanges } from "./leave";
+import { indexPaySources, type PaySource } from "./ledger";
+import { listPatternShifts, type PatternShift } from "./rosterPattern";
+
+export interface Shift {
+  date: IsoDate;
+  sourceId: string;
+  ratePerShift: Cents;
+  /** 0 for the roster's first block, then one for each of `extraRosterBlocks`. */
+  blockIndex: number;
+  /** Null when the shift is not inside leave. */
+  leavePaidPercent: number | null;
+}
+
+/** Lists the shifts of every roster in date order. */
+export function listShifts(budgetData: BudgetData, range: DateRange): Shift[] {
+  return [...indexPaySources(budgetData).values()]
+    .flatMap((source) => {
+      const leaveRanges = listLeaveRanges(budgetData.leavePeriods, source.id, range);
+      return listSourceShifts(source, toDayRange(range)).map(
+        ({ day, ratePerShift, blockIndex }) => ({
+          date: fromDayNumber(day),
+          sourceId: source.id,
+          ratePerShift,
+          blockIndex,
+          leavePaidPercent: findPaidPercent(leaveRanges, day),
+        }),
+      );
+    })
+    .sort((first, second) => compareDates(first.date, second.date));
+}
+
+/** A shift has the pattern and rate in force on the day it is worked, whichever pay covers it. */
+export function listSourceShifts(source: PaySource, range: DayRange): PatternShift[] {
+  let shifts: PatternShift[] = [];
+  let startDay = range.startDay;
+  for (const { terms, lastShiftDay } of source.periods) {
+    if (terms.frequency !== "roster") {
+      continue;
+    }
+    if (terms.active) {
+      shifts = shifts.concat(
+        listPatternShifts(terms, startDay, Math.min(range.endDay, lastShiftDay)),
+      );
+    }
+    startDay = Math.max(startDay, lastShiftDay + 1);
+  }
+  return shifts;
+}

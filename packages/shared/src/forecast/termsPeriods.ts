@@ -1,0 +1,90 @@
+import type { z } from "zod";
+
+import { compareDates, listRecurrenceDays, toDayNumber, type DayRange } from "../calendar";
+import type { ScheduleVersion } from "../model";
+import { buildSchedule, type Schedule, type SourceTerms } from "./schedules";
+
+/** One set of terms of a bill or income source, and the unadjusted days that it governs. */
+export interface TermsPeriod<Terms extends SourceTerms = SourceTerms> extends DayRange {
+  terms: Terms;
+  schedule: Schedule;
+  lastShiftDay: number;
+  /** The position among the source's versions. The live record comes last. */
+  versionIndex: number;
+  /** The `versionIndex` that governs each retained or released day, whatever the day ranges say. */
+  reassignedDays: Map<number, number>;
+}
+
+/** Lists a source's terms, oldest first. `currentTerms` is undefined for a deleted source. */
+export function listTermsPeriods<Terms extends SourceTerms>(
+  currentTerms: Terms | undefined,
+  unsortedVersions: readonly ScheduleVersion[],
+  termsSchema: z.ZodType<Terms>,
+): TermsPeriod<Terms>[] {
+  const versions = [...unsortedVersions].sort(
+    (first, second) =>
+      compareDates(first.endDate, second.endDate) || first.sequence - second.sequence,
+  );
+  const reassignedDays = mapReassignedDays(versions);
+  const periods: TermsPeriod<Terms>[] = [];
+  let terms = currentTerms;
+  for (let versionIndex = versions.length; versionIndex >= 0; versionIndex--) {
+    const version = versions[versionIndex];
+    const previousVersion = versionIndex > 0 ? versions[versionIndex - 1] : undefined;
+    if (version) {
+      terms =
+        termsSchema.safeParse(version.fields).data ??
+        termsSchema.safeParse({ ...terms, ...version.fields }).data ??
+        terms;
+    }
+    if (terms) {
+      periods.push({
+        terms,
+        schedule: buildSchedule(terms),
+        startDay: previousVersion ? toDayNumber(previousVersion.endDate) + 1 : -Infinity,
+        endDay: version ? toDayNumber(version.endDate) : Infinity,
+        lastShiftDay: version ? toDayNumber(version.lastShiftDate ?? version.endDate) : Infinity,
+        versionIndex,
+        reassignedDays,
+      });
+    }
+  }
+  return periods;
+}
+
+/** Lists, in ascending order, the unadjusted occurrence days in `range` that `period` governs. */
+export function listUnadjustedDays(period: TermsPeriod, range: DayRange): number[] {
+  const { schedule, reassignedDays } = period;
+  const startDay = Math.max(range.startDay, schedule.firstDay);
+  const endDay = Math.min(range.endDay, schedule.lastDay);
+  const days = listRecurrenceDays(
+    schedule.recurrence,
+    Math.max(startDay, period.startDay),
+    Math.min(endDay, period.endDay),
+  );
+  if (reassignedDays.size === 0) {
+    return days;
+  }
+  const assignedDays = [...reassignedDays]
+    .filter(([day, index]) => index === period.versionIndex && day >= startDay && day <= endDay)
+    .flatMap(([day]) => listRecurrenceDays(schedule.recurrence, day, day));
+  return [...days.filter((day) => !reassignedDays.has(day)), ...assignedDays].sort((a, b) => a - b);
+}
+
+/** A day belongs to the first version that covers it after the last version that released it. */
+function mapReassignedDays(versions: readonly ScheduleVersion[]): Map<number, number> {
+  const versionIndexByDay = new Map<number, number>();
+  for (const { retainedDates, releasedDates } of versions) {
+    for (const date of [...retainedDates, ...releasedDates]) {
+      const releaseIndex = versions
+        .map((version) => version.releasedDates.includes(date))
+        .lastIndexOf(true);
+      const versionIndex = versions.findIndex(
+        (version, index) =>
+          index > releaseIndex && (date <= version.endDate || version.retainedDates.includes(date)),
+      );
+      versionIndexByDay.set(toDayNumber(date), versionIndex < 0 ? versions.length : versionIndex);
+    }
+  }
+  return versionIndexByDay;
+}
