@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import { z } from "zod";
 
 /** The contract of one callable Cloud Function, shared by its handler and its callers. */
 export interface CallableContract<
@@ -11,12 +11,13 @@ export interface CallableContract<
 }
 
 /** The `details` of an `HttpsError` that a function throws when it refuses a request on purpose. */
-export interface RefusalDetails {
+export const refusalDetailsSchema = z.object({
   /** A stable camelCase identifier that the app can branch on, such as "dailyLimitReached". */
-  reason: string;
+  reason: z.string(),
   /** A sentence for the app's users. */
-  userMessage: string;
-}
+  userMessage: z.string(),
+});
+export type RefusalDetails = z.infer<typeof refusalDetailsSchema>;
 
 /** Sydney, which keeps budgets in Australia and latency low. */
 export const FUNCTIONS_REGION = "australia-southeast1";

@@ -1,1 +1,11 @@
-export {};
+export * from "./applyEditsContract";
+export * from "./budgetAccess";
+export * from "./BudgetReplica";
+export * from "./buildEdits";
+export * from "./decideEdits";
+export { listChangedFields, omitUndefinedFields, pickFields } from "./diffChange";
+export * from "./documents";
+export * from "./evaluateAction";
+export * from "./mergeRecord";
+export * from "./refusals";
+export * from "./timestamps";

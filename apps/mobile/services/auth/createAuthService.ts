@@ -1,0 +1,77 @@
+import {
+  createUserWithEmailAndPassword,
+  onIdTokenChanged,
+  signInWithEmailAndPassword,
+  signOut,
+  type Auth,
+  type User,
+} from "firebase/auth";
+import { z } from "zod";
+
+import type { KeyValueStorage } from "../storage/KeyValueStorage";
+import type { AuthService, AuthUser } from "./AuthService";
+import { awaitAuthRequest } from "./awaitAuthRequest";
+
+const LAST_USER_KEY = "paytide:lastUser";
+
+const authUserSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  isEmailVerified: z.boolean(),
+});
+
+function toAuthUser(user: User): AuthUser {
+  return { id: user.uid, email: user.email ?? "", isEmailVerified: user.emailVerified };
+}
+
+async function readLastUser(storage: KeyValueStorage): Promise<AuthUser | null> {
+  const json = await storage.getItem(LAST_USER_KEY);
+  return json === null ? null : authUserSchema.parse(JSON.parse(json));
+}
+
+function writeLastUser(storage: KeyValueStorage, user: AuthUser | null): Promise<void> {
+  return user
+    ? storage.setItem(LAST_USER_KEY, JSON.stringify(user))
+    : storage.removeItems([LAST_USER_KEY]);
+}
+
+function logCacheFailure(error: unknown): void {
+  console.warn(`Could not access storage key ${LAST_USER_KEY}`, error);
+}
+
+export function createAuthService(auth: Auth, storage: KeyValueStorage): AuthService {
+  return {
+    observeUser(listener) {
+      // The SDK reloads the user over the network before its first callback, which takes up to a
+      // minute on a stalled connection. The stored copy opens the app in the meantime.
+      let isWaitingForSdk = true;
+      readLastUser(storage).then((lastUser) => {
+        if (lastUser && isWaitingForSdk) {
+          listener(lastUser);
+        }
+      }, logCacheFailure);
+
+      const unsubscribe = onIdTokenChanged(auth, (firebaseUser) => {
+        isWaitingForSdk = false;
+        const user = firebaseUser && toAuthUser(firebaseUser);
+        writeLastUser(storage, user).catch(logCacheFailure);
+        listener(user);
+      });
+      return () => {
+        isWaitingForSdk = false;
+        unsubscribe();
+      };
+    },
+
+    signInWithPassword: (email, password) =>
+      awaitAuthRequest(signInWithEmailAndPassword(auth, email, password)),
+
+    register: (email, password) =>
+      awaitAuthRequest(createUserWithEmailAndPassword(auth, email, password)),
+
+    async signOut() {
+      await writeLastUser(storage, null).catch(logCacheFailure);
+      await signOut(auth);
+    },
+  };
+}

@@ -1,0 +1,10 @@
+import type { BackendDependencies } from "./BackendDependencies";
+import type { Callable } from "./callable/defineCallable";
+import { createApplyEdits } from "./functions/applyEdits";
+
+/** Returns each Cloud Function under its contract's name. Both entry points export every key. */
+export function createFunctions(dependencies: BackendDependencies): Record<string, Callable> {
+  return {
+    applyEdits: createApplyEdits(dependencies),
+  };
+}

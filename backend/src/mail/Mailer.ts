@@ -1,0 +1,13 @@
+export interface MailMessage {
+  /** One address. */
+  to: string;
+  subject: string;
+  text: string;
+  html?: string;
+  replyTo?: string;
+}
+
+export interface Mailer {
+  /** Rejects when the mail server does not accept `message`. */
+  sendMail(message: MailMessage): Promise<void>;
+}

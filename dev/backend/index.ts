@@ -1,0 +1,20 @@
+import { resolve } from "node:path";
+
+import { initializeApp } from "firebase-admin/app";
+import { getAuth } from "firebase-admin/auth";
+import { getFirestore } from "firebase-admin/firestore";
+
+import { createFunctions } from "../../backend/src/createFunctions";
+import { createDevMailer } from "./createDevMailer";
+
+// The Functions emulator runs this entry with dev/backend as its working directory.
+const MAIL_LOG_PATH = resolve("../../.cache/dev-mail.jsonl");
+
+const app = initializeApp();
+
+export const { applyEdits } = createFunctions({
+  auth: getAuth(app),
+  firestore: getFirestore(app),
+  mailer: createDevMailer(MAIL_LOG_PATH),
+  getNow: () => new Date(),
+});
