@@ -32,6 +32,20 @@ export const buildIncomeSource = createBuilder("incomeSource", {
   anchorDate: "2027-01-15",
 });
 
+/** 14 on and 7 off from 4 January at $650 a shift, paid fortnightly four days in arrears. */
+export const buildRoster = createBuilder("incomeSource", {
+  id: "wages",
+  name: "Mine roster",
+  frequency: "roster",
+  rosterOnDays: 14,
+  rosterOffDays: 7,
+  ratePerShift: 65_000,
+  rosterStartDate: "2027-01-04",
+  anchorDate: "2027-01-21",
+  payFrequency: "fortnightly",
+  payLagDays: 4,
+});
+
 export const buildPayOverride = createBuilder("payOverride", {
   incomeSourceId: "wages",
   payDate: "2027-01-15",
@@ -48,6 +62,12 @@ export const buildBill = createBuilder("bill", {
 export const buildBillOverride = createBuilder("billOverride", {
   billId: "rent",
   dueDate: "2027-01-14",
+});
+
+export const buildScheduleVersion = createBuilder("scheduleVersion", {
+  sourceId: "rent",
+  endDate: "2027-01-10",
+  fields: {},
 });
 
 export const buildSetAside = createBuilder("setAside", {

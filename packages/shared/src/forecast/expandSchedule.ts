@@ -1,4 +1,4 @@
-import { MAX_ADJUSTMENT_DAYS, toDayNumber, toUnadjustedRange, type DayRange } from "../calendar";
+import { toDayNumber, toUnadjustedRange, type DayRange } from "../calendar";
 import type { Source } from "./ledger";
 import type { SourceTerms } from "./schedules";
 import { listUnadjustedDays, type TermsPeriod } from "./termsPeriods";
@@ -39,17 +39,6 @@ export function expandSchedule(source: Source, period: TermsPeriod, range: DayRa
     }
   });
   return { regularDays, irregularDays: [...irregularDays] };
-}
-
-/** Lists the unadjusted days of the occurrences that can count on the other side of `day`. */
-export function listBoundaryDays(source: Source, day: number): number[] {
-  const range = { startDay: day - MAX_ADJUSTMENT_DAYS, endDay: day + MAX_ADJUSTMENT_DAYS };
-  const days = source.periods.flatMap((period) =>
-    period.terms.frequency === "once"
-      ? [period.schedule.firstDay]
-      : listUnadjustedDays(period, range),
-  );
-  return [...new Set([...days, ...source.overrides.keys(), ...source.linkedTransactions.keys()])];
 }
 
 /** Returns the period that schedules an occurrence on `unadjustedDay`. */

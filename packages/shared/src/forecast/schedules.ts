@@ -53,10 +53,6 @@ export function buildSchedule(terms: SourceTerms): Schedule {
   return { recurrence, firstDay, lastDay, adjustment: terms.businessDayAdjustment };
 }
 
-export function isPaused(terms: SourceTerms): boolean {
-  return "active" in terms && !terms.active;
-}
-
 /** Lists up to `count` adjusted dates on or after `startDate`, for a form's preview of `terms`. */
 export function listScheduleDates(
   terms: SourceTerms,
@@ -96,7 +92,7 @@ function listDaysOfMonth(terms: SourceTerms, anchorDate: IsoDate): number[] {
 }
 
 function getLastDay(terms: SourceTerms, recurrence: Recurrence, firstDay: number): number {
-  if (isPaused(terms)) {
+  if (!terms.active) {
     return -Infinity;
   }
   if (terms.frequency === "once") {

@@ -32,6 +32,8 @@ export const billSchema = z.object({
   nextDue: isoDateSchema,
   /** The last unadjusted due date, inclusive. */
   endDate: isoDateSchema.nullable().default(null),
+  /** False while the bill is paused. */
+  active: z.boolean().default(true),
   /** Shared with people outside the budget, such as housemates. */
   shared: z.boolean().default(false),
   /** The percentage that leaves this account when `shared`. */

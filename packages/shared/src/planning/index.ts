@@ -1,1 +1,20 @@
-export {};
+export {
+  computeBalanceDifference,
+  listBalanceChecklist,
+  planBalanceUpdate,
+  type BalanceChecklistItem,
+} from "./balanceUpdate";
+export * from "./inclusionQuestion";
+export type { OrphanedOccurrence } from "./orphans";
+export {
+  planBillOverride,
+  planOverrideReset,
+  planPayOverride,
+  type BillOverrideInput,
+  type PayOverrideInput,
+} from "./overrides";
+export type { OrphanedOverrideAction } from "./relinking";
+export * from "./reservations";
+export * from "./sourceEdits";
+export { hasPastOccurrences } from "./sourceHistory";
+export * from "./transactionSave";

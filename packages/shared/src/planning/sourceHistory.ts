@@ -1,0 +1,65 @@
+import { fromDayNumber, MAX_ADJUSTMENT_DAYS, toDayNumber } from "../calendar";
+import type { Occurrence } from "../forecast";
+import { buildLedger, type Ledger, type Source } from "../forecast/ledger";
+import { resolveOccurrence } from "../forecast/occurrences";
+import { listUnadjustedDays } from "../forecast/termsPeriods";
+import { getOccurrenceId, type BudgetData, type IsoDate } from "../model";
+
+/** Returns whether an edit must ask "from today, or correct past ones too?". */
+export function hasPastOccurrences(
+  budgetData: BudgetData,
+  { sourceId, today }: { sourceId: string; today: IsoDate },
+): boolean {
+  const ledger = buildLedger(budgetData, today);
+  const earlierDays = { startDay: -Infinity, endDay: toDayNumber(today) - MAX_ADJUSTMENT_DAYS };
+  const hasEarlierOccurrence = findSource(ledger, sourceId)?.periods.some(
+    (period) =>
+      period.terms.frequency !== "once" && listUnadjustedDays(period, earlierDays).length > 0,
+  );
+  return (
+    hasEarlierOccurrence ||
+    listBoundaryOccurrences(ledger, sourceId).some((occurrence) => isSettled(occurrence, today))
+  );
+}
+
+export function findSource(ledger: Ledger, sourceId: string): Source | undefined {
+  return ledger.billSources.get(sourceId) ?? ledger.paySources.get(sourceId);
+}
+
+/** Returns whether `occurrence` belongs to the past, which an edit from today must not change. */
+export function isSettled({ status, date }: Occurrence, today: IsoDate): boolean {
+  switch (status) {
+    case "paid":
+    case "assumedPaid":
+    case "replaced":
+    case "received":
+    case "assumedReceived":
+      return true;
+    case "skipped":
+      return date < today;
+    default:
+      return false;
+  }
+}
+
+/** Lists every occurrence whose unadjusted date alone does not tell whether it is settled. */
+export function listBoundaryOccurrences(ledger: Ledger, sourceId: string): Occurrence[] {
+  const source = findSource(ledger, sourceId);
+  if (!source) {
+    return [];
+  }
+  const today = toDayNumber(ledger.today);
+  const nearbyDays = { startDay: today - MAX_ADJUSTMENT_DAYS, endDay: today + MAX_ADJUSTMENT_DAYS };
+  const days = new Set([
+    ...source.overrides.keys(),
+    ...source.linkedTransactions.keys(),
+    ...source.periods.flatMap((period) => [
+      period.schedule.firstDay,
+      ...period.reassignedDays.keys(),
+      ...listUnadjustedDays(period, nearbyDays),
+    ]),
+  ]);
+  return [...days].flatMap(
+    (day) => resolveOccurrence(ledger, getOccurrenceId(sourceId, fromDayNumber(day))) ?? [],
+  );
+}
