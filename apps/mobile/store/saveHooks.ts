@@ -16,7 +16,7 @@ interface SaveOptions {
 /** Resolves to true once the changes are stored on the device. It shows a failure itself. */
 type SaveFunction<Changes> = (changes: Changes, options?: SaveOptions) => Promise<boolean>;
 
-function addSaveFeedback<Changes>(
+function addSaveFeedback<Changes extends object>(
   storeChanges: (changes: Changes) => Promise<SaveResult<Changes>>,
 ): SaveFunction<Changes> {
   return async function saveChanges(changes, { successMessage, canUndo } = {}) {
@@ -27,6 +27,10 @@ function addSaveFeedback<Changes>(
     }
 
     triggerHaptic("success");
+    // The second tap of a double tap changes nothing, and must not replace the first tap's Undo.
+    if (canUndo && Object.keys(result.undoChanges).length === 0) {
+      return true;
+    }
     if (canUndo) {
       const action = { label: "Undo", onPress: () => void saveChanges(result.undoChanges) };
       showToast({ type: "success", message: successMessage ?? "Saved", action });

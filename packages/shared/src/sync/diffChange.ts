@@ -30,11 +30,14 @@ export function diffChange(change: RecordChange, record: SyncRecord | undefined)
   if (isDeleted) {
     return diffDeletion(recordType, record);
   }
-  if (!record || (!isLiveRecord(record) && NATURAL_KEY_TYPES.includes(recordType))) {
+  const isRestore = isDeleted === false && !isLiveRecord(record);
+  const isRecreation =
+    !isRestore && !isLiveRecord(record) && NATURAL_KEY_TYPES.includes(recordType);
+  if (!record || isRecreation) {
     return { fields: getCreationFields(recordType, values), undoFields: { isDeleted: true } };
   }
   const { fields, undoFields } = diffUpdate(recordType, record, values);
-  if (isDeleted === false && !isLiveRecord(record)) {
+  if (isRestore) {
     return {
       fields: { ...fields, isDeleted: false },
       undoFields: { ...undoFields, isDeleted: true },
