@@ -2,6 +2,7 @@ import type { Auth } from "firebase-admin/auth";
 import type { Firestore } from "firebase-admin/firestore";
 
 import type { Mailer } from "./mail/Mailer";
+import type { ReceiptReader } from "./receipts/ReceiptReader";
 
 /** Everything through which the functions reach the outside. An entry point supplies it. */
 export interface BackendDependencies {
@@ -9,4 +10,6 @@ export interface BackendDependencies {
   firestore: Firestore;
   mailer: Mailer;
   getNow: () => Date;
+  /** A function, because parameters and secrets have values only while a request is handled. */
+  getReceiptReader: () => ReceiptReader;
 }
