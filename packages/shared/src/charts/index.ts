@@ -1,1 +1,2 @@
-export {};
+export * from "./buildBalanceChartGeometry";
+export * from "./listAxisTicks";

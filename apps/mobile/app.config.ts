@@ -1,0 +1,46 @@
+import type { ExpoConfig } from "expo/config";
+
+const APPLICATION_ID = "au.paytide.app";
+const BACKGROUND_COLOR = "#0A1322";
+
+const config: ExpoConfig = {
+  name: "Paytide",
+  slug: "paytide",
+  version: "1.0.0",
+  scheme: "paytide",
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "dark",
+  backgroundColor: BACKGROUND_COLOR,
+  icon: "./assets/icon.png",
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // A restored backup would give two phones the same device id and edit queue.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon.png",
+      backgroundColor: BACKGROUND_COLOR,
+    },
+    blockedPermissions: [
+      "android.permission.RECORD_AUDIO",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
+  },
+  plugins: [
+    ["expo-router", { sitemap: false }],
+    [
+      "expo-splash-screen",
+      { image: "./assets/splash-icon.png", imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
+    ],
+    ["./plugins/withAsyncStorageSize", { megabytes: 200 }],
+  ],
+};
+
+export default config;

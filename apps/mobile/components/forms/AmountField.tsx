@@ -1,0 +1,52 @@
+import { use, type ReactElement } from "react";
+import type { FieldValues } from "react-hook-form";
+import { StyleSheet } from "react-native";
+
+import { fontFamilies, spacing, textVariants } from "@/theme";
+
+import { AppText, CurrencySymbolContext } from "../ui";
+import { TextField, type TextFieldProps } from "./TextField";
+
+interface AmountFieldProps<Values extends FieldValues> extends TextFieldProps<Values> {
+  /** For the main figure of a form. */
+  isLarge?: boolean;
+}
+
+/**
+ * Holds an amount as typed; an amount schema parses it. The iOS decimal keypad has no minus key, so
+ * a form that accepts a negative amount also needs a switch for the sign.
+ */
+export function AmountField<Values extends FieldValues>({
+  isLarge = false,
+  ...fieldProps
+}: AmountFieldProps<Values>): ReactElement {
+  const currencySymbol = use(CurrencySymbolContext);
+  return (
+    <TextField
+      inputMode="decimal"
+      placeholder="0.00"
+      selectTextOnFocus
+      style={isLarge && styles.largeInput}
+      leading={
+        <AppText
+          variant={isLarge ? "figure" : "body"}
+          color="muted"
+          style={styles.symbol}
+          aria-hidden
+        >
+          {currencySymbol}
+        </AppText>
+      }
+      {...fieldProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  symbol: { flexShrink: 0, marginRight: -spacing.xs },
+  largeInput: {
+    paddingVertical: spacing.sm + 2,
+    fontFamily: fontFamilies.bold,
+    fontSize: textVariants.figure.fontSize,
+  },
+});

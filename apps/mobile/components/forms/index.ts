@@ -1,0 +1,16 @@
+export { AmountField } from "./AmountField";
+export { CATEGORY_OPTIONS } from "./categoryOptions";
+export { ChoiceField } from "./ChoiceField";
+export { DateField, DateInput } from "./DateField";
+export { FieldFrame, type FieldBinding } from "./FieldFrame";
+export { FormScreen } from "./FormScreen";
+export { FormSheet } from "./FormSheet";
+export { MoreOptions } from "./MoreOptions";
+export { NumberField } from "./NumberField";
+export { PickerButton } from "./PickerButton";
+export { SelectField, SelectInput } from "./SelectField";
+export { SwitchField, SwitchInput } from "./SwitchField";
+export { TextBox } from "./TextBox";
+export { TextField } from "./TextField";
+export { useFormSubmit } from "./useFormSubmit";
+export { useZodForm } from "./useZodForm";

@@ -1,0 +1,50 @@
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import type { FieldValues, UseFormReturn } from "react-hook-form";
+
+export interface FormSubmitOptions<Input extends FieldValues, Output> {
+  form: UseFormReturn<Input, unknown, Output>;
+  /** Resolves to whether the values were saved. After false, the form stays open with its input. */
+  onSubmit: (values: Output) => Promise<boolean>;
+  onSaved?: () => void;
+}
+
+interface FormSubmission {
+  submitForm: () => Promise<void>;
+  hasUnsavedInput: boolean;
+}
+
+/** Validates and submits `form` until one submission succeeds, so a double tap saves once. */
+export function useFormSubmit<Input extends FieldValues, Output>({
+  form,
+  onSubmit,
+  onSaved,
+}: FormSubmitOptions<Input, Output>): FormSubmission {
+  const isLockedRef = useRef(false);
+  const [isSaved, setIsSaved] = useState(false);
+
+  // An effect, so that `onSaved` navigates after the guard against unsaved input has been lifted.
+  const notifySaved = useEffectEvent(() => onSaved?.());
+  useEffect(() => {
+    if (isSaved) {
+      notifySaved();
+    }
+  }, [isSaved]);
+
+  async function submitForm(): Promise<void> {
+    if (isLockedRef.current) {
+      return;
+    }
+    isLockedRef.current = true;
+    let wasSaved = false;
+    try {
+      await form.handleSubmit(async (values) => {
+        wasSaved = await onSubmit(values);
+      })();
+    } finally {
+      isLockedRef.current = wasSaved;
+      setIsSaved(wasSaved);
+    }
+  }
+
+  return { submitForm, hasUnsavedInput: form.formState.isDirty && !isSaved };
+}

@@ -1,0 +1,140 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from "@gorhom/bottom-sheet";
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { colors, radius, spacing } from "@/theme";
+
+import { AppText } from "./AppText";
+import { IconButton } from "./IconButton";
+import { Column, Row } from "./layout";
+import { useCloseRequest } from "./useCloseRequest";
+
+export const IsInSheetContext = createContext(false);
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Called for the close button, the backdrop, a swipe down and Android's back button. */
+  onClose: () => void;
+  /** False when `onClose` may decline to close, since a swipe cannot be cancelled. */
+  canSwipeToClose?: boolean;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet that is open for as long as it is mounted: `{isOpen && <Sheet … />}`. Its children
+ * render in a portal at the root, so they see only the root's contexts.
+ */
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  canSwipeToClose = true,
+  footer,
+  children,
+}: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const requestClose = useCloseRequest(onClose);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    return Keyboard.dismiss;
+  }, []);
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        accessible={false}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.65}
+        // Stays at snap index 0, so that only `onClose` decides whether the sheet closes.
+        pressBehavior={0}
+        onPress={requestClose}
+      />
+    ),
+    [requestClose],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      stackBehavior="push"
+      topInset={insets.top + spacing.sm}
+      enablePanDownToClose={canSwipeToClose}
+      keyboardBlurBehavior="restore"
+      backdropComponent={renderBackdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onDismiss={requestClose}
+    >
+      <IsInSheetContext value>
+        <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <Column gap="lg" style={[styles.content, { paddingBottom: footerHeight }]}>
+              <Row align="flex-start">
+                <Column fill gap="xs" style={styles.heading}>
+                  <AppText variant="subtitle" role="heading">
+                    {title}
+                  </AppText>
+                  {subtitle !== undefined && (
+                    <AppText variant="caption" color="muted">
+                      {subtitle}
+                    </AppText>
+                  )}
+                </Column>
+                <IconButton icon="close" label="Close" color="muted" onPress={requestClose} />
+              </Row>
+              {children}
+            </Column>
+          </BottomSheetScrollView>
+          {/* The sheet sizes itself to the scroll content, so the footer overlays its padding. */}
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[
+              styles.footer,
+              { marginTop: -footerHeight, paddingBottom: insets.bottom + spacing.md },
+            ]}
+          >
+            {footer}
+          </View>
+        </View>
+      </IsInSheetContext>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { backgroundColor: colors.surface, borderRadius: radius.xl },
+  handle: { width: 40, backgroundColor: colors.border },
+  dialog: { flex: 1 },
+  heading: { paddingTop: spacing.sm },
+  content: { paddingHorizontal: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    backgroundColor: colors.surface,
+  },
+});

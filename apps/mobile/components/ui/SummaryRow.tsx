@@ -1,0 +1,61 @@
+import type { Cents } from "@paytide/shared";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { spacing } from "@/theme";
+
+import { AppText } from "./AppText";
+import { Badge, type BadgeProps } from "./Badge";
+import { Row, SpacedRow } from "./layout";
+import { MoneyText, useFormatAmount } from "./MoneyText";
+
+interface SummaryRowProps {
+  label: string;
+  badge?: BadgeProps;
+  isTotal?: boolean;
+  /** The value, usually a `MoneyText`. */
+  children: ReactNode;
+}
+
+/** One line of a sum: a label on the left and its value on the right. */
+export function SummaryRow({ label, badge, isTotal, children }: SummaryRowProps): ReactElement {
+  return (
+    <SpacedRow accessible style={styles.row}>
+      <Row style={styles.label}>
+        <AppText variant={isTotal ? "bodyStrong" : "body"}>{label}</AppText>
+        {badge && <Badge {...badge} />}
+      </Row>
+      {children}
+    </SpacedRow>
+  );
+}
+
+interface BeforeAfterRowProps {
+  label: string;
+  before: Cents;
+  after: Cents;
+}
+
+/** Previews a change to a figure where more is better: "Lowest balance $632.10 → $1,452.10". */
+export function BeforeAfterRow({ label, before, after }: BeforeAfterRowProps): ReactElement {
+  const formatAmount = useFormatAmount();
+  const changeColor = after > before ? "green" : "amber";
+  return (
+    <SpacedRow accessible>
+      <AppText>{label}</AppText>
+      <Row>
+        {after !== before && (
+          <AppText variant="caption" color="muted">
+            {formatAmount(before)} →
+          </AppText>
+        )}
+        <MoneyText amount={after} color={after === before ? "text" : changeColor} />
+      </Row>
+    </SpacedRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+  label: { flexShrink: 1 },
+});

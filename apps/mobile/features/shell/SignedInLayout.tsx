@@ -1,0 +1,19 @@
+import { Stack } from "expo-router";
+import type { ReactElement } from "react";
+
+import { useSessionStatus } from "@/store";
+
+import { FirstSyncScreen } from "./FirstSyncScreen";
+import { SyncBanner } from "./SyncBanner";
+
+export function SignedInLayout(): ReactElement {
+  if (useSessionStatus() === "firstSync") {
+    return <FirstSyncScreen />;
+  }
+  return (
+    <>
+      <SyncBanner />
+      <Stack screenOptions={{ headerShown: false }} />
+    </>
+  );
+}

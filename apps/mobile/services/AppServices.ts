@@ -1,0 +1,29 @@
+import type { ComponentType } from "react";
+import type { BackHandlerStatic, TextInputProps } from "react-native";
+
+import type { AuthService } from "./auth/AuthService";
+import type { BackendClient } from "./backend/BackendClient";
+import type { DatePickerProps } from "./datePicker/DatePickerProps";
+import type { NetworkMonitor } from "./network/NetworkMonitor";
+import type { KeyValueStorage } from "./storage/KeyValueStorage";
+import type { SyncTransport } from "./sync/SyncTransport";
+
+/** The services that hold and sync the user's data. */
+export interface DataServices {
+  auth: AuthService;
+  backend: BackendClient;
+  syncTransport: SyncTransport;
+  storage: KeyValueStorage;
+  network: NetworkMonitor;
+}
+
+/** The controls that exist only on a phone. */
+export interface ControlServices {
+  DatePicker: ComponentType<DatePickerProps>;
+  /** A text input that lifts its bottom sheet above the keyboard. */
+  SheetTextInput: ComponentType<TextInputProps>;
+  backHandler: Pick<BackHandlerStatic, "addEventListener">;
+}
+
+/** Everything through which the app reaches the outside. An entry point supplies it. */
+export type AppServices = DataServices & ControlServices;

@@ -1,0 +1,22 @@
+import { createContext, use, type ReactElement, type ReactNode } from "react";
+
+import type { AppServices } from "./AppServices";
+
+const ServicesContext = createContext<AppServices | null>(null);
+
+interface ServicesProviderProps {
+  services: AppServices;
+  children: ReactNode;
+}
+
+export function ServicesProvider({ services, children }: ServicesProviderProps): ReactElement {
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}
+
+export function useServices(): AppServices {
+  const services = use(ServicesContext);
+  if (services === null) {
+    throw new Error("useServices was called outside ServicesProvider");
+  }
+  return services;
+}
