@@ -58,6 +58,11 @@ export default defineConfig(
       "import-x/no-duplicates": "error",
     },
   },
+  // Expo loads config plugins as CommonJS.
+  {
+    files: ["apps/mobile/plugins/*.js"],
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
   {
     files: ["**/*.{ts,tsx,mts}"],
     ignores: TEST_FILES,

@@ -1,0 +1,9 @@
+import "@expo/metro-runtime";
+
+import { registerRootComponent } from "expo";
+
+import { createApp } from "@/createApp";
+
+import { createDevServices } from "./createDevServices";
+
+registerRootComponent(createApp(createDevServices()));

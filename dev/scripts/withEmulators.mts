@@ -1,0 +1,3 @@
+import { runWithEmulators } from "./emulators.mjs";
+
+process.exitCode = await runWithEmulators(process.argv.slice(2).join(" "));

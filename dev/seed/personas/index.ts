@@ -1,0 +1,22 @@
+import type { IsoDate } from "@paytide/shared";
+
+import type { AccountContent } from "../buildServerDocuments";
+import { buildCoupleBudget } from "./couple";
+import { buildFifoWorkerBudget } from "./fifoWorker";
+import { buildStudentBudget } from "./student";
+
+export function buildFifoWorkerAccount(today: IsoDate): AccountContent {
+  return {
+    tier: "plus",
+    settings: { bufferAmount: 30_000 },
+    budgetData: buildFifoWorkerBudget(today),
+  };
+}
+
+export function buildCoupleAccount(today: IsoDate): AccountContent {
+  return { tier: "pro", settings: { bufferAmount: 50_000 }, budgetData: buildCoupleBudget(today) };
+}
+
+export function buildStudentAccount(today: IsoDate): AccountContent {
+  return { tier: "free", settings: { bufferAmount: 5_000 }, budgetData: buildStudentBudget(today) };
+}

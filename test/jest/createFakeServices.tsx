@@ -1,0 +1,24 @@
+import { BackHandler, TextInput } from "react-native";
+
+import type { DatePickerProps } from "@/services/datePicker/DatePickerProps";
+
+import { createSyncServices } from "../fakes/createSyncServices";
+
+function FakeDatePicker({ label, onChange, onClose }: DatePickerProps) {
+  function selectDate(date: string) {
+    onChange(date);
+    onClose();
+  }
+  return <TextInput aria-label={label} onChangeText={selectDate} />;
+}
+
+export type FakeAccount = Parameters<typeof createSyncServices>[0];
+
+export function createFakeServices(account: FakeAccount = {}) {
+  return {
+    ...createSyncServices(account),
+    DatePicker: FakeDatePicker,
+    SheetTextInput: TextInput,
+    backHandler: BackHandler,
+  };
+}
