@@ -3,6 +3,7 @@ import {
   use,
   useCallback,
   useState,
+  type ComponentProps,
   type ReactElement,
   type ReactNode,
 } from "react";
@@ -15,49 +16,76 @@ import { Button } from "./Button";
 import { Card } from "./Card";
 import { Column } from "./layout";
 
-interface ConfirmationRequest {
+interface DialogText {
   title: string;
   message: string;
-  confirmLabel: string;
   cancelLabel?: string;
+}
+
+interface ConfirmationRequest extends DialogText {
+  confirmLabel: string;
   isDestructive?: boolean;
 }
 
-type RequestConfirmation = (request: ConfirmationRequest) => Promise<boolean>;
+type DialogButton = Pick<ComponentProps<typeof Button>, "label" | "variant">;
 
-interface PendingConfirmation extends ConfirmationRequest {
-  resolve: (isConfirmed: boolean) => void;
+export interface ChoiceRequest<Value> extends DialogText {
+  choices: readonly (DialogButton & { value: Value })[];
 }
 
-const ConfirmationContext = createContext<RequestConfirmation | null>(null);
+/** Resolves to the chosen value, or to null when the user cancels. */
+type RequestChoice = <Value>(request: ChoiceRequest<Value>) => Promise<Value | null>;
+
+interface PendingDialog extends ChoiceRequest<unknown> {
+  resolveIndex: (choiceIndex: number) => void;
+}
+
+const CANCEL_INDEX = -1;
+
+const DialogContext = createContext<RequestChoice | null>(null);
+
+/** Returns a function that opens a dialog with several answers and Cancel. */
+export function useChoiceDialog(): RequestChoice {
+  const requestChoice = use(DialogContext);
+  if (requestChoice === null) {
+    throw new Error("useChoiceDialog was called outside ConfirmationProvider");
+  }
+  return requestChoice;
+}
 
 /** Returns a function that opens a dialog and resolves to whether the user confirmed. */
-export function useConfirmation(): RequestConfirmation {
-  const requestConfirmation = use(ConfirmationContext);
-  if (requestConfirmation === null) {
-    throw new Error("useConfirmation was called outside ConfirmationProvider");
-  }
-  return requestConfirmation;
+export function useConfirmation(): (request: ConfirmationRequest) => Promise<boolean> {
+  const requestChoice = useChoiceDialog();
+  return useCallback(
+    async ({ confirmLabel, isDestructive, ...text }) => {
+      const variant = isDestructive ? "destructive" : "primary";
+      const choices = [{ value: true, label: confirmLabel, variant }] as const;
+      return (await requestChoice({ ...text, choices })) ?? false;
+    },
+    [requestChoice],
+  );
 }
 
 export function ConfirmationProvider({ children }: { children: ReactNode }): ReactElement {
-  const [pending, setPending] = useState<PendingConfirmation | null>(null);
+  const [pending, setPending] = useState<PendingDialog | null>(null);
 
-  const requestConfirmation = useCallback<RequestConfirmation>(
-    (request) => new Promise((resolve) => setPending({ ...request, resolve })),
-    [],
-  );
+  const requestChoice = useCallback<RequestChoice>(async (request) => {
+    const choiceIndex = await new Promise<number>((resolveIndex) =>
+      setPending({ ...request, resolveIndex }),
+    );
+    return request.choices[choiceIndex]?.value ?? null;
+  }, []);
 
-  function closeDialog(isConfirmed: boolean): void {
-    pending?.resolve(isConfirmed);
+  function closeDialog(choiceIndex: number): void {
+    pending?.resolveIndex(choiceIndex);
     setPending(null);
   }
 
   return (
-    <ConfirmationContext value={requestConfirmation}>
+    <DialogContext value={requestChoice}>
       {children}
       {pending && (
-        <Modal transparent statusBarTranslucent onRequestClose={() => closeDialog(false)}>
+        <Modal transparent statusBarTranslucent onRequestClose={() => closeDialog(CANCEL_INDEX)}>
           <View role="alertdialog" aria-label={pending.title} style={styles.backdrop}>
             <Card style={styles.dialog}>
               <AppText variant="subtitle" role="heading">
@@ -65,22 +93,25 @@ export function ConfirmationProvider({ children }: { children: ReactNode }): Rea
               </AppText>
               <AppText color="secondary">{pending.message}</AppText>
               <Column gap="sm" style={styles.buttons}>
-                <Button
-                  label={pending.confirmLabel}
-                  variant={pending.isDestructive ? "destructive" : "primary"}
-                  onPress={() => closeDialog(true)}
-                />
+                {pending.choices.map(({ label, variant }, index) => (
+                  <Button
+                    key={label}
+                    label={label}
+                    variant={variant}
+                    onPress={() => closeDialog(index)}
+                  />
+                ))}
                 <Button
                   label={pending.cancelLabel ?? "Cancel"}
-                  variant="secondary"
-                  onPress={() => closeDialog(false)}
+                  variant={pending.choices.length > 1 ? "outline" : "secondary"}
+                  onPress={() => closeDialog(CANCEL_INDEX)}
                 />
               </Column>
             </Card>
           </View>
         </Modal>
       )}
-    </ConfirmationContext>
+    </DialogContext>
   );
 }
 

@@ -4,7 +4,12 @@ export { Button, type ButtonAction } from "./Button";
 export { Card } from "./Card";
 export { getCategoryIcon } from "./categoryIcons";
 export { Chip, ChipGroup, ChipLayout, type SelectOption } from "./ChipGroup";
-export { ConfirmationProvider, useConfirmation } from "./ConfirmationProvider";
+export {
+  ConfirmationProvider,
+  useChoiceDialog,
+  useConfirmation,
+  type ChoiceRequest,
+} from "./ConfirmationProvider";
 export { EmptyState } from "./EmptyState";
 export { GroupedList, type ListGroup } from "./GroupedList";
 export { Icon, IconCircle, type IconName } from "./Icon";
