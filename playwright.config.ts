@@ -37,6 +37,8 @@ export default defineConfig({
   webServer: {
     command: `npx expo start dev/mobile --localhost --no-dev --port ${EXPO_PORT}`,
     url: `${baseURL}/status`,
+    // Stops Expo from downloading the React Native debugger.
+    env: { EXPO_UNSTABLE_HEADLESS: "1" },
     reuseExistingServer: true,
     timeout: 120_000,
   },

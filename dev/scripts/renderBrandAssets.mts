@@ -21,6 +21,8 @@ async function renderAsset(options: AssetOptions): Promise<void> {
       viewBox="${-margin} ${-margin} ${boxSize} ${boxSize}"
       fill="none" stroke-width="${strokeWidth}" stroke-linecap="round">
       <circle cx="${coin.cx}" cy="${coin.cy}" r="${coin.r}" fill="${singleColor ?? colors.green}"/>
+      <path d="${WAVE_MARK.dollarSignPath}" stroke="${singleColor ?? colors.background}"
+        stroke-width="${WAVE_MARK.dollarSignStrokeWidth}"/>
       <path d="${upperWavePath}" stroke="${singleColor ?? colors.accent}"/>
       <path d="${lowerWavePath}" stroke="${singleColor ?? colors.deepAccent}"/>
     </svg>`;

@@ -17,6 +17,11 @@ export function Logo({ size }: { size: number }): ReactElement {
       strokeLinecap="round"
     >
       <Circle {...WAVE_MARK.coin} fill={colors.green} />
+      <Path
+        d={WAVE_MARK.dollarSignPath}
+        stroke={colors.background}
+        strokeWidth={WAVE_MARK.dollarSignStrokeWidth}
+      />
       <Path d={WAVE_MARK.upperWavePath} stroke={colors.accent} />
       <Path d={WAVE_MARK.lowerWavePath} stroke={colors.deepAccent} />
     </Svg>
