@@ -1,1 +1,7 @@
-export {};
+export * from "./blocks";
+export { html, type HtmlContent, type SafeHtml } from "./html";
+export { PAGE_LAYOUT, PRINT_COLORS } from "./printStyles";
+export * from "./renderCsv";
+export * from "./renderDocument";
+export * from "./renderTable";
+export * from "./waveMark";

@@ -1,0 +1,2 @@
+export { ExportProgressBar } from "./ExportProgressBar";
+export { useDocumentExport, type ExportDestination } from "./useDocumentExport";
