@@ -1,0 +1,68 @@
+import { isoDateSchema, type IsoDate } from "@paytide/shared";
+
+import type { Candidate, TextLine } from "./candidates";
+import { repairDigits } from "./repairDigits";
+
+const MONTHS = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"];
+const DAY = String.raw`(?<day>\d{1,2})(?:st|nd|rd|th)?`;
+const MONTH = String.raw`(?<month>\d{1,2})`;
+const MONTH_NAME = `(?<month>${MONTHS.join("|")})[a-z]{0,6}`;
+const FULL_YEAR = String.raw`(?<year>20\d\d)`;
+const YEAR = String.raw`(?<year>20\d\d|[1-4]\d(?![\d%]|[.:/-]\d))`;
+const SEPARATOR = " ?(?<separator>[/.-]) ?";
+const SAME_SEPARATOR = String.raw` ?\k<separator> ?`;
+
+const DATE_PATTERNS = [
+  `${DAY}${SEPARATOR}${MONTH}${SAME_SEPARATOR}${YEAR}`,
+  `${FULL_YEAR}${SEPARATOR}${MONTH}${SAME_SEPARATOR}${DAY}`,
+  // A time after three numbers identifies a date whose separators are smudged.
+  String.raw`${DAY}[ /.-]{1,3}${MONTH}[ /.-]{1,3}${YEAR}(?= +\d\d?:\d\d)`,
+  `${DAY}[ /.-]{0,2}${MONTH_NAME}[ /.,-]{0,3}${YEAR}`,
+  `${MONTH_NAME}[ .]{1,2}${DAY}[ ,]{1,3}${FULL_YEAR}`,
+].map((pattern) => new RegExp(String.raw`(?<!\d|\d[/.])${pattern}`, "gi"));
+
+const OTHER_DATE_LABEL =
+  /\b(due|exp|expir\w+|valid|until|before|by|period|from|to|next|previous|ends?|received|bsb)\b/i;
+const DATE_LABEL = /date|issued/i;
+const LABEL_BOUNDARY = / {2,}|\d (?=date|issue|invoice)/i;
+const TIME = /\d:\d\d/;
+
+/** Returns candidates for the date of the purchase or of the invoice's issue. */
+export function findDates(lines: readonly TextLine[]): Candidate<IsoDate>[] {
+  return lines.flatMap((line, index) => {
+    const text = repairDigits(line.text);
+    const matches = DATE_PATTERNS.flatMap((pattern) => [...text.matchAll(pattern)]);
+    const matchesByOffset = new Map(matches.map((match) => [match.index, match]));
+    return [...matchesByOffset.values()].flatMap((match) => {
+      const value = toIsoDate(match.groups ?? {});
+      const label = findLabel(text, match.index, lines[index - 1]?.text ?? "");
+      if (value === null || OTHER_DATE_LABEL.test(label)) {
+        return [];
+      }
+      const isLabelled = DATE_LABEL.test(label) || TIME.test(text);
+      return { value, score: line.confidence * (isLabelled ? 1 : 0.7) };
+    });
+  });
+}
+
+/** Returns the text left of `offset`, or else the heading in the same column of `previousText`. */
+function findLabel(text: string, offset: number, previousText: string): string {
+  const leftText = text.slice(0, offset).replace(/\W+$/, "").split(LABEL_BOUNDARY).at(-1) ?? "";
+  if (DATE_LABEL.test(leftText) || OTHER_DATE_LABEL.test(leftText) || TIME.test(text)) {
+    return leftText;
+  }
+  const heading = splitColumns(previousText).at(-splitColumns(text.slice(offset)).length) ?? "";
+  return /\d/.test(heading) ? leftText : heading;
+}
+
+function splitColumns(text: string): string[] {
+  return text.split(/ {2,}/);
+}
+
+/** Reads day-first, unless the second number cannot be a month. */
+function toIsoDate({ day = "", month = "", year = "" }: Record<string, string>): IsoDate | null {
+  const monthNumber = MONTHS.indexOf(month.toLowerCase()) + 1 || Number(month);
+  const monthAndDay = monthNumber > 12 ? [day, monthNumber] : [monthNumber, day];
+  const parts = [year.padStart(4, "20"), ...monthAndDay.map((part) => `${part}`.padStart(2, "0"))];
+  return isoDateSchema.safeParse(parts.join("-")).data ?? null;
+}
