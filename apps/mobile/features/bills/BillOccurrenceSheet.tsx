@@ -1,0 +1,61 @@
+import { findOccurrence, formatDateFromToday } from "@paytide/shared";
+import { useEffect, useMemo, type ReactElement } from "react";
+
+import { getCategoryIcon, ItemRow, MoneyText, Notice, RowGroup, Sheet } from "@/components/ui";
+import { useBudgetData, useToday } from "@/store";
+
+import { BillOccurrenceFormSheet } from "./BillOccurrenceFormSheet";
+
+interface BillOccurrenceSheetProps {
+  occurrenceId: string;
+  onClose: () => void;
+}
+
+/** Marks one occurrence paid, or skips, moves, re-prices or resets it. Closes if it is deleted. */
+export function BillOccurrenceSheet({
+  occurrenceId,
+  onClose,
+}: BillOccurrenceSheetProps): ReactElement | null {
+  const budgetData = useBudgetData();
+  const today = useToday();
+  const occurrence = useMemo(
+    () => findOccurrence(budgetData, { today, occurrenceId }),
+    [budgetData, today, occurrenceId],
+  );
+  const isBill = occurrence?.eventType === "bill";
+
+  useEffect(() => {
+    if (!isBill) {
+      onClose();
+    }
+  }, [isBill, onClose]);
+
+  if (!isBill) {
+    return null;
+  }
+  const transaction = occurrence.linkedTransaction;
+  if (transaction === null) {
+    return <BillOccurrenceFormSheet key={occurrenceId} bill={occurrence} onClose={onClose} />;
+  }
+  return (
+    <Sheet
+      title={occurrence.name}
+      subtitle={`Due ${formatDateFromToday(occurrence.dueDate, today)}`}
+      onClose={onClose}
+    >
+      <Notice
+        tone="green"
+        icon="check"
+        message="This expense paid the bill, so only the expense counts. You can change it in Transactions."
+      />
+      <RowGroup>
+        <ItemRow
+          title={transaction.vendor}
+          caption={formatDateFromToday(transaction.date, today)}
+          icon={getCategoryIcon(transaction.category)}
+          trailing={<MoneyText amount={transaction.amount} />}
+        />
+      </RowGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,2 @@
+export { getBillBadge } from "./billBadge";
+export { BillOccurrenceSheet } from "./BillOccurrenceSheet";

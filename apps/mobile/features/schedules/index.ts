@@ -1,0 +1,1 @@
+export { useSaveEventChanges } from "./useSaveEventChanges";
