@@ -1,8 +1,7 @@
 import { gregorianEaster } from "date-easter";
 
 import type { DateRange, IsoDate } from "../model";
-import { listDates } from "./dates";
-import { getWeekdayIndex, getYearOfDay, toDayNumber } from "./dayNumbers";
+import { getWeekdayIndex, getYearOfDay, listDates, toDayNumber } from "./dayNumbers";
 
 export interface BankHoliday {
   /** The day on which the holiday is observed. */

@@ -4,7 +4,6 @@ import type { DateRange, IsoDate } from "../model";
 import { fromDayNumber, getMonthStartDay, toDayNumber, toMonthNumber } from "./dayNumbers";
 
 const ISO_DATE_FORMAT = "YYYY-MM-DD";
-const DAY_SUFFIXES = Array.from({ length: 31 }, (_, index) => String(index + 1).padStart(2, "0"));
 
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
   return fromDayNumber(toDayNumber(date) + dayCount);
@@ -31,22 +30,6 @@ export function getMonthRange(date: IsoDate): DateRange {
     startDate: fromDayNumber(getMonthStartDay(monthNumber)),
     endDate: fromDayNumber(getMonthStartDay(monthNumber + 1) - 1),
   };
-}
-
-/** Formats each month once, which is several times as fast as formatting each day. */
-export function listDates({ startDate, endDate }: DateRange): IsoDate[] {
-  const dates: IsoDate[] = [];
-  const endDay = toDayNumber(endDate);
-  let day = toDayNumber(startDate);
-  for (let monthNumber = toMonthNumber(day); day <= endDay; monthNumber++) {
-    const monthStartDay = getMonthStartDay(monthNumber);
-    const lastDay = Math.min(endDay, getMonthStartDay(monthNumber + 1) - 1);
-    const monthPrefix = fromDayNumber(monthStartDay).slice(0, 8);
-    for (; day <= lastDay; day++) {
-      dates.push(monthPrefix + DAY_SUFFIXES[day - monthStartDay]);
-    }
-  }
-  return dates;
 }
 
 /** A sort comparator for ascending date order. */

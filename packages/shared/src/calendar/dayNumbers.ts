@@ -5,6 +5,12 @@ const EPOCH_YEAR = 1970;
 /** 1970-01-01 was a Thursday. */
 const EPOCH_WEEKDAY_INDEX = 3;
 
+/** "00" to "31". */
+const TWO_DIGIT_TEXTS = Array.from({ length: 32 }, (_, value) => String(value).padStart(2, "0"));
+
+/** A calendar table indexed by month number, filled on demand. */
+const monthStartDays: number[] = [];
+
 /** A range of day numbers, inclusive at both ends. */
 export interface DayRange {
   startDay: number;
@@ -18,7 +24,8 @@ export function toDayNumber(date: IsoDate): number {
 }
 
 export function fromDayNumber(dayNumber: number): IsoDate {
-  return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+  const date = new Date(dayNumber * MILLISECONDS_PER_DAY);
+  return `${date.getUTCFullYear()}-${TWO_DIGIT_TEXTS[date.getUTCMonth() + 1]}-${TWO_DIGIT_TEXTS[date.getUTCDate()]}`;
 }
 
 /** Throws a `RangeError` when a date is invalid or `endDate` is before `startDate`. */
@@ -45,7 +52,9 @@ export function toMonthNumber(dayNumber: number): number {
 }
 
 export function getMonthStartDay(monthNumber: number): number {
-  return Math.floor(Date.UTC(EPOCH_YEAR, monthNumber) / MILLISECONDS_PER_DAY);
+  return (monthStartDays[monthNumber] ??= Math.floor(
+    Date.UTC(EPOCH_YEAR, monthNumber) / MILLISECONDS_PER_DAY,
+  ));
 }
 
 export function getYearOfDay(dayNumber: number): number {
@@ -55,4 +64,20 @@ export function getYearOfDay(dayNumber: number): number {
 /** Returns 0 for Monday to 6 for Sunday. */
 export function getWeekdayIndex(dayNumber: number): number {
   return (((dayNumber + EPOCH_WEEKDAY_INDEX) % 7) + 7) % 7;
+}
+
+/** Formats each month once, which is several times as fast as formatting each day. */
+export function listDates({ startDate, endDate }: DateRange): IsoDate[] {
+  const dates: IsoDate[] = [];
+  const endDay = toDayNumber(endDate);
+  let day = toDayNumber(startDate);
+  for (let monthNumber = toMonthNumber(day); day <= endDay; monthNumber++) {
+    const monthStartDay = getMonthStartDay(monthNumber);
+    const lastDay = Math.min(endDay, getMonthStartDay(monthNumber + 1) - 1);
+    const monthPrefix = fromDayNumber(monthStartDay).slice(0, 8);
+    for (; day <= lastDay; day++) {
+      dates.push(monthPrefix + TWO_DIGIT_TEXTS[day - monthStartDay + 1]);
+    }
+  }
+  return dates;
 }

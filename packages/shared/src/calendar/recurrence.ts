@@ -1,5 +1,7 @@
 import { getMonthStartDay, toMonthNumber } from "./dayNumbers";
 
+const MIN_MONTH_DAY_COUNT = 28;
+
 interface DailyRecurrence {
   unit: "day";
   interval: number;
@@ -48,9 +50,11 @@ export function getPreviousRecurrenceDay(recurrence: Recurrence, day: number): n
 
 function listDailyDays(recurrence: DailyRecurrence, startDay: number, endDay: number): number[] {
   const { anchorDay, interval } = recurrence;
-  const days: number[] = [];
-  for (let day = alignToInterval(startDay, anchorDay, interval); day <= endDay; day += interval) {
-    days.push(day);
+  const firstDay = alignToInterval(startDay, anchorDay, interval);
+  const count = Math.floor((endDay - firstDay) / interval) + 1;
+  const days = new Array<number>(count);
+  for (let index = 0; index < count; index++) {
+    days[index] = firstDay + index * interval;
   }
   return days;
 }
@@ -63,19 +67,19 @@ function listMonthlyDays(
   const days: number[] = [];
   const startMonth = alignToInterval(toMonthNumber(startDay), anchorMonth, interval);
   const endMonth = toMonthNumber(endDay);
-  for (let month = startMonth; month <= endMonth; month += interval) {
-    const monthStartDay = getMonthStartDay(month);
-    // Each entry has its own limit, so the 30th and the 31st stay distinct in February.
-    let latestDay = getMonthStartDay(month + 1) - daysOfMonth.length;
-    for (const dayOfMonth of daysOfMonth) {
-      const day = Math.min(monthStartDay + dayOfMonth - 1, latestDay);
+  daysOfMonth.forEach((dayOfMonth, index) => {
+    for (let month = startMonth; month <= endMonth; month += interval) {
+      let day = getMonthStartDay(month) + dayOfMonth - 1;
+      if (dayOfMonth >= MIN_MONTH_DAY_COUNT) {
+        // Each entry has its own limit, so the 30th and the 31st stay distinct in February.
+        day = Math.min(day, getMonthStartDay(month + 1) - daysOfMonth.length + index);
+      }
       if (day >= startDay && day <= endDay) {
         days.push(day);
       }
-      latestDay++;
     }
-  }
-  return days;
+  });
+  return daysOfMonth.length > 1 ? days.sort((first, second) => first - second) : days;
 }
 
 /** Rounds `value` up to a whole number of intervals from `anchor`. */

@@ -40,8 +40,10 @@ export function sumBillsByDay(ledger: Ledger, range: DayRange): Cents[] {
 
   const totals = sumEventsByDay(irregularBills, range);
   for (const { days, shareAmount } of regularBills) {
-    for (const day of days) {
-      totals[day - startDay] = (totals[day - startDay] ?? 0) - shareAmount;
+    // The hottest loop of a forecast. Without a JIT compiler, an index is faster than an iterator.
+    for (let index = 0, count = days.length; index < count; index++) {
+      const dayIndex = (days[index] ?? startDay) - startDay;
+      totals[dayIndex] = (totals[dayIndex] ?? 0) - shareAmount;
     }
   }
   return totals;

@@ -48,7 +48,7 @@ export function computeRosterEarnings(
   const coveredDays = getCoveredDays(source, period, unadjustedDay);
   const coveredDates = fromDayRange(coveredDays);
   const leaveRanges = listLeaveRanges(leavePeriods, source.id, coveredDates);
-  const shifts = listSourceShifts(source, coveredDays);
+  const shifts = listSourceShifts(listShiftPeriods(source, period), coveredDays);
 
   const shiftCountsByRate = new Map<Cents, number>();
   let baseAmount = 0;
@@ -77,6 +77,14 @@ export function computeRosterEarnings(
       })),
     },
   };
+}
+
+/** A roster that starts again after fixed pay has its own pays, so `period` does not cover it. */
+function listShiftPeriods({ periods }: PaySource, period: PayPeriod): PayPeriod[] {
+  const fixedPayIndex = periods.findIndex(
+    ({ versionIndex, terms }) => versionIndex > period.versionIndex && terms.frequency !== "roster",
+  );
+  return fixedPayIndex < 0 ? periods : periods.slice(0, fixedPayIndex);
 }
 
 /** Starts after the last day that any earlier pay covered, so a payday change pays each shift once. */

@@ -19,18 +19,17 @@ export function expandSchedule(source: Source, period: TermsPeriod, range: DayRa
     return { regularDays: [], irregularDays: hasOccurrence(period, firstDay) ? [firstDay] : [] };
   }
 
-  const days = listUnadjustedDays(period, toUnadjustedRange(range, adjustment));
+  const regularDays = listUnadjustedDays(period, toUnadjustedRange(range, adjustment));
   if (overrides.size === 0 && linkedTransactions.size === 0) {
-    return { regularDays: days, irregularDays: [] };
+    return { regularDays, irregularDays: [] };
   }
 
-  const regularDays: number[] = [];
   const irregularDays = new Set<number>();
-  for (const day of days) {
-    if (overrides.has(day) || linkedTransactions.has(day)) {
+  for (const day of [...overrides.keys(), ...linkedTransactions.keys()]) {
+    const index = regularDays.indexOf(day);
+    if (index >= 0) {
+      regularDays.splice(index, 1);
       irregularDays.add(day);
-    } else {
-      regularDays.push(day);
     }
   }
   overrides.forEach(({ actualDate }, day) => {

@@ -8,7 +8,7 @@ export {
   listPays,
 } from "./cashflowEvents";
 export * from "./categorySpending";
-export { findPrimaryIncomeSource } from "./cycleSources";
+export { findPrimaryIncomeSource } from "./cyclePeriods";
 export * from "./extraPayMonths";
 export * from "./groupBy";
 export { getLeavePaidPercent } from "./leave";

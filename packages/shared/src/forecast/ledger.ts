@@ -1,5 +1,3 @@
-import type { z } from "zod";
-
 import { toDayNumber } from "../calendar";
 import {
   billSchema,
@@ -21,7 +19,15 @@ import {
   type RecordedBalances,
 } from "./recordedBalances";
 import type { SourceTerms } from "./schedules";
-import { listTermsPeriods, type TermsPeriod } from "./termsPeriods";
+import {
+  createTermsParser,
+  listTermsPeriods,
+  type TermsParser,
+  type TermsPeriod,
+} from "./termsPeriods";
+
+const parseBillTerms = createTermsParser(billSchema);
+const parseIncomeTerms = createTermsParser(incomeSourceSchema);
 
 /** A bill or income source, live or deleted, with its whole history. */
 export interface Source<
@@ -73,7 +79,7 @@ export function indexPaySources(budgetData: BudgetData): Map<string, PaySource> 
   const sources: Map<string, PaySource> = indexSources(
     incomeSources,
     scheduleVersions,
-    incomeSourceSchema,
+    parseIncomeTerms,
     "anchorDate",
   );
   for (const override of payOverrides) {
@@ -87,7 +93,7 @@ function indexBillSources(budgetData: BudgetData): Map<string, BillSource> {
   const sources: Map<string, BillSource> = indexSources(
     bills,
     scheduleVersions,
-    billSchema,
+    parseBillTerms,
     "nextDue",
   );
   for (const override of billOverrides) {
@@ -106,14 +112,14 @@ function indexBillSources(budgetData: BudgetData): Map<string, BillSource> {
 function indexSources<Terms extends SourceTerms, Override>(
   records: readonly WithId<NoInfer<Terms>>[],
   versions: readonly ScheduleVersion[],
-  termsSchema: z.ZodType<Terms>,
+  parseTerms: TermsParser<Terms>,
   anchorField: "anchorDate" | "nextDue",
 ): Map<string, Source<Terms, Override>> {
   const versionsBySourceId = groupBy(versions, (version) => version.sourceId);
   const sources = new Map<string, Source<Terms, Override>>();
 
   function addSource(id: string, currentTerms?: Terms): void {
-    const periods = listTermsPeriods(currentTerms, versionsBySourceId.get(id) ?? [], termsSchema);
+    const periods = listTermsPeriods(currentTerms, versionsBySourceId.get(id) ?? [], parseTerms);
     sources.set(id, { id, periods, overrides: new Map(), linkedTransactions: new Map() });
   }
 

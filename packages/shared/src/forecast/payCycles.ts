@@ -9,8 +9,7 @@ import {
   type Recurrence,
 } from "../calendar";
 import type { BudgetData, DateRange, IsoDate } from "../model";
-import { listCycleSources, type CycleSource } from "./cycleSources";
-import { listUnadjustedDays } from "./termsPeriods";
+import { findCyclePeriod, listCyclePeriods, type CyclePeriod } from "./cyclePeriods";
 import type { RangeQuery } from "./types";
 
 export interface CurrentPayCycle extends DateRange {
@@ -25,7 +24,7 @@ const INITIAL_MARGIN_DAYS = 40;
 /** Lists the whole pay cycles that overlap the range, in date order. */
 export function listPayCycles(budgetData: BudgetData, query: RangeQuery): DateRange[] {
   const range = toDayRange(query);
-  const boundaryDays = listEnclosingBoundaries(listCycleSources(budgetData), range);
+  const boundaryDays = listEnclosingBoundaries(listCyclePeriods(budgetData), range);
   return boundaryDays.flatMap((startDay, index) => {
     const endDay = (boundaryDays[index + 1] ?? Infinity) - 1;
     return startDay <= range.endDay && endDay >= range.startDay
@@ -60,46 +59,52 @@ export function getCurrentPayCycle(
 
 /** Lists cycle start days from one on or before `range` to one after it. */
 function listEnclosingBoundaries(
-  sources: readonly CycleSource[],
+  periods: readonly CyclePeriod[],
   { startDay, endDay }: DayRange,
 ): number[] {
   for (let margin = INITIAL_MARGIN_DAYS; ; margin *= 2) {
-    const days = listBoundaries(sources, { startDay: startDay - margin, endDay: endDay + margin });
+    const days = listBoundaries(periods, { startDay: startDay - margin, endDay: endDay + margin });
     if (days.some((day) => day <= startDay) && days.some((day) => day > endDay)) {
       return days;
     }
   }
 }
 
-function listBoundaries(sources: readonly CycleSource[], range: DayRange): number[] {
-  const days: number[] = [];
-  let startDay = range.startDay;
-  for (const source of sources) {
-    const endDay = Math.min(range.endDay, source.endDay);
-    if (startDay <= endDay) {
-      days.push(...listSourceBoundaries(source, { startDay, endDay }));
-      startDay = endDay + 1;
-    }
-  }
-  days.push(...listRecurrenceDays(MONTH_STARTS, startDay, range.endDay));
-  return [...new Set(days)].sort((first, second) => first - second);
+function listBoundaries(periods: readonly CyclePeriod[], range: DayRange): number[] {
+  const payDays = periods.flatMap((period) =>
+    listPayDays(period, range).filter(
+      (day) => findCyclePeriod(periods, day)?.sourceId === period.sourceId,
+    ),
+  );
+  const monthStartDays = listRecurrenceDays(MONTH_STARTS, range.startDay, range.endDay).filter(
+    (day) => !findCyclePeriod(periods, day),
+  );
+  return [...new Set([...payDays, ...monthStartDays])].sort((first, second) => first - second);
 }
 
-/** Lists adjusted pay days, extrapolated before the first pay and through a pause. */
-function listSourceBoundaries({ periods }: CycleSource, range: DayRange): number[] {
-  return periods.flatMap((period, index) => {
-    const { adjustment, firstDay } = period.schedule;
-    const extrapolatedPeriod = {
-      ...period,
-      startDay: index === 0 ? -Infinity : period.startDay,
-      schedule: {
-        ...period.schedule,
-        firstDay: index === 0 ? -Infinity : firstDay,
-        lastDay: Infinity,
-      },
-    };
-    return listUnadjustedDays(extrapolatedPeriod, toUnadjustedRange(range, adjustment)).map((day) =>
-      adjustToBusinessDay(day, adjustment),
-    );
-  });
+/** Lists adjusted pay days. A source's first terms are extrapolated before their first pay. */
+function listPayDays(period: CyclePeriod, range: DayRange): number[] {
+  const { recurrence, adjustment, firstDay } = period.schedule;
+  const { startDay, endDay } = toUnadjustedRange(
+    { startDay: Math.max(range.startDay, period.startDay), endDay: range.endDay },
+    adjustment,
+  );
+  const isFirstPeriod = period.startDay === -Infinity;
+  return listRecurrenceDays(
+    recurrence,
+    isFirstPeriod ? startDay : Math.max(startDay, firstDay),
+    endDay,
+  )
+    .filter((day) => isCycleStart(period, day))
+    .map((day) => adjustToBusinessDay(day, adjustment));
+}
+
+/** A cycle that began under these terms keeps its start, even if later terms take over its pay. */
+function isCycleStart(period: CyclePeriod, unadjustedDay: number): boolean {
+  const hasBegun = adjustToBusinessDay(unadjustedDay, period.schedule.adjustment) <= period.endDay;
+  const assignedIndex = period.reassignedDays.get(unadjustedDay);
+  if (assignedIndex === undefined) {
+    return unadjustedDay >= period.startDay && (hasBegun || unadjustedDay <= period.endDay);
+  }
+  return hasBegun ? assignedIndex >= period.versionIndex : assignedIndex === period.versionIndex;
 }

@@ -19,7 +19,7 @@ export function listShifts(budgetData: BudgetData, range: DateRange): Shift[] {
   return [...indexPaySources(budgetData).values()]
     .flatMap((source) => {
       const leaveRanges = listLeaveRanges(budgetData.leavePeriods, source.id, range);
-      return listSourceShifts(source, toDayRange(range)).map(
+      return listSourceShifts(source.periods, toDayRange(range)).map(
         ({ day, ratePerShift, blockIndex }) => ({
           date: fromDayNumber(day),
           sourceId: source.id,
@@ -33,10 +33,10 @@ export function listShifts(budgetData: BudgetData, range: DateRange): Shift[] {
 }
 
 /** A shift has the pattern and rate in force on the day it is worked, whichever pay covers it. */
-export function listSourceShifts(source: PaySource, range: DayRange): PatternShift[] {
+export function listSourceShifts(periods: PaySource["periods"], range: DayRange): PatternShift[] {
   let shifts: PatternShift[] = [];
   let startDay = range.startDay;
-  for (const { terms, lastShiftDay } of source.periods) {
+  for (const { terms, lastShiftDay } of periods) {
     if (terms.frequency !== "roster") {
       continue;
     }

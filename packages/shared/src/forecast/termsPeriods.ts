@@ -15,11 +15,25 @@ export interface TermsPeriod<Terms extends SourceTerms = SourceTerms> extends Da
   reassignedDays: Map<number, number>;
 }
 
+/** Returns undefined unless `fields` are a whole, valid record. */
+export type TermsParser<Terms> = (fields: object) => Terms | undefined;
+
+/** Records are immutable, so each version is validated once and not in every calculation. */
+export function createTermsParser<Terms>(termsSchema: z.ZodType<Terms>): TermsParser<Terms> {
+  const termsByFields = new WeakMap<object, Terms | undefined>();
+  return (fields) => {
+    if (!termsByFields.has(fields)) {
+      termsByFields.set(fields, termsSchema.safeParse(fields).data);
+    }
+    return termsByFields.get(fields);
+  };
+}
+
 /** Lists a source's terms, oldest first. `currentTerms` is undefined for a deleted source. */
 export function listTermsPeriods<Terms extends SourceTerms>(
   currentTerms: Terms | undefined,
   unsortedVersions: readonly ScheduleVersion[],
-  termsSchema: z.ZodType<Terms>,
+  parseTerms: TermsParser<Terms>,
 ): TermsPeriod<Terms>[] {
   const versions = [...unsortedVersions].sort(
     (first, second) =>
@@ -32,10 +46,7 @@ export function listTermsPeriods<Terms extends SourceTerms>(
     const version = versions[versionIndex];
     const previousVersion = versionIndex > 0 ? versions[versionIndex - 1] : undefined;
     if (version) {
-      terms =
-        termsSchema.safeParse(version.fields).data ??
-        termsSchema.safeParse({ ...terms, ...version.fields }).data ??
-        terms;
+      terms = parseTerms(version.fields) ?? parseTerms({ ...terms, ...version.fields }) ?? terms;
     }
     if (terms) {
       periods.push({
@@ -49,7 +60,7 @@ export function listTermsPeriods<Terms extends SourceTerms>(
       });
     }
   }
-  return periods;
+  return periods.reverse();
 }
 
 /** Lists, in ascending order, the unadjusted occurrence days in `range` that `period` governs. */

@@ -1,3 +1,4 @@
+import { isDateInRange } from "../calendar";
 import type { DateRange, Transaction } from "../model";
 import { negateCents } from "../money";
 import { isInRecordedBalance, type Ledger } from "./ledger";
@@ -5,17 +6,14 @@ import { resolveOccurrence } from "./occurrences";
 import type { TransactionEvent } from "./types";
 
 /** Returns the transactions that count in `range`, unsorted. */
-export function collectTransactions(
-  ledger: Ledger,
-  { startDate, endDate }: DateRange,
-): TransactionEvent[] {
+export function collectTransactions(ledger: Ledger, range: DateRange): TransactionEvent[] {
+  const { startDate, endDate } = range;
+  // A linked transaction can count before its own date, but never after it.
   return ledger.budgetData.transactions
-    .filter(
-      ({ date, billOccurrenceId }) =>
-        date >= startDate && (date <= endDate || billOccurrenceId !== null),
-    )
+    .filter(({ date }) => date >= startDate)
+    .filter(({ date, billOccurrenceId }) => date <= endDate || billOccurrenceId !== null)
     .map((transaction) => buildTransactionEvent(ledger, transaction))
-    .filter(({ date }) => date >= startDate && date <= endDate);
+    .filter(({ date }) => isDateInRange(date, range));
 }
 
 function buildTransactionEvent(ledger: Ledger, transaction: Transaction): TransactionEvent {

@@ -43,8 +43,10 @@ export interface BillOverrideInput {
 
 /** Changes one pay's amount, note or date, or marks it received. */
 export function planPayOverride(budgetData: BudgetData, input: PayOverrideInput): RecordChange[] {
-  const { pay, today, amount = pay.overrideAmount, note = pay.note, date = pay.date } = input;
+  const { pay, today, note = pay.note, date = pay.date } = input;
   const isReceived = input.isReceived ?? pay.status === "received";
+  const amountAfterLeave = (pay.overrideAmount ?? pay.baseAmount) - pay.leaveReduction;
+  const { amount = isReceived ? amountAfterLeave : pay.overrideAmount } = input;
   const actualDate = isReceived && date > today ? today : date;
   return buildPayOverrideChanges(budgetData, pay, {
     // A received amount is stored, so that later changes to leave or rates cannot alter it.

@@ -1,5 +1,6 @@
 import { addDays } from "../calendar";
 import { buildLedger } from "../forecast/ledger";
+import { resolveOccurrence } from "../forecast/occurrences";
 import type { SourceTerms } from "../forecast/schedules";
 import {
   applyRecordChanges,
@@ -36,12 +37,18 @@ export function planPastPreservation(
   }
 
   const changedData = applyRecordChanges({ ...budgetData, scheduleVersions: [] }, [change]);
+  const oldLedger = buildLedger(budgetData, today);
+  const newLedger = buildLedger(changedData, today);
+  const occurrenceIds = [oldLedger, newLedger].flatMap((ledger) =>
+    listBoundaryOccurrences(ledger, sourceId).map(({ id }) => id),
+  );
+  const uniqueIds = [...new Set(occurrenceIds)];
   const boundary = computeVersionBoundary({
     today,
     oldTerms,
     newTerms: findTerms(changedData, sourceId),
-    oldOccurrences: listBoundaryOccurrences(buildLedger(budgetData, today), sourceId),
-    newOccurrences: listBoundaryOccurrences(buildLedger(changedData, today), sourceId),
+    oldOccurrences: uniqueIds.flatMap((id) => resolveOccurrence(oldLedger, id) ?? []),
+    newOccurrences: uniqueIds.flatMap((id) => resolveOccurrence(newLedger, id) ?? []),
     earlierVersions,
   });
   const endDate = addDays(today, -1);

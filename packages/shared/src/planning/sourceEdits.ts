@@ -1,4 +1,4 @@
-import { listCycleSources } from "../forecast/cycleSources";
+import { listCyclePeriods } from "../forecast/cyclePeriods";
 import {
   applyRecordChanges,
   buildDeleteChange,
@@ -97,8 +97,10 @@ function planPrimarySource(
   budgetData: BudgetData,
   changes: readonly RecordChange[],
 ): RecordChange[] {
-  const oldPrimaryId = listCycleSources(budgetData)[0]?.id;
-  const sourceIds = listCycleSources(applyRecordChanges(budgetData, changes)).map(({ id }) => id);
+  const oldPrimaryId = listCyclePeriods(budgetData)[0]?.sourceId;
+  const sourceIds = listCyclePeriods(applyRecordChanges(budgetData, changes)).map(
+    ({ sourceId }) => sourceId,
+  );
   const primaryIncomeSourceId = sourceIds.find((id) => id === oldPrimaryId) ?? sourceIds[0] ?? null;
   return primaryIncomeSourceId === budgetData.budget.primaryIncomeSourceId
     ? []

@@ -26,51 +26,47 @@ type VersionBoundary = Pick<ScheduleVersion, "retainedDates" | "releasedDates" |
 
 /** Returns the exceptions to "the old terms govern every unadjusted date before today". */
 export function computeVersionBoundary(transition: Transition): VersionBoundary {
-  const { today, oldTerms, oldOccurrences, newOccurrences } = transition;
-  // Retaining a date that only the new terms have stops them from adding an event to the past.
-  const settledDates = selectDates([...oldOccurrences, ...newOccurrences], (occurrence) =>
-    isSettled(occurrence, today),
-  );
-  const boundary =
+  const { today, oldTerms } = transition;
+  const pendingDays =
     oldTerms.frequency === "roster"
-      ? computeRosterBoundary(transition, oldTerms)
-      : {
-          retainedDates: listBridgingDays(transition).map(fromDayNumber),
-          releasedDates: listReleasedDates(transition),
-          lastShiftDate: null,
-        };
-  const retainedDates = [...settledDates, ...boundary.retainedDates].filter(
-    (date) => date >= today,
-  );
+      ? listOwedPayDays(transition, oldTerms)
+      : listBridgingDays(transition);
+  // Retaining a date that only the new terms have stops them from adding an event to the past.
+  const retainedDates = [...listSettledDates(transition), ...pendingDays.map(fromDayNumber)];
   return {
-    retainedDates: [...new Set(retainedDates)].sort(),
-    releasedDates: [...new Set(boundary.releasedDates)].sort(),
-    lastShiftDate: boundary.lastShiftDate,
+    retainedDates: [...new Set(retainedDates)].filter((date) => date >= today).sort(),
+    releasedDates: [...new Set(listReleasedDates(transition))].sort(),
+    lastShiftDate:
+      oldTerms.frequency === "roster" ? fromDayNumber(getLastShiftDay(transition)) : null,
   };
 }
 
 /** Lists the pending occurrences that a version would govern, but that must follow the change. */
 function listReleasedDates(transition: Transition): IsoDate[] {
   const { today, newTerms, oldOccurrences, newOccurrences, earlierVersions } = transition;
-  const settledDates = selectDates([...oldOccurrences, ...newOccurrences], (occurrence) =>
-    isSettled(occurrence, today),
+  const lastSettledDay = getLastSettledDay(transition);
+  // Removing a roster pay would pass its shifts to the next one, which may already be settled.
+  const owedDates = selectDates(
+    oldOccurrences,
+    ({ frequency, unadjustedDate }) =>
+      frequency === "roster" &&
+      (newTerms !== undefined || toDayNumber(unadjustedDate) < lastSettledDay),
   );
-  const newFirstDate = newTerms && fromDayNumber(buildSchedule(newTerms).firstDay);
+  const fixedDates = [...listSettledDates(transition), ...owedDates];
   const oldDates = selectDates(
     oldOccurrences,
     ({ id, frequency }) =>
       !newTerms?.active || frequency === "once" || newOccurrences.some((other) => other.id === id),
   );
+  const newFirstDate = newTerms && fromDayNumber(buildSchedule(newTerms).firstDay);
   const newDates = selectDates(
     newOccurrences,
     ({ unadjustedDate }) => unadjustedDate < today || unadjustedDate === newFirstDate,
   );
-  return [...oldDates, ...newDates]
-    .filter((date) => !settledDates.includes(date))
-    .filter(
-      (date) =>
-        date < today || earlierVersions.some(({ retainedDates }) => retainedDates.includes(date)),
-    );
+  const retainedDates = earlierVersions.flatMap((version) => version.retainedDates);
+  return [...oldDates, ...newDates].filter(
+    (date) => !fixedDates.includes(date) && (date < today || retainedDates.includes(date)),
+  );
 }
 
 /**
@@ -102,27 +98,32 @@ function listBridgingDays(transition: Transition): number[] {
   return newDay > oldDay + halfInterval ? [oldDay] : [];
 }
 
-/** Shifts that are worked or already paid keep the old terms, and are paid even after a pause. */
-function computeRosterBoundary(
-  transition: Transition,
-  oldTerms: RecordFields<"incomeSource">,
-): VersionBoundary {
-  const { newTerms } = transition;
+/** Lists the pays up to the last settled one or, when the roster stops, up to its last shift's. */
+function listOwedPayDays(transition: Transition, oldTerms: RecordFields<"incomeSource">): number[] {
+  const { today, newTerms } = transition;
   const { recurrence, firstDay } = buildSchedule(oldTerms);
-  const today = toDayNumber(transition.today);
-  const lastSettledDay = getLastSettledDay(transition);
-  const lastShiftDay = Math.max(today - 1, lastSettledDay - oldTerms.payLagDays);
-  const isRosterStopping = newTerms && !(newTerms.active && newTerms.frequency === "roster");
-  const lastPayDay =
-    isRosterStopping && oldTerms.active
-      ? getNextRecurrenceDay(recurrence, Math.max(firstDay, lastShiftDay + oldTerms.payLagDays))
-      : lastSettledDay;
-  const releasedDates = newTerms ? [] : listReleasedDates(transition);
-  return {
-    retainedDates: listRecurrenceDays(recurrence, today, lastPayDay).map(fromDayNumber),
-    releasedDates: releasedDates.filter((date) => toDayNumber(date) > lastSettledDay),
-    lastShiftDate: fromDayNumber(lastShiftDay),
-  };
+  const isStopping =
+    oldTerms.active && newTerms && !(newTerms.active && newTerms.frequency === "roster");
+  const earliestFinalPayDay = Math.max(firstDay, getLastShiftDay(transition) + oldTerms.payLagDays);
+  const lastPayDay = isStopping
+    ? getNextRecurrenceDay(recurrence, earliestFinalPayDay)
+    : getLastSettledDay(transition);
+  return listRecurrenceDays(recurrence, toDayNumber(today), lastPayDay);
+}
+
+/** Shifts that are already worked or already paid keep the old terms. */
+function getLastShiftDay({ oldOccurrences, today }: Transition): number {
+  const paidThroughDates = oldOccurrences
+    .filter((occurrence) => occurrence.eventType === "income")
+    .filter((pay) => isSettled(pay, today))
+    .flatMap((pay) => pay.roster?.coveredDates?.endDate ?? []);
+  return Math.max(toDayNumber(today) - 1, ...paidThroughDates.map(toDayNumber));
+}
+
+function listSettledDates({ oldOccurrences, newOccurrences, today }: Transition): IsoDate[] {
+  return selectDates([...oldOccurrences, ...newOccurrences], (occurrence) =>
+    isSettled(occurrence, today),
+  );
 }
 
 function getLastSettledDay({ oldOccurrences, today }: Transition): number {
