@@ -19,7 +19,7 @@ export type { ProjectedLow } from "./projectedLow";
 export { getFirstBalance, getLatestBalance, type RecordedBalance } from "./recordedBalances";
 export { countPatternDays, listRosterBlocks } from "./rosterPattern";
 export * from "./safeToSpend";
-export { listScheduleDates } from "./schedules";
+export { listScheduleDates, type SourceTerms } from "./schedules";
 export { listSetAsideStates, type SetAsideState } from "./setAsideStates";
 export { listShifts, type Shift } from "./shifts";
 export * from "./timeline";

@@ -1,3 +1,4 @@
+export { backdateSchedule } from "./backdating";
 export {
   computeBalanceDifference,
   listBalanceChecklist,
@@ -15,6 +16,7 @@ export {
 } from "./overrides";
 export type { OrphanedOverrideAction } from "./relinking";
 export * from "./reservations";
+export type { SourceFields } from "./sourceChange";
 export * from "./sourceEdits";
 export { hasPastOccurrences } from "./sourceHistory";
 export * from "./transactionSave";

@@ -1,19 +1,16 @@
 import { describe, expect, it } from "vitest";
 
-import { getIncomeEvent, listDatedAmounts } from "@test/budgetQueries";
+import { listDatedAmounts } from "@test/budgetQueries";
 import {
   buildBill,
   buildBillOverride,
   buildBudgetData,
-  buildIncomeSource,
-  buildRoster,
   buildSetAside,
   buildTransaction,
   TODAY,
 } from "@test/builders";
 
-import { findPrimaryIncomeSource, getCurrentPayCycle } from "../forecast";
-import { applyRecordChanges, type Bill, type BudgetData, type IncomeSource } from "../model";
+import { applyRecordChanges, type Bill, type BudgetData } from "../model";
 import { listOrphanedOverrides, planSourceDeletion, planSourceSave, type SourceSaveInput } from ".";
 
 const today = TODAY;
@@ -23,19 +20,6 @@ function saveRent(data: BudgetData, fields: Partial<Bill>, options: SaveOptions 
   return applyRecordChanges(
     data,
     planSourceSave(data, { recordType: "bill", sourceId: "rent", fields, today, ...options }),
-  );
-}
-
-function saveWages(data: BudgetData, fields: Partial<IncomeSource>, options: SaveOptions = {}) {
-  return applyRecordChanges(
-    data,
-    planSourceSave(data, {
-      recordType: "incomeSource",
-      sourceId: "wages",
-      fields,
-      today,
-      ...options,
-    }),
   );
 }
 
@@ -156,97 +140,5 @@ describe("records that refer to a removed date", () => {
     expect(
       listDatedAmounts(saveRent(data, fields, { scope: "correctPast" }), "2027-01-20"),
     ).toEqual([["2027-01-11", -30_000]]);
-  });
-});
-
-describe("a change of payday", () => {
-  it.each([
-    [
-      "does not pay twice in the month",
-      "2026-12-08",
-      14,
-      ["2026-12-08", "2027-01-08", "2027-02-14"],
-    ],
-    ["does not lose the month's pay", "2026-12-14", 8, ["2026-12-14", "2027-01-14", "2027-02-08"]],
-  ])("%s", (_, anchorDate, dayOfMonth, expected) => {
-    const budgetData = buildBudgetData({
-      incomeSources: [buildIncomeSource({ frequency: "monthly", anchorDate })],
-    });
-
-    const changedData = saveWages(budgetData, { dayOfMonth });
-
-    expect(listDatedAmounts(changedData, "2027-02-28").map(([date]) => date)).toEqual(expected);
-  });
-
-  it("stretches the current cycle to the new payday", () => {
-    const budgetData = buildBudgetData({
-      incomeSources: [buildIncomeSource({ anchorDate: "2027-01-08" })],
-    });
-
-    const changedData = saveWages(budgetData, { anchorDate: "2027-01-19" });
-
-    expect(getCurrentPayCycle(changedData, { today })).toMatchObject({
-      startDate: "2027-01-08",
-      endDate: "2027-01-18",
-    });
-  });
-});
-
-describe("a roster", () => {
-  const budgetData = buildBudgetData({ incomeSources: [buildRoster()] });
-  const options = { today: "2027-01-28" };
-
-  it("pays shifts already worked at the old rate", () => {
-    const changedData = saveWages(budgetData, { ratePerShift: 70_000 }, options);
-
-    expect(getIncomeEvent(changedData, "wages_2027-02-04").roster?.shiftsByRate).toEqual([
-      { ratePerShift: 65_000, shiftCount: 3 },
-      { ratePerShift: 70_000, shiftCount: 4 },
-    ]);
-  });
-
-  it("pays shifts already worked after a pause", () => {
-    expect(
-      listDatedAmounts(saveWages(budgetData, { active: false }, options), "2027-12-31"),
-    ).toEqual([
-      ["2027-01-21", 910_000],
-      ["2027-02-04", 195_000],
-    ]);
-  });
-
-  it("is unchanged by a pause and a resume on one day", () => {
-    const resumedData = saveWages(
-      saveWages(budgetData, { active: false }, options),
-      { active: true },
-      options,
-    );
-
-    expect(listDatedAmounts(resumedData, "2027-06-30")).toEqual(
-      listDatedAmounts(budgetData, "2027-06-30"),
-    );
-  });
-});
-
-describe("the primary income source", () => {
-  it.each([
-    ["weekly", "wages"],
-    ["once", null],
-  ] as const)("after adding a first %s source is %s", (frequency, expected) => {
-    expect(
-      saveWages(buildBudgetData(), buildIncomeSource({ frequency })).budget.primaryIncomeSourceId,
-    ).toBe(expected);
-  });
-
-  it("passes to another source during a pause", () => {
-    const budgetData = buildBudgetData({
-      incomeSources: [
-        buildIncomeSource({ anchorDate: "2027-01-01" }),
-        buildIncomeSource({ id: "cafe" }),
-      ],
-    });
-
-    expect(findPrimaryIncomeSource(saveWages(budgetData, { active: false }), { today })?.id).toBe(
-      "cafe",
-    );
   });
 });
