@@ -1,0 +1,32 @@
+import type { Cents } from "@paytide/shared";
+import type { ReactElement } from "react";
+
+import { Column, MoneyText, useFormatAmount } from "@/components/ui";
+
+interface EventAmountProps {
+  amount: Cents;
+  hideSign?: boolean;
+  /** The running balance, shown under the amount. */
+  balance?: Cents;
+}
+
+export function EventAmount({ amount, hideSign, balance }: EventAmountProps): ReactElement {
+  const formatAmount = useFormatAmount();
+  return (
+    <Column align="flex-end">
+      <MoneyText
+        amount={hideSign ? Math.abs(amount) : amount}
+        showPlusSign={!hideSign}
+        color={amount > 0 ? "green" : "text"}
+      />
+      {balance !== undefined && (
+        <MoneyText
+          amount={balance}
+          aria-label={`Balance ${formatAmount(balance)}`}
+          variant="caption"
+          color={balance < 0 ? "red" : "muted"}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,3 @@
+export { CashflowEventRow } from "./CashflowEventRow";
+export { EventAmount } from "./EventAmount";
+export { useEventSheet } from "./useEventSheet";

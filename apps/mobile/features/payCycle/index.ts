@@ -1,0 +1,1 @@
+export { PayCycleScreen } from "./PayCycleScreen";

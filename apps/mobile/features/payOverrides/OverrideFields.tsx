@@ -1,0 +1,103 @@
+import {
+  formatDateFromToday,
+  getLatestBalance,
+  type Cents,
+  type IncomeEvent,
+  type IsoDate,
+} from "@paytide/shared";
+import { useState, type ReactElement } from "react";
+import { useWatch, type UseFormReturn } from "react-hook-form";
+
+import { AmountField, DateField, SwitchInput, TextField } from "@/components/forms";
+import { Badge, Column, Notice, useFormatAmount } from "@/components/ui";
+import { useBudgetData, useToday } from "@/store";
+
+import {
+  listShiftRates,
+  toggleReceived,
+  type OverrideFormInput,
+  type OverrideFormValues,
+} from "./overrideForm";
+import { OverridePreviewCard } from "./OverridePreviewCard";
+import { OverrideShortcuts } from "./OverrideShortcuts";
+import { describeOverrideEffect } from "./overrideText";
+import { useOverridePreview } from "./useOverridePreview";
+
+const USER_EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
+
+interface OverrideFieldsProps {
+  form: UseFormReturn<OverrideFormInput, unknown, OverrideFormValues>;
+  pay: IncomeEvent;
+  previewEndDate?: IsoDate;
+}
+
+export function OverrideFields({ form, pay, previewEndDate }: OverrideFieldsProps): ReactElement {
+  const { control } = form;
+  const budgetData = useBudgetData();
+  const today = useToday();
+  const formatAmount = useFormatAmount();
+  const [isMovingDate, setIsMovingDate] = useState(pay.date !== pay.scheduledDate);
+  const [amount, date, isReceived] = useWatch({ control, name: ["amount", "date", "isReceived"] });
+  const { before, after } = useOverridePreview(pay, { amount, date, isReceived }, previewEndDate);
+
+  const isDateVisible = isMovingDate || isReceived || date !== pay.scheduledDate;
+  const latestBalance = getLatestBalance(budgetData, { today });
+  const effectText = describeOverrideEffect(after.pay, latestBalance, { today, formatAmount });
+
+  function switchReceived(): void {
+    const input = toggleReceived(form.getValues(), { pay, today });
+    form.setValue("isReceived", input.isReceived, USER_EDIT_OPTIONS);
+    form.setValue("amount", input.amount, USER_EDIT_OPTIONS);
+    form.setValue("date", input.date, USER_EDIT_OPTIONS);
+  }
+
+  return (
+    <Column gap="md">
+      <AmountField
+        isLarge
+        control={control}
+        name="amount"
+        label={isReceived ? "Amount paid" : "New amount"}
+        trailing={
+          after.pay.status !== "late" && (
+            <DifferenceBadge difference={after.pay.amount - pay.expectedAmount} />
+          )
+        }
+      />
+      <OverrideShortcuts
+        shiftRates={listShiftRates(budgetData, pay)}
+        amountText={amount}
+        onChangeAmountText={(text) => form.setValue("amount", text, USER_EDIT_OPTIONS)}
+        onMoveDate={isDateVisible ? undefined : () => setIsMovingDate(true)}
+      />
+      {effectText !== null && <Notice tone="amber" icon="info-circle" message={effectText} />}
+      <SwitchInput label="This is what I was paid" value={isReceived} onChange={switchReceived} />
+      {isDateVisible && (
+        <DateField
+          control={control}
+          name="date"
+          label={isReceived ? "Paid on" : "Pay date"}
+          hint={`Scheduled for ${formatDateFromToday(pay.scheduledDate, today)}. Other pays stay where they are.`}
+          initialDate={pay.date}
+          maxDate={isReceived ? today : undefined}
+        />
+      )}
+      <OverridePreviewCard before={before} after={after} />
+      <TextField
+        control={control}
+        name="note"
+        label="Note"
+        placeholder="Overtime, a bonus, a sick day"
+      />
+    </Column>
+  );
+}
+
+function DifferenceBadge({ difference }: { difference: Cents }): ReactElement | null {
+  const formatAmount = useFormatAmount();
+  if (difference === 0) {
+    return null;
+  }
+  const label = formatAmount(difference, { showPlusSign: true });
+  return <Badge label={label} tone={difference > 0 ? "green" : "amber"} />;
+}

@@ -1,0 +1,40 @@
+import { formatDateFromToday } from "@paytide/shared";
+import type { ReactElement } from "react";
+
+import { BalanceChart } from "@/components/charts";
+import { AppText, BeforeAfterRow, Card, Column } from "@/components/ui";
+import { useToday } from "@/store";
+
+import { compareLowestBalances, type PayForecast } from "./overridePreview";
+
+const CHART_HEIGHT = 84;
+
+interface OverridePreviewCardProps {
+  before: PayForecast;
+  after: PayForecast;
+}
+
+export function OverridePreviewCard({ before, after }: OverridePreviewCardProps): ReactElement {
+  const today = useToday();
+  const lowest = compareLowestBalances(before, after);
+  return (
+    <Card>
+      <BalanceChart
+        days={after.days}
+        comparisonDays={before.days}
+        today={today}
+        height={CHART_HEIGHT}
+      />
+      <Column>
+        <BeforeAfterRow
+          label="Lowest balance"
+          before={lowest.before.balance}
+          after={lowest.after.balance}
+        />
+        <AppText variant="caption" color="muted">
+          From this payday on · {formatDateFromToday(lowest.after.date, today)}
+        </AppText>
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,1 @@
+export { PayOverrideSheet } from "./PayOverrideSheet";
