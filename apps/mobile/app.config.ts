@@ -1,6 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 
 const APPLICATION_ID = "au.paytide.app";
+const CAMERA_PERMISSION = "Paytide uses the camera to scan your receipts.";
 const BACKGROUND_COLOR = "#0A1322";
 
 const config: ExpoConfig = {
@@ -38,6 +39,23 @@ const config: ExpoConfig = {
     [
       "expo-splash-screen",
       { image: "./assets/splash-icon.png", imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
+    ],
+    [
+      "expo-camera",
+      {
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "Paytide reads the receipt photos that you choose.",
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+      },
     ],
     ["./plugins/withAsyncStorageSize", { megabytes: 200 }],
   ],

@@ -4,9 +4,13 @@ import { getReactNativePersistence } from "firebase/auth";
 
 import { readEnvironment } from "./constants/env";
 import { createApp } from "./createApp";
+import type { AppServices } from "./services/AppServices";
 import { createDataServices } from "./services/createDataServices";
+import { createDocumentExporter } from "./services/documents/createDocumentExporter";
 import { createFirebaseClient } from "./services/firebase/createFirebaseClient";
+import { createMediaStore } from "./services/media/createMediaStore";
 import { nativeControls } from "./services/nativeControls";
+import { nativePhotoService } from "./services/photos/nativePhotoService";
 
 const environment = readEnvironment();
 
@@ -19,4 +23,12 @@ const firebase = createFirebaseClient(
   getReactNativePersistence(AsyncStorage),
 );
 
-registerRootComponent(createApp({ ...createDataServices(firebase), ...nativeControls }));
+const services: AppServices = {
+  ...createDataServices(firebase),
+  ...nativeControls,
+  documentExporter: createDocumentExporter(),
+  mediaStore: createMediaStore(firebase),
+  photos: nativePhotoService,
+};
+
+registerRootComponent(createApp(services));

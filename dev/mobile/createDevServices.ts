@@ -4,9 +4,16 @@ import { Platform } from "react-native";
 
 import type { AppServices } from "@/services/AppServices";
 import { createDataServices } from "@/services/createDataServices";
+import { createDocumentExporter } from "@/services/documents/createDocumentExporter";
+import { createFirestoreMedia } from "@/services/media/createFirestoreMedia";
+import { createMediaStore } from "@/services/media/createMediaStore";
 import { nativeControls } from "@/services/nativeControls";
+import { nativePhotoService } from "@/services/photos/nativePhotoService";
 
 import { browserControls } from "../fakes/browserControls";
+import { browserDocumentExporter } from "../fakes/browserDocumentExporter";
+import { browserPhotoService } from "../fakes/browserPhotoService";
+import { createMemoryMediaStore } from "../fakes/createMemoryMediaStore";
 import { connectEmulators } from "./connectEmulators";
 
 /** Returns the real services on the emulators, with stand-ins for what Expo Go or a browser lacks. */
@@ -18,5 +25,10 @@ export function createDevServices(): AppServices {
   return {
     ...createDataServices(firebase),
     ...(isBrowser ? browserControls : nativeControls),
+    documentExporter: isBrowser ? browserDocumentExporter : createDocumentExporter(),
+    mediaStore: isBrowser
+      ? createMemoryMediaStore(createFirestoreMedia(firebase))
+      : createMediaStore(firebase),
+    photos: isBrowser ? browserPhotoService : nativePhotoService,
   };
 }

@@ -1,6 +1,6 @@
+import { WAVE_MARK } from "@paytide/shared";
 import sharp from "sharp";
 
-import { WAVE_MARK } from "@/components/brand/waveMark";
 import { colors } from "@/theme/tokens";
 
 interface AssetOptions {

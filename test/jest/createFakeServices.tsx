@@ -1,8 +1,11 @@
 import { BackHandler, TextInput } from "react-native";
 
 import type { DatePickerProps } from "@/services/datePicker/DatePickerProps";
+import { createMemoryMediaStore } from "@dev/fakes/createMemoryMediaStore";
 
+import { createFakePhotoService } from "../fakes/createFakePhotoService";
 import { createSyncServices } from "../fakes/createSyncServices";
+import { FakeDocumentExporter } from "../fakes/FakeDocumentExporter";
 
 function FakeDatePicker({ label, onChange, onClose }: DatePickerProps) {
   function selectDate(date: string) {
@@ -20,5 +23,8 @@ export function createFakeServices(account: FakeAccount = {}) {
     DatePicker: FakeDatePicker,
     SheetTextInput: TextInput,
     backHandler: BackHandler,
+    documentExporter: new FakeDocumentExporter(),
+    mediaStore: createMemoryMediaStore(),
+    photos: createFakePhotoService(),
   };
 }

@@ -4,7 +4,10 @@ import type { BackHandlerStatic, TextInputProps } from "react-native";
 import type { AuthService } from "./auth/AuthService";
 import type { BackendClient } from "./backend/BackendClient";
 import type { DatePickerProps } from "./datePicker/DatePickerProps";
+import type { DocumentExporter } from "./documents/DocumentExporter";
+import type { MediaStore } from "./media/MediaStore";
 import type { NetworkMonitor } from "./network/NetworkMonitor";
+import type { PhotoService } from "./photos/PhotoService";
 import type { KeyValueStorage } from "./storage/KeyValueStorage";
 import type { SyncTransport } from "./sync/SyncTransport";
 
@@ -26,4 +29,8 @@ export interface ControlServices {
 }
 
 /** Everything through which the app reaches the outside. An entry point supplies it. */
-export type AppServices = DataServices & ControlServices;
+export interface AppServices extends DataServices, ControlServices {
+  documentExporter: DocumentExporter;
+  mediaStore: MediaStore;
+  photos: PhotoService;
+}

@@ -1,10 +1,10 @@
+import { WAVE_MARK } from "@paytide/shared";
 import type { ReactElement } from "react";
 import Svg, { Circle, Path } from "react-native-svg";
 
 import { colors } from "@/theme";
 
 import { AppText, Row } from "../ui";
-import { WAVE_MARK } from "./waveMark";
 
 export function Logo({ size }: { size: number }): ReactElement {
   return (

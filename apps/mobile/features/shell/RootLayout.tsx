@@ -10,6 +10,7 @@ import { useEffect, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { MediaSync } from "@/features/media";
 import { useSessionStatus } from "@/store";
 import { colors } from "@/theme";
 
@@ -56,6 +57,7 @@ export function RootLayout(): ReactElement {
       <StatusBar style="light" />
       <AppProviders>
         <RootNavigator />
+        <MediaSync />
       </AppProviders>
       <ToastHost />
       <AppSwitcherCover />
