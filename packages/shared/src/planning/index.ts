@@ -5,6 +5,7 @@ export {
   planBalanceUpdate,
   type BalanceChecklistItem,
 } from "./balanceUpdate";
+export { pickChangedFields } from "./changedFields";
 export * from "./inclusionQuestion";
 export type { OrphanedOccurrence } from "./orphans";
 export {
