@@ -1,19 +1,78 @@
-import { computeSafeToSpend, formatDate } from "@paytide/shared";
-import type { ReactElement } from "react";
+import { computeSafeToSpend, formatDate, getLatestBalance } from "@paytide/shared";
+import { router } from "expo-router";
+import { useMemo, useState, type ReactElement } from "react";
 
-import { AppText, Card, MoneyText, Screen } from "@/components/ui";
+import { IconButton, Notice, Screen, TextButton, useFormatAmount } from "@/components/ui";
+import { describeBalanceAge, isBalanceStale, UpdateBalanceSheet } from "@/features/balance";
+import { useEventSheet } from "@/features/events";
+import { SetAsideTiles, TransferPrompts } from "@/features/setAsides";
+import { FinishSetupCard } from "@/features/setup";
 import { useBudgetData, useToday, useUserSettings } from "@/store";
 
+import { LateEventsSection, NextBillsSection } from "./EventSections";
+import { ExplanationSheet } from "./ExplanationSheet";
+import { listHomeEvents } from "./listHomeEvents";
+import { PayCycleTrack } from "./PayCycleTrack";
+import { SafeToSpendMeter } from "./SafeToSpendMeter";
+
 export function HomeScreen(): ReactElement {
+  const budgetData = useBudgetData();
   const today = useToday();
   const { bufferAmount } = useUserSettings();
-  const { amount, statusLevel } = computeSafeToSpend(useBudgetData(), { today, bufferAmount });
+  const formatAmount = useFormatAmount();
+  const { openEvent, eventSheet } = useEventSheet();
+  const [openSheet, setOpenSheet] = useState<"balance" | "explanation" | null>(null);
+  const safeToSpend = useMemo(
+    () => computeSafeToSpend(budgetData, { today, bufferAmount }),
+    [budgetData, today, bufferAmount],
+  );
+  const { lateEvents, nextBills } = useMemo(
+    () => listHomeEvents(budgetData, today),
+    [budgetData, today],
+  );
+  const latestBalance = useMemo(() => getLatestBalance(budgetData, { today }), [budgetData, today]);
+  const openBalanceSheet = (): void => setOpenSheet("balance");
+  const closeSheet = (): void => setOpenSheet(null);
+
   return (
-    <Screen isTab title={formatDate(today, "longWeekdayDayMonth")}>
-      <Card>
-        <AppText variant="label">Safe to spend</AppText>
-        <MoneyText variant="hero" color={statusLevel} amount={amount} />
-      </Card>
+    <Screen
+      isTab
+      title={formatDate(today, "longWeekdayDayMonth")}
+      subtitle={`Balance ${formatAmount(safeToSpend.accountBalance)} · ${describeBalanceAge(latestBalance, today)}`}
+      actions={
+        <>
+          <TextButton
+            label="Update"
+            accessibilityLabel="Update balance"
+            onPress={openBalanceSheet}
+          />
+          <IconButton
+            icon="plus"
+            label="Add expense"
+            onPress={() => router.navigate("/transaction/new")}
+          />
+        </>
+      }
+    >
+      <SafeToSpendMeter safeToSpend={safeToSpend} onExplain={() => setOpenSheet("explanation")} />
+      {isBalanceStale(latestBalance, today) && (
+        <Notice
+          icon="clock-o"
+          message="It's been a while. Check your balance against the bank to keep this figure right."
+          action={{ label: "Check now", onPress: openBalanceSheet }}
+        />
+      )}
+      <TransferPrompts />
+      <FinishSetupCard />
+      <PayCycleTrack safeToSpend={safeToSpend} />
+      <LateEventsSection events={lateEvents} onOpenEvent={openEvent} />
+      <NextBillsSection events={nextBills} onOpenEvent={openEvent} />
+      <SetAsideTiles />
+      {openSheet === "balance" && <UpdateBalanceSheet onClose={closeSheet} />}
+      {openSheet === "explanation" && (
+        <ExplanationSheet safeToSpend={safeToSpend} onClose={closeSheet} />
+      )}
+      {eventSheet}
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { EditSetAsideScreen as default } from "@/features/setAsides";

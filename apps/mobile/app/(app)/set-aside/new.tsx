@@ -1,0 +1,1 @@
+export { NewSetAsideScreen as default } from "@/features/setAsides";

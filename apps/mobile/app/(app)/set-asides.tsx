@@ -1,0 +1,1 @@
+export { SetAsidesScreen as default } from "@/features/setAsides";

@@ -1,0 +1,57 @@
+import type { BillEvent, CashflowEvent, Occurrence } from "@paytide/shared";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { ItemRow, RowGroup, Section } from "@/components/ui";
+import { CashflowEventRow } from "@/features/events";
+
+interface EventSectionProps<Event> {
+  events: readonly Event[];
+  onOpenEvent: (event: CashflowEvent) => void;
+}
+
+export function LateEventsSection({
+  events,
+  onOpenEvent,
+}: EventSectionProps<Occurrence>): ReactElement | null {
+  return events.length === 0 ? null : (
+    <Section title="Needs a look">
+      <RowGroup>
+        {events.map((event) => (
+          <CashflowEventRow key={event.id} showDate event={event} onPress={onOpenEvent} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function NextBillsSection({
+  events,
+  onOpenEvent,
+}: EventSectionProps<BillEvent>): ReactElement {
+  return (
+    <Section
+      title="Next bills"
+      action={{
+        label: "See all",
+        accessibilityLabel: "See all bills",
+        onPress: () => router.navigate("/bills"),
+      }}
+    >
+      <RowGroup>
+        {events.map((event) => (
+          <CashflowEventRow key={event.id} showDate hideSign event={event} onPress={onOpenEvent} />
+        ))}
+        {events.length === 0 && (
+          <ItemRow
+            hasChevron
+            icon="file-text-o"
+            title="Add a bill"
+            caption="Rent, power, phone or a subscription"
+            onPress={() => router.navigate("/bill/new")}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

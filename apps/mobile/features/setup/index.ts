@@ -1,0 +1,1 @@
+export { FinishSetupCard } from "./FinishSetupCard";
