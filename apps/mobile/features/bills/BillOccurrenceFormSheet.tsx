@@ -24,18 +24,23 @@ const STATUS_OPTIONS = [
 
 interface BillOccurrenceFormSheetProps {
   bill: BillEvent;
+  initialStatus?: BillOccurrenceEdit["status"];
   onClose: () => void;
 }
 
 export function BillOccurrenceFormSheet({
   bill,
+  initialStatus,
   onClose,
 }: BillOccurrenceFormSheetProps): ReactElement {
   const budgetData = useBudgetData();
   const today = useToday();
   const formatAmount = useFormatAmount();
   const saveChanges = useSaveEventChanges();
-  const form = useZodForm(billOccurrenceFormSchema, buildBillOccurrenceFormValues(bill, today));
+  const form = useZodForm(
+    billOccurrenceFormSchema,
+    buildBillOccurrenceFormValues(bill, today, initialStatus),
+  );
   const { control } = form;
   const { field: statusField } = useController({ control, name: "status" });
   const status = statusField.value;

@@ -1,4 +1,4 @@
-import { findOccurrence, formatDateFromToday } from "@paytide/shared";
+import { findOccurrence, formatDateFromToday, type BillOverride } from "@paytide/shared";
 import { useEffect, useMemo, type ReactElement } from "react";
 
 import { getCategoryIcon, ItemRow, MoneyText, Notice, RowGroup, Sheet } from "@/components/ui";
@@ -6,14 +6,20 @@ import { useBudgetData, useToday } from "@/store";
 
 import { BillOccurrenceFormSheet } from "./BillOccurrenceFormSheet";
 
-interface BillOccurrenceSheetProps {
+export interface BillOccurrenceSelection {
   occurrenceId: string;
+  /** The preselected action. */
+  initialStatus?: BillOverride["status"];
+}
+
+interface BillOccurrenceSheetProps extends BillOccurrenceSelection {
   onClose: () => void;
 }
 
 /** Marks one occurrence paid, or skips, moves, re-prices or resets it. Closes if it is deleted. */
 export function BillOccurrenceSheet({
   occurrenceId,
+  initialStatus,
   onClose,
 }: BillOccurrenceSheetProps): ReactElement | null {
   const budgetData = useBudgetData();
@@ -35,7 +41,14 @@ export function BillOccurrenceSheet({
   }
   const transaction = occurrence.linkedTransaction;
   if (transaction === null) {
-    return <BillOccurrenceFormSheet key={occurrenceId} bill={occurrence} onClose={onClose} />;
+    return (
+      <BillOccurrenceFormSheet
+        key={occurrenceId}
+        bill={occurrence}
+        initialStatus={initialStatus}
+        onClose={onClose}
+      />
+    );
   }
   return (
     <Sheet

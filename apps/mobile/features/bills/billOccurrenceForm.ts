@@ -25,10 +25,11 @@ export type BillOccurrenceEdit = z.output<typeof billOccurrenceFormSchema>;
 export function buildBillOccurrenceFormValues(
   bill: BillEvent,
   today: IsoDate,
+  initialStatus?: BillOccurrenceEdit["status"],
 ): BillOccurrenceFormValues {
   const isPaid = bill.status === "paid" || bill.status === "assumedPaid";
   return {
-    status: bill.status === "skipped" ? "skipped" : "paid",
+    status: initialStatus ?? (bill.status === "skipped" ? "skipped" : "paid"),
     amount: formatCentsForInput(bill.fullAmount),
     paidDate: isPaid ? bill.dueDate : today,
     dueDate: bill.status === "paid" ? bill.scheduledDate : bill.dueDate,

@@ -1,2 +1,8 @@
-export { getBillBadge } from "./billBadge";
+export { BillEditorScreen } from "./BillEditorScreen";
+export { BillFields } from "./BillFields";
+export { billFormSchema, buildBillFormValues, type BillFormFields } from "./billForm";
+export { BillListScreen } from "./BillListScreen";
 export { BillOccurrenceSheet } from "./BillOccurrenceSheet";
+export { BillRow } from "./BillRow";
+export { BillScreen } from "./BillScreen";
+export { BillSuggestions } from "./BillSuggestions";

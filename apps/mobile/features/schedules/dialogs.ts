@@ -48,9 +48,17 @@ export const EDIT_SCOPE_DIALOG: ChoiceRequest<EditScope> = {
   ],
 };
 
-export function buildDeletionDialog(name: string): ChoiceRequest<EditScope> {
+export function buildDeletionDialog(name: string, hasHistory: boolean): ChoiceRequest<EditScope> {
+  const title = `Delete ${name}?`;
+  if (!hasHistory) {
+    return {
+      title,
+      message: "It comes out of your forecast.",
+      choices: [{ label: "Delete", value: "fromToday", variant: "destructive" }],
+    };
+  }
   return {
-    title: `Delete ${name}?`,
+    title,
     message:
       "It comes out of your forecast from today. Past payments stay in your balances and reports, unless you delete them too.",
     choices: [

@@ -1,0 +1,1 @@
+export { IncomeEditorScreen as default } from "@/features/income";

@@ -1,0 +1,1 @@
+export { IncomeSourceScreen as default } from "@/features/income";

@@ -1,0 +1,1 @@
+export { IncomeListScreen as default } from "@/features/income";

@@ -1,0 +1,19 @@
+import { formatCount, type BillOverview } from "@paytide/shared";
+import type { ReactElement } from "react";
+
+import { Row, StatCard, useFormatAmount } from "@/components/ui";
+import { AverageWeekCard } from "@/features/schedules";
+
+export function BillTotals({ overview }: { overview: BillOverview }): ReactElement {
+  const formatAmount = useFormatAmount();
+  return (
+    <Row align="stretch">
+      <StatCard
+        label={overview.isPaydayAssumed ? "Due in 30 days" : "Due by payday"}
+        value={formatAmount(overview.dueAmount)}
+        caption={formatCount(overview.dueCount, "payment")}
+      />
+      <AverageWeekCard amounts={overview} />
+    </Row>
+  );
+}

@@ -1,0 +1,37 @@
+import type { IncomeSource } from "@paytide/shared";
+import { useLocalSearchParams } from "expo-router";
+import { useState, type ReactElement } from "react";
+
+import { FormScreen, useZodForm } from "@/components/forms";
+import { MissingSourceScreen, useSaveSource } from "@/features/schedules";
+import { createRecordId, useBudgetData, useToday } from "@/store";
+
+import { IncomeFields } from "./IncomeFields";
+import { buildIncomeFormValues, incomeFormSchema } from "./incomeForm";
+
+/** Edits the income source that the route's `id` names, or adds one when the route has none. */
+export function IncomeEditorScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const source = useBudgetData().incomeSources.find((record) => record.id === id);
+  return id !== undefined && !source ? (
+    <MissingSourceScreen title="Income" />
+  ) : (
+    <IncomeEditor source={source} />
+  );
+}
+
+function IncomeEditor({ source }: { source: IncomeSource | undefined }): ReactElement {
+  const today = useToday();
+  const saveSource = useSaveSource();
+  const [sourceId] = useState(() => source?.id ?? createRecordId());
+  const form = useZodForm(incomeFormSchema, buildIncomeFormValues(source, today));
+  return (
+    <FormScreen
+      title={source ? "Edit income" : "Add income"}
+      form={form}
+      onSubmit={(fields) => saveSource({ recordType: "incomeSource", sourceId, fields })}
+    >
+      <IncomeFields form={form} sourceId={sourceId} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,31 @@
+import { formatDateFromToday, type IncomeFrequency, type IncomeListItem } from "@paytide/shared";
+import type { ReactElement } from "react";
+
+import { ItemRow, type IconName } from "@/components/ui";
+import { describeSchedule, getOccurrenceBadge, OccurrenceAmount } from "@/features/schedules";
+import { useToday } from "@/store";
+
+const ICONS: Partial<Record<IncomeFrequency, IconName>> = {
+  roster: "refresh",
+  once: "file-text-o",
+};
+
+export function IncomeRow({
+  source,
+  next,
+  onPress,
+}: IncomeListItem & { onPress?: () => void }): ReactElement {
+  const today = useToday();
+  const dateText = next && formatDateFromToday(next.date, today);
+  return (
+    <ItemRow
+      title={source.name}
+      caption={[dateText, describeSchedule(source)].filter(Boolean).join(" · ")}
+      icon={ICONS[source.frequency] ?? "briefcase"}
+      iconColor={next ? "accent" : "muted"}
+      badge={next && getOccurrenceBadge(next)}
+      trailing={next && <OccurrenceAmount occurrence={next} />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+export * from "./overviews";
+export * from "./scheduleForm";
+export * from "./scheduleTerms";
+export * from "./sourceOccurrences";
