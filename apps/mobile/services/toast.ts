@@ -10,6 +10,10 @@ export interface ToastContent {
 const SHORT_DURATION_MS = 2_500;
 const LONG_DURATION_MS = 6_000;
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 export function showToast(content: ToastContent): void {
   const needsReadingTime = content.type !== "success" || content.action !== undefined;
   Toast.show({

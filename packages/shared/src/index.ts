@@ -13,6 +13,7 @@ export * from "./planning";
 export * from "./receipts";
 export * from "./reminders";
 export * from "./reports";
+export * from "./schedules";
 export * from "./setAsides";
 export * from "./sharing";
 export * from "./simulations";

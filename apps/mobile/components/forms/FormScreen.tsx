@@ -19,13 +19,19 @@ export function FormScreen<Input extends FieldValues, Output>({
   form,
   onSubmit,
   onSaved = navigateBack,
+  hasUnsavedDefaults,
   submitLabel = "Save",
   children,
   ...screenProps
 }: FormScreenProps<Input, Output>): ReactElement {
   const navigation = useNavigation();
   const confirmDiscard = useDiscardConfirmation();
-  const { submitForm, hasUnsavedInput } = useFormSubmit({ form, onSubmit, onSaved });
+  const { submitForm, hasUnsavedInput } = useFormSubmit({
+    form,
+    onSubmit,
+    onSaved,
+    hasUnsavedDefaults,
+  });
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
     if (await confirmDiscard()) {

@@ -6,6 +6,8 @@ export interface FormSubmitOptions<Input extends FieldValues, Output> {
   /** Resolves to whether the values were saved. After false, the form stays open with its input. */
   onSubmit: (values: Output) => Promise<boolean>;
   onSaved?: () => void;
+  /** True when the form opens with input that is not saved anywhere, such as a scan. */
+  hasUnsavedDefaults?: boolean;
 }
 
 interface FormSubmission {
@@ -18,6 +20,7 @@ export function useFormSubmit<Input extends FieldValues, Output>({
   form,
   onSubmit,
   onSaved,
+  hasUnsavedDefaults = false,
 }: FormSubmitOptions<Input, Output>): FormSubmission {
   const isLockedRef = useRef(false);
   const [isSaved, setIsSaved] = useState(false);
@@ -46,5 +49,8 @@ export function useFormSubmit<Input extends FieldValues, Output>({
     }
   }
 
-  return { submitForm, hasUnsavedInput: form.formState.isDirty && !isSaved };
+  return {
+    submitForm,
+    hasUnsavedInput: (form.formState.isDirty || hasUnsavedDefaults) && !isSaved,
+  };
 }

@@ -16,6 +16,7 @@ import {
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { hideToast } from "@/services/toast";
 import { colors, radius, spacing } from "@/theme";
 
 import { AppText } from "./AppText";
@@ -56,6 +57,7 @@ export function Sheet({
 
   useEffect(() => {
     Keyboard.dismiss();
+    hideToast();
     modalRef.current?.present();
     return Keyboard.dismiss;
   }, []);

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 
 import { AppText, Icon, Row, TextButton, type IconName } from "@/components/ui";
-import type { ToastContent } from "@/services/toast";
+import { hideToast, type ToastContent } from "@/services/toast";
 import { colors, radius, spacing, type ColorName } from "@/theme";
 
 /** Clears a tab bar or a form's Save button. */
@@ -27,7 +27,7 @@ function ToastCard({ type, message, action }: ToastContent): ReactElement {
         <TextButton
           label={action.label}
           onPress={() => {
-            Toast.hide();
+            hideToast();
             action.onPress();
           }}
         />
