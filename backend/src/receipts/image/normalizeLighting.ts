@@ -1,3 +1,4 @@
+import { eraseSurroundings } from "./eraseSurroundings";
 import { toGrayscaleImage, toSharp, WHITE, type GrayscaleImage } from "./grayscaleImage";
 
 /** The background grid has about this many cells per side, so a cell is wider than a stroke. */
@@ -13,10 +14,11 @@ const BLACK_FRACTION = 0.05;
  */
 export async function normalizeLighting(image: GrayscaleImage): Promise<GrayscaleImage> {
   const background = await estimateBackground(image);
-  const pixels = image.pixels.map((brightness, index) => {
+  const flatPixels = image.pixels.map((brightness, index) => {
     const paperBrightness = (background.pixels[index] ?? WHITE) * PAPER_REFLECTANCE;
     return brightness >= paperBrightness ? WHITE : (WHITE * brightness) / paperBrightness;
   });
+  const { pixels } = await eraseSurroundings({ ...image, pixels: flatPixels }, background);
 
   const inkPixels = pixels.filter((brightness) => brightness < WHITE * PAPER_REFLECTANCE).sort();
   const blackLevel = inkPixels[Math.floor(inkPixels.length * BLACK_FRACTION)] ?? 0;

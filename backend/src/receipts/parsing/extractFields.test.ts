@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 
 import { extractFields } from "./extractFields";
 
-function toLines(text: string, confidence = 0.95) {
+function toLines(text: string, confidence = 0.85) {
   return text.split("\n").map((line) => ({ text: line, confidence }));
 }
 
@@ -37,6 +37,10 @@ describe("total", () => {
     ["reads whole dollars", "Total $1,200", 120_000],
     ["reads a space as a thousands separator", "Total $1 200.50", 120_050],
     ["reads a refund as negative", "REFUND\nTOTAL -$19.00", -1_900],
+    ["skips a total of included GST", "TOTAL $44.00\nTOTAL GST INCLUDED $4.00", 4_400],
+    ["restores a faded decimal point", "TOTAL    17 50", 1_750],
+    ["reads a subtotal that was paid exactly", "SUBTOTAL 17.50\nEFTPOS 17.50", 1_750],
+    ["is null for an unconfirmed total under a dollar", "Milk 3.55\nTOTAL 0.45", null],
     ["repairs look-alike letters", "T0TAL 1O.5O", 1_050],
     [
       "corrects a misread by the change",
@@ -71,6 +75,7 @@ describe("date", () => {
     ["a due date on the same line", "Due 17/02/2027 Issued 03/02/2027"],
     ["a due date under its heading", "Due date    Invoice date\n17 Feb 2027    3 Feb 2027"],
     ["a billing period", "Period 01/11/2026 - 31/01/2027\n03/02/2027"],
+    ["a payment deadline", "Please pay by 17/02/2027\nServed by Sam 03/02/2027"],
     ["an expiry date", "Voucher expires 01/03/2027\n03/02/2027"],
   ])("skips %s", async (_description, text) => {
     expect(await parseText(text)).toMatchObject({ date: "2027-02-03" });

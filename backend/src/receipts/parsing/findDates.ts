@@ -22,7 +22,7 @@ const DATE_PATTERNS = [
 ].map((pattern) => new RegExp(String.raw`(?<!\d|\d[/.])${pattern}`, "gi"));
 
 const OTHER_DATE_LABEL =
-  /\b(due|exp|expir\w+|valid|until|before|by|period|from|to|next|previous|ends?|received|bsb)\b/i;
+  /\b(due|exp|expir\w+|valid|until|before|period|next|previous|ends?|received|bsb)\b|\b(by|to|from)\W*(\d|$)/i;
 const DATE_LABEL = /date|issued/i;
 const LABEL_BOUNDARY = / {2,}|\d (?=date|issue|invoice)/i;
 const TIME = /\d:\d\d/;

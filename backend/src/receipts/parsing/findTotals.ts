@@ -44,7 +44,9 @@ function scoreTotalLine(
     illegibleTotals.some(
       (text) => FINAL_LABEL_AND_NUMBER.test(text) && !containsDigits(text, totalLine.amount),
     );
-  if (isIntermediate) {
+  // An unconfirmed total under a dollar has usually lost its leading digit.
+  const isTruncated = Math.abs(totalLine.amount) < 100 && repetitions.length === 0;
+  if (isIntermediate || isTruncated) {
     return SUPPORTING_SCORE;
   }
   return totalLine.confidence + (repetitions.length > 0 ? REPETITION_SCORE : 0);
@@ -93,7 +95,10 @@ function findNetPayment(
   }
   const changeLine = lines[lines.indexOf(paymentLine) + 1];
   if (changeLine?.kind !== "change") {
-    return { value: paymentLine.amount, score: SUPPORTING_SCORE };
+    const isExact =
+      lines.some(({ kind, amount }) => kind === "subtotal" && amount === paymentLine.amount) ||
+      illegibleTotals.some((text) => containsDigits(text, paymentLine.amount));
+    return { value: paymentLine.amount, score: isExact ? REPETITION_SCORE : SUPPORTING_SCORE };
   }
   const value = paymentLine.amount - Math.abs(changeLine.amount);
   const isPrinted =

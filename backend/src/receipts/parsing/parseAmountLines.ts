@@ -6,7 +6,10 @@ import { repairDigits } from "./repairDigits";
 /** The first pattern that matches a lower-case label decides its kind. */
 const LABEL_PATTERNS = [
   ["other", /previous|opening|last bill|overdue|late fee|paid after|saving|saved|points|qty|quant/],
-  ["other", /\bex(c[a-z1]*)?\b|before|cash ?out|included in|total includes|(gst|tax) of/],
+  [
+    "other",
+    /\bex(c[a-z1]*)?\b|before|cash ?out|included in|total gst included|total includes|(gst|tax) of/,
+  ],
   ["change", /change/],
   ["subtotal", /su[bhr]\W*[til1][o0u][til1]/],
   ["amountDue", /(amount|amt|total|balance|payment) (now )?(due|owing|payable)|(to|please) pay\b/],
@@ -38,6 +41,7 @@ export interface AmountLine {
 const AMOUNT =
   /(?<![\d.,/])(\d{1,3}(?:,\d{3})+|(?<=\$)\d{1,3}(?: \d{3})+|\d{1,8}) ?[.,] ?(\d{2})(?![\d%]|[./]\d| ?(?:%|CR\b|kg\b))/g;
 const WHOLE_DOLLAR_AMOUNT = /\$(\d{1,3}(?:,\d{3})+|\d{1,2})$/;
+const AMOUNT_WITH_FADED_POINT = /(?<= {2}|\$)(\d{1,4}) (\d\d)$/;
 const MINUS_PREFIX = /(?:^|\s)(?:[-−](?:\$|[A-Z]{2,3})?|\$[-−])$/;
 const TAX_TABLE_HEADING = /(gst|tax) ?(summ|analysis)/i;
 /** The "(incl. $4.10 GST)" of "Total (incl. $4.10 GST) $45.10". */
@@ -49,6 +53,7 @@ export function parseAmountLines(lines: readonly TextLine[]): AmountLine[] {
   return lines.flatMap((line, index) => {
     const text = repairDigits(line.text)
       .replace(PARENTHESIZED_AMOUNT, "")
+      .replace(AMOUNT_WITH_FADED_POINT, "$1.$2")
       .replace(WHOLE_DOLLAR_AMOUNT, "$&.00");
     const [match, nextMatch] = text.matchAll(AMOUNT);
     const parsed = match && parseCents(`${match[1]}.${match[2]}`);
