@@ -1,6 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 
-const APPLICATION_ID = "au.paytide.app";
+import { applicationId } from "./constants/application.json";
+
 const CAMERA_PERMISSION = "Paytide uses the camera to scan your receipts.";
 const BACKGROUND_COLOR = "#0A1322";
 
@@ -8,18 +9,19 @@ const config: ExpoConfig = {
   name: "Paytide",
   slug: "paytide",
   version: "1.0.0",
-  scheme: "paytide",
+  // Google redirects a sign-in only to a reverse-DNS scheme.
+  scheme: ["paytide", applicationId],
   platforms: ["ios", "android"],
   orientation: "portrait",
   userInterfaceStyle: "dark",
   backgroundColor: BACKGROUND_COLOR,
   icon: "./assets/icon.png",
   ios: {
-    bundleIdentifier: APPLICATION_ID,
+    bundleIdentifier: applicationId,
     config: { usesNonExemptEncryption: false },
   },
   android: {
-    package: APPLICATION_ID,
+    package: applicationId,
     // A restored backup would give two phones the same device id and edit queue.
     allowBackup: false,
     adaptiveIcon: {

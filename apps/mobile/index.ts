@@ -8,6 +8,7 @@ import type { AppServices } from "./services/AppServices";
 import { createDataServices } from "./services/createDataServices";
 import { createDocumentExporter } from "./services/documents/createDocumentExporter";
 import { createFirebaseClient } from "./services/firebase/createFirebaseClient";
+import { createOpenIdProvider } from "./services/identity/createOpenIdProvider";
 import { createMediaStore } from "./services/media/createMediaStore";
 import { nativeControls } from "./services/nativeControls";
 import { nativePhotoService } from "./services/photos/nativePhotoService";
@@ -15,11 +16,7 @@ import { nativePhotoService } from "./services/photos/nativePhotoService";
 const environment = readEnvironment();
 
 const firebase = createFirebaseClient(
-  {
-    apiKey: environment.EXPO_PUBLIC_FIREBASE_API_KEY,
-    projectId: environment.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
-    appId: environment.EXPO_PUBLIC_FIREBASE_APP_ID,
-  },
+  environment.firebase,
   getReactNativePersistence(AsyncStorage),
 );
 
@@ -29,6 +26,7 @@ const services: AppServices = {
   documentExporter: createDocumentExporter(),
   mediaStore: createMediaStore(firebase),
   photos: nativePhotoService,
+  identityProvider: environment.openId && createOpenIdProvider(environment.openId),
 };
 
 registerRootComponent(createApp(services));

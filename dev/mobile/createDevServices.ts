@@ -14,6 +14,7 @@ import { browserControls } from "../fakes/browserControls";
 import { browserDocumentExporter } from "../fakes/browserDocumentExporter";
 import { browserPhotoService } from "../fakes/browserPhotoService";
 import { createMemoryMediaStore } from "../fakes/createMemoryMediaStore";
+import { emulatorIdentityProvider } from "../fakes/emulatorIdentityProvider";
 import { connectEmulators } from "./connectEmulators";
 
 /** Returns the real services on the emulators, with stand-ins for what Expo Go or a browser lacks. */
@@ -30,5 +31,6 @@ export function createDevServices(): AppServices {
       ? createMemoryMediaStore(createFirestoreMedia(firebase))
       : createMediaStore(firebase),
     photos: isBrowser ? browserPhotoService : nativePhotoService,
+    identityProvider: emulatorIdentityProvider,
   };
 }

@@ -26,5 +26,6 @@ export function createFakeServices(account: FakeAccount = {}) {
     documentExporter: new FakeDocumentExporter(),
     mediaStore: createMemoryMediaStore(),
     photos: createFakePhotoService(),
+    identityProvider: null,
   };
 }

@@ -5,6 +5,7 @@ import type { AuthService } from "./auth/AuthService";
 import type { BackendClient } from "./backend/BackendClient";
 import type { DatePickerProps } from "./datePicker/DatePickerProps";
 import type { DocumentExporter } from "./documents/DocumentExporter";
+import type { IdentityProvider } from "./identity/IdentityProvider";
 import type { MediaStore } from "./media/MediaStore";
 import type { NetworkMonitor } from "./network/NetworkMonitor";
 import type { PhotoService } from "./photos/PhotoService";
@@ -33,4 +34,6 @@ export interface AppServices extends DataServices, ControlServices {
   documentExporter: DocumentExporter;
   mediaStore: MediaStore;
   photos: PhotoService;
+  /** Null when the build configures none. */
+  identityProvider: IdentityProvider | null;
 }

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { AppText, ItemRow, RowGroup, Screen, Section } from "@/components/ui";
+import { BufferSettingRow } from "@/features/settings";
 import { useBudgetAccess } from "@/store";
 
 import { MENU_GROUPS, type MenuItem } from "./menuGroups";
@@ -23,6 +24,9 @@ function MenuRow({ route, paidFeature, ...rowProps }: MenuItem): ReactElement {
 export function MoreMenuScreen(): ReactElement {
   return (
     <Screen isTab title="More">
+      <RowGroup>
+        <BufferSettingRow />
+      </RowGroup>
       {MENU_GROUPS.map(({ title, items }) => (
         <Section key={title} title={title}>
           <RowGroup>
