@@ -1,0 +1,2 @@
+export { MediaSync } from "./MediaSync";
+export { useMediaUrl } from "./useMediaUrl";
