@@ -79,8 +79,9 @@ test("long names, large amounts, leave and a late invoice", async ({ app, saveSc
   await app.openTab("Forecast");
   await saveScreenshot("forecast-large-amounts");
   await app.pressButton("Override pay on Thu 21 Jan");
-  await app.fillField("New amount", "1234567.89");
   await saveScreenshot("forecast-override-leave");
+  await app.fillField("New amount", "1234567.89");
+  await saveScreenshot("forecast-override-large");
   await app.pressButton("Save");
   await saveScreenshot("forecast-large-cycles");
 

@@ -1,4 +1,4 @@
-import type { CashflowEvent, Cents, IsoDate } from "@paytide/shared";
+import type { CashflowEvent, Cents } from "@paytide/shared";
 import type { ReactElement } from "react";
 
 import { getCategoryIcon, ItemRow, useFormatAmount } from "@/components/ui";

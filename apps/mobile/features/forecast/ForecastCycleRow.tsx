@@ -42,7 +42,11 @@ export function ForecastCycleRow({
         <ItemRow
           title={formatDateRange(cycle, today)}
           badge={badge}
-          caption={`Pay ${incomeText}${cycle.hasOverriddenPay ? " (changed)" : ""} · bills\u00A0${billsText}`}
+          caption={
+            cycle.hasOverriddenPay
+              ? `Pay changed to ${incomeText}\nBills ${billsText}`
+              : `Pay ${incomeText} · bills\u00A0${billsText}`
+          }
           trailing={
             <Column align="flex-end">
               <MoneyText amount={closingBalance} color={closingBalance < 0 ? "red" : "text"} />

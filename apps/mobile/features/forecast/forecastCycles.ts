@@ -1,6 +1,9 @@
 import {
+  addDays,
   findPrimaryIncomeSource,
+  groupBy,
   isDateInRange,
+  listDates,
   listPays,
   summarizePayCycles,
   type BudgetData,
@@ -11,6 +14,9 @@ import {
 } from "@paytide/shared";
 
 import type { BadgeProps } from "@/components/ui";
+
+/** Finds a pay that was moved out of the first or last cycle. */
+const MOVED_PAY_MARGIN_DAYS = 31;
 
 export interface ForecastCycle extends PeriodSummary {
   /** The pay that the row's Override button opens: the primary source's, or else the first. */
@@ -26,14 +32,19 @@ export function listForecastCycles(
   const primarySourceId = findPrimaryIncomeSource(budgetData, { today })?.id;
   const pays = listPays(budgetData, {
     today,
-    startDate: summaries[0]?.startDate ?? today,
-    endDate: summaries.at(-1)?.endDate ?? endDate,
+    startDate: addDays(summaries[0]?.startDate ?? today, -MOVED_PAY_MARGIN_DAYS),
+    endDate: addDays(summaries.at(-1)?.endDate ?? endDate, MOVED_PAY_MARGIN_DAYS),
   });
+  const paysByScheduledDate = groupBy(pays, (pay) => pay.scheduledDate);
+  const paysByDate = groupBy(pays, (pay) => pay.date);
 
   return summaries.map((summary) => {
     // A moved pay can be opened from the cycle that it left, as well as the one that it is in.
-    const scheduledPays = pays.filter((pay) => isDateInRange(pay.scheduledDate, summary));
-    const cyclePays = [...scheduledPays, ...pays.filter((pay) => isDateInRange(pay.date, summary))];
+    const dates = listDates(summary);
+    const cyclePays = [
+      ...dates.flatMap((date) => paysByScheduledDate.get(date) ?? []),
+      ...dates.flatMap((date) => paysByDate.get(date) ?? []),
+    ];
     return {
       ...summary,
       mainPay: cyclePays.find((pay) => pay.sourceId === primarySourceId) ?? cyclePays[0] ?? null,

@@ -49,7 +49,7 @@ function buildLowBalanceNotice(options: NoticeOptions): CycleNotice | null {
     : minBalancePoint;
   const bufferText = `, ${formatAmount(bufferAmount - balance)} short of your ${formatAmount(bufferAmount)} buffer`;
   return {
-    title: `${endsLow ? "Ends" : "Dips"} under ${balance < 0 ? "zero" : "your buffer"}`,
+    title: `${endsLow ? "Ends" : "Dips"} ${balance < 0 ? "below zero" : "under your buffer"}`,
     message: `${formatAmount(balance)} on ${formatDateFromToday(date, today)}${bufferAmount > 0 ? bufferText : ""}.`,
     tone: balance < 0 ? "red" : "amber",
     icon: "exclamation-triangle",
@@ -64,7 +64,7 @@ function listExtraPayNotices(
     .filter(({ payDates }) => payDates.some((date) => isDateInRange(date, summary)))
     .map(({ startDate, name, payDates }) => ({
       title: `${formatDate(startDate, "longMonth")} has an extra pay`,
-      message: `${name} comes in ${payDates.length} times: ${payDates.map((date) => formatDate(date, "dayMonth")).join(", ")}.`,
+      message: `${name}: ${formatDaysOfMonth(payDates)} ${formatDate(startDate, "longMonth")}.`,
       tone: "green",
       icon: "gift",
     }));
@@ -84,4 +84,10 @@ function buildEstimateNotice(
     tone: "neutral",
     icon: "info-circle",
   };
+}
+
+/** Returns "3, 17 and 31" for two or more dates. */
+function formatDaysOfMonth(dates: readonly IsoDate[]): string {
+  const days = dates.map((date) => Number(date.slice(8)));
+  return `${days.slice(0, -1).join(", ")} and ${days.at(-1)}`;
 }

@@ -77,7 +77,7 @@ export function OverrideFields({ form, pay, previewEndDate }: OverrideFieldsProp
           control={control}
           name="date"
           label={isReceived ? "Paid on" : "Pay date"}
-          hint={`Scheduled for ${formatDateFromToday(pay.scheduledDate, today)}. Other pays stay where they are.`}
+          hint={`Scheduled for ${formatDateFromToday(pay.scheduledDate, today)}`}
           initialDate={pay.date}
           maxDate={isReceived ? today : undefined}
         />

@@ -14,17 +14,12 @@ interface OverridePreviewCardProps {
   after: PayForecast;
 }
 
+/** The figure is above the chart, where an open keyboard leaves it visible. */
 export function OverridePreviewCard({ before, after }: OverridePreviewCardProps): ReactElement {
   const today = useToday();
   const lowest = compareLowestBalances(before, after);
   return (
     <Card>
-      <BalanceChart
-        days={after.days}
-        comparisonDays={before.days}
-        today={today}
-        height={CHART_HEIGHT}
-      />
       <Column>
         <BeforeAfterRow
           label="Lowest balance"
@@ -32,9 +27,15 @@ export function OverridePreviewCard({ before, after }: OverridePreviewCardProps)
           after={lowest.after.balance}
         />
         <AppText variant="caption" color="muted">
-          From this payday on · {formatDateFromToday(lowest.after.date, today)}
+          On {formatDateFromToday(lowest.after.date, today)}, counting from this pay
         </AppText>
       </Column>
+      <BalanceChart
+        days={after.days}
+        comparisonDays={before.days}
+        today={today}
+        height={CHART_HEIGHT}
+      />
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { formatCentsForInput, type Cents } from "@paytide/shared";
 import { Fragment, type ReactElement } from "react";
 
-import { Chip, ChipLayout, useFormatAmount } from "@/components/ui";
+import { Chip, ChipLayout, Column, useFormatAmount } from "@/components/ui";
 
 import { adjustAmountText } from "./overrideForm";
 
@@ -20,27 +20,36 @@ export function OverrideShortcuts({
   onMoveDate,
 }: OverrideShortcutsProps): ReactElement {
   const formatAmount = useFormatAmount();
+  const hasSeveralRates = shiftRates.length > 1;
 
-  function describeShift(rate: Cents): string {
-    return shiftRates.length > 1
-      ? `${formatAmount(rate, { hideZeroCents: true })} shift`
-      : "1 shift";
-  }
-
-  function adjustAmount(difference: Cents): void {
-    onChangeAmountText(adjustAmountText(amountText, difference));
+  function renderShiftChips(rate: Cents, label: string): ReactElement {
+    return (
+      <Fragment key={rate}>
+        <Chip
+          label={`− ${label}`}
+          onPress={() => onChangeAmountText(adjustAmountText(amountText, -rate))}
+        />
+        <Chip
+          label={`+ ${label}`}
+          onPress={() => onChangeAmountText(adjustAmountText(amountText, rate))}
+        />
+      </Fragment>
+    );
   }
 
   return (
-    <ChipLayout>
-      {shiftRates.map((rate) => (
-        <Fragment key={rate}>
-          <Chip label={`− ${describeShift(rate)}`} onPress={() => adjustAmount(-rate)} />
-          <Chip label={`+ ${describeShift(rate)}`} onPress={() => adjustAmount(rate)} />
-        </Fragment>
-      ))}
-      <Chip label="No pay" onPress={() => onChangeAmountText(formatCentsForInput(0))} />
-      {onMoveDate && <Chip label="Move date" onPress={onMoveDate} />}
-    </ChipLayout>
+    <Column gap="sm">
+      {hasSeveralRates &&
+        shiftRates.map((rate) => (
+          <ChipLayout key={rate}>
+            {renderShiftChips(rate, `1 shift at ${formatAmount(rate, { hideZeroCents: true })}`)}
+          </ChipLayout>
+        ))}
+      <ChipLayout>
+        {!hasSeveralRates && shiftRates.map((rate) => renderShiftChips(rate, "1 shift"))}
+        <Chip label="No pay" onPress={() => onChangeAmountText(formatCentsForInput(0))} />
+        {onMoveDate && <Chip label="Move date" onPress={onMoveDate} />}
+      </ChipLayout>
+    </Column>
   );
 }
