@@ -8,6 +8,8 @@ import type {
 import { useServices } from "@/services/ServicesProvider";
 import { showToast } from "@/services/toast";
 
+import { ExportLimitError } from "./ExportLimitError";
+
 export type ExportDestination = "share" | "save" | "preview";
 
 interface ExportRequest {
@@ -56,7 +58,9 @@ export function useDocumentExport(): DocumentExport {
       return await runSteps(request);
     } catch (error) {
       console.warn(`Export of format ${request.format} to ${request.destination} failed`, error);
-      showToast({ type: "error", message: getFailureMessage(request) });
+      const message =
+        error instanceof ExportLimitError ? error.message : getFailureMessage(request);
+      showToast({ type: "error", message });
       return null;
     } finally {
       isExportingRef.current = false;

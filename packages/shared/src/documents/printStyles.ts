@@ -1,3 +1,5 @@
+import { GENERAL_INFORMATION_NOTICE } from "../text";
+
 /** An A4 page in points. */
 export const PAGE_LAYOUT = {
   width: 595,
@@ -14,22 +16,28 @@ export const PRINT_COLORS = {
   fill: "#EFF3F9",
 } as const;
 
+// These typefaces have equal-width digits by default. `tabular-nums` would select alternate glyphs,
+// which a PDF reader can fail to copy or search as digits.
+const FONT_FAMILY = "'Helvetica Neue', Roboto, Arial, sans-serif";
+
 const { top, right, bottom, left } = PAGE_LAYOUT.margins;
-const { text, muted, accent, border, fill } = PRINT_COLORS;
+const { text, muted, border, fill } = PRINT_COLORS;
 
 // Android takes its margins from `@page`. iOS ignores that rule and takes expo-print's `margins`.
 const PAGE_STYLES = `
 @page {
   size: A4;
+  font-family: ${FONT_FAMILY};
   margin: ${top}pt ${right}pt ${bottom}pt ${left}pt;
-  @bottom-left { content: "Made with Paytide"; font-size: 7pt; color: ${muted}; }
+  @bottom-left { content: "${GENERAL_INFORMATION_NOTICE}"; font-size: 7pt; color: ${muted}; }
   @bottom-right { content: "Page " counter(page) " of " counter(pages); font-size: 7pt; color: ${muted}; }
 }
 * { box-sizing: border-box; margin: 0; }
 html {
-  font: 8.5pt/1.35 Inter, -apple-system, Roboto, Helvetica, sans-serif;
+  font: 8.5pt/1.35 ${FONT_FAMILY};
   color: ${text};
   overflow-wrap: anywhere;
+  text-rendering: geometricPrecision;
   -webkit-print-color-adjust: exact;
   -webkit-text-size-adjust: none;
 }
@@ -40,6 +48,7 @@ header { display: flex; justify-content: space-between; align-items: center; pad
 .title p { font-size: 11pt; color: ${muted}; }
 .title dl { flex: 0 0 180pt; }
 .title dl div { padding: 1pt 0; border: 0; }
+b { font-weight: 600; }
 h1 { font-size: 19pt; line-height: 1.2; margin-bottom: 3pt; }
 h2 { font-size: 11.5pt; margin-bottom: 4pt; }
 h3 { font-size: 9pt; margin: 12pt 0 4pt; }
@@ -50,6 +59,7 @@ dl div { display: flex; justify-content: space-between; gap: 12pt; padding: 3pt 
 dt { color: ${muted}; flex-shrink: 0; }
 dd { font-weight: 600; text-align: right; }
 .description { color: ${muted}; margin-bottom: 6pt; }
+.legend { margin-top: 6pt; font-size: 7.5pt; color: ${muted}; }
 .muted { color: ${muted}; }
 .columns { display: flex; gap: 24pt; }
 .columns > * { flex: 1; }
@@ -62,12 +72,13 @@ footer { margin-top: 18pt; padding-top: 6pt; border-top: 0.5pt solid ${border}; 
 `;
 
 const TABLE_STYLES = `
-table { width: 100%; table-layout: fixed; border-spacing: 0; font-size: 8pt; }
+table { width: 100%; table-layout: fixed; border-spacing: 0; line-height: 1.25; }
 tr { break-inside: avoid; }
 th, td { padding: 2.75pt 4pt; text-align: left; vertical-align: top; }
 th { font-size: 7.5pt; font-weight: 600; vertical-align: bottom; background: ${fill}; border-bottom: 0.75pt solid ${text}; }
 td { border-bottom: 0.5pt solid ${border}; }
-.numeric { text-align: right; font-variant-numeric: tabular-nums; }
+.compact table { font-size: 7.75pt; }
+.numeric { text-align: right; white-space: nowrap; }
 .total { break-before: avoid; }
 .total td { font-weight: 700; border-bottom: 0.75pt solid ${text}; }
 .block-header { display: none; }

@@ -1,0 +1,1 @@
+export { PastReportsScreen as default } from "@/features/reports";

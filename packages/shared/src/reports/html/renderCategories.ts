@@ -1,0 +1,46 @@
+import { html, renderSection, renderTable, type HtmlContent } from "../../documents";
+import { formatInteger } from "../../money";
+import type { Report, ReportCategory } from "../types";
+import { buildSumColumn } from "./buildSumColumn";
+import { EMPTY_CELL, type Formatters } from "./formatters";
+
+export function renderCategories({ categories }: Report, formatters: Formatters): HtmlContent {
+  const { formatAmount } = formatters;
+  const title = "Spending by category";
+  if (categories.length === 0) {
+    return renderSection({ title, description: "No spending was logged in this range." }, null);
+  }
+  const description =
+    "Logged expenses less refunds. Caps are set per pay cycle and added up here, with a part cycle counted by its days.";
+  return renderSection(
+    { title, description },
+    renderTable(categories, [
+      { heading: "Category", widthPercent: 31, renderCell: (row) => row.category, total: "Total" },
+      {
+        heading: "Entries",
+        widthPercent: 10,
+        isNumeric: true,
+        renderCell: (row) => formatInteger(row.transactionCount),
+      },
+      {
+        heading: "Cap",
+        isNumeric: true,
+        renderCell: ({ rangeCap }) => (rangeCap ? formatAmount(rangeCap.amount) : EMPTY_CELL),
+      },
+      {
+        heading: "Against cap",
+        isNumeric: true,
+        renderCell: (row) => renderCapResult(row, formatters),
+      },
+      buildSumColumn("Spent", categories, (row) => row.spentAmount, formatAmount),
+    ]),
+  );
+}
+
+function renderCapResult({ rangeCap }: ReportCategory, { formatAmount }: Formatters): HtmlContent {
+  if (rangeCap === null) {
+    return EMPTY_CELL;
+  }
+  const amountText = formatAmount(Math.abs(rangeCap.remainingAmount));
+  return rangeCap.remainingAmount < 0 ? html`<b>${amountText} over</b>` : `${amountText} under`;
+}
