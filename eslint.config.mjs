@@ -58,9 +58,9 @@ export default defineConfig(
       "import-x/no-duplicates": "error",
     },
   },
-  // Expo loads config plugins as CommonJS.
+  // Expo loads these files as CommonJS.
   {
-    files: ["apps/mobile/plugins/*.js"],
+    files: ["apps/mobile/plugins/*.js", "dev/mobile/metro.config.js"],
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
   {

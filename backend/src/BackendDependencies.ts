@@ -9,6 +9,8 @@ export interface BackendDependencies {
   auth: Auth;
   firestore: Firestore;
   mailer: Mailer;
+  /** The inbox that receives the contact form. */
+  getSupportEmail: () => string;
   getNow: () => Date;
   /** A function, because parameters and secrets have values only while a request is handled. */
   getReceiptReader: () => ReceiptReader;

@@ -1,3 +1,8 @@
+import { createContactSupport } from "./accounts/contactSupport";
+import { createDeleteAccount } from "./accounts/deleteAccount";
+import { createIssueToken } from "./accounts/issueToken";
+import { createRecordSignIn } from "./accounts/recordSignIn";
+import { createSendSignInCode } from "./accounts/sendSignInCode";
 import type { BackendDependencies } from "./BackendDependencies";
 import type { Callable } from "./callable/defineCallable";
 import { createApplyEdits } from "./functions/applyEdits";
@@ -8,5 +13,10 @@ export function createFunctions(dependencies: BackendDependencies): Record<strin
   return {
     applyEdits: createApplyEdits(dependencies),
     readReceipt: createReadReceipt(dependencies),
+    contactSupport: createContactSupport(dependencies),
+    deleteAccount: createDeleteAccount(dependencies),
+    issueToken: createIssueToken(dependencies),
+    recordSignIn: createRecordSignIn(dependencies),
+    sendSignInCode: createSendSignInCode(dependencies),
   };
 }

@@ -11,6 +11,7 @@ import { createTesseractReader } from "./receipts/tesseractReader";
 import { createVisionReader } from "./receipts/visionReader";
 
 const smtpUrl = defineSecret("SMTP_URL");
+const supportEmail = defineString("SUPPORT_EMAIL", { description: "Receives the contact form" });
 const mailFrom = defineString("MAIL_FROM", { description: "The sender of Paytide's e-mail" });
 const modelBaseUrl = defineString("MODEL_BASE_URL", {
   description: "The base URL of a Chat Completions API",
@@ -32,10 +33,19 @@ function createModelClient(): OpenAI {
   return new OpenAI({ baseURL, apiKey: modelApiKey.value(), timeout: 25_000, maxRetries: 1 });
 }
 
-export const { applyEdits, readReceipt } = createFunctions({
+export const {
+  applyEdits,
+  readReceipt,
+  contactSupport,
+  deleteAccount,
+  issueToken,
+  recordSignIn,
+  sendSignInCode,
+} = createFunctions({
   auth: getAuth(app),
   firestore: getFirestore(app),
   mailer: createSmtpMailer(() => ({ smtpUrl: smtpUrl.value(), fromAddress: mailFrom.value() })),
+  getSupportEmail: () => supportEmail.value(),
   getNow: () => new Date(),
   getReceiptReader: () =>
     visionModel.value()

@@ -14,10 +14,19 @@ const MAIL_LOG_PATH = resolve("../../.cache/dev-mail.jsonl");
 const app = initializeApp();
 const tesseractReader = createTesseractReader();
 
-export const { applyEdits, readReceipt } = createFunctions({
+export const {
+  applyEdits,
+  readReceipt,
+  contactSupport,
+  deleteAccount,
+  issueToken,
+  recordSignIn,
+  sendSignInCode,
+} = createFunctions({
   auth: getAuth(app),
   firestore: getFirestore(app),
   mailer: createDevMailer(MAIL_LOG_PATH),
+  getSupportEmail: () => "support@paytide.test",
   getNow: () => new Date(),
   getReceiptReader: () => tesseractReader,
 });
