@@ -4,8 +4,20 @@ rules_version = '2';
 // and whatever is not allowed here, such as usageCounters, is denied.
 service cloud.firestore {
   match /databases/{database}/documents {
+    // Mirrors requireActiveUser.
+    function isTokenAccepted() {
+      let policyPath = /databases/$(database)/documents/tokenPolicies/$(request.auth.uid);
+      let rejectedTokens = exists(policyPath) ? get(policyPath).data.rejectedTokens : 'none';
+      return rejectedTokens == 'none'
+        || (rejectedTokens == 'unverified' && request.auth.token.email_verified == true);
+    }
+
+    function isSignedIn() {
+      return request.auth != null && isTokenAccepted();
+    }
+
     function isUser(userId) {
-      return request.auth != null && request.auth.uid == userId;
+      return isSignedIn() && request.auth.uid == userId;
     }
 
     function getBudget(budgetId) {
@@ -13,7 +25,7 @@ service cloud.firestore {
     }
 
     function isMember(budget) {
-      return request.auth != null && request.auth.uid in budget.memberIds;
+      return isSignedIn() && request.auth.uid in budget.memberIds;
     }
 
     match /users/{userId} {
@@ -106,7 +118,7 @@ service cloud.firestore {
 
     match /invites/{inviteId} {
       function isInvitee(invite) {
-        return request.auth != null
+        return isSignedIn()
           && request.auth.token.email_verified == true
           && invite.email == request.auth.token.email.lower();
       }

@@ -20,6 +20,9 @@ describe("reads", () => {
     ["budgets/owner/media/revokedPhoto", MEMBERS],
     ["invites/first", ["owner", "invitee"]],
     ["usageCounters/first", []],
+    ["signInCodes/first", []],
+    ["tokenPolicies/owner", []],
+    ["purchases/first", []],
     ["unlisted/first", []],
   ])("allows a get of %s to %j", async (path, expectedRoles) => {
     expect(await listAllowedRoles((database) => database.doc(path).get())).toEqual(expectedRoles);
@@ -33,6 +36,9 @@ describe("reads", () => {
     ["budgets/owner/media", MEMBERS],
     ["invites", []],
     ["usageCounters", []],
+    ["signInCodes", []],
+    ["tokenPolicies", []],
+    ["purchases", []],
   ])("allows a list of %s to %j", async (path, expectedRoles) => {
     expect(await listAllowedRoles((database) => database.collection(path).get())).toEqual(
       expectedRoles,
@@ -65,6 +71,9 @@ describe("reads", () => {
 });
 
 describe.each([
+  ["signInCodes/first", { attemptCount: 0 }],
+  ["tokenPolicies/owner", { rejectedTokens: "none" }],
+  ["purchases/first", { userId: "stranger" }],
   ["users/owner", { tier: "pro" }],
   ["users/owner", { tierExpiresAt: "2099-01-01T00:00:00.000Z" }],
   ["users/owner/chatMessages/first", { text: "Changed" }],

@@ -10,7 +10,7 @@ import { formatTimestamp, mergeEdit } from "@paytide/shared";
 import { Bytes, setLogLevel } from "firebase/firestore";
 import { afterAll, beforeAll, beforeEach, expect } from "vitest";
 
-type Database = ReturnType<RulesTestContext["firestore"]>;
+export type Database = ReturnType<RulesTestContext["firestore"]>;
 
 export const SIGNED_IN_ROLES = ["owner", "member", "revoked", "stranger"];
 export const MEMBERS = ["owner", "member"];
@@ -44,6 +44,9 @@ export const DOCUMENTS = {
   "budgets/owner/media/revokedPhoto": buildMedia("revoked"),
   "invites/first": { budgetId: "owner", email: "invitee@example.com", status: "pending" },
   "usageCounters/first": { count: 10 },
+  "signInCodes/first": { attemptCount: 5 },
+  "tokenPolicies/owner": { rejectedTokens: "unverified" },
+  "purchases/first": { userId: "owner" },
   "unlisted/first": { ownerId: "owner" },
 };
 
@@ -57,6 +60,11 @@ export function writeDocuments(documents: Record<string, object>) {
     Object.entries(documents).forEach(([path, data]) => batch.set(database.doc(path), data));
     await batch.commit();
   });
+}
+
+export function getOwnerDatabase({ isVerified }: { isVerified: boolean }) {
+  const claims = { email: "owner@example.com", email_verified: isVerified };
+  return environment.authenticatedContext("owner", claims).firestore();
 }
 
 /** Runs `operation` as each role, and returns the roles that the rules allow. */

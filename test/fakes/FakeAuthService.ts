@@ -3,12 +3,15 @@ import {
   type AuthErrorReason,
   type AuthService,
   type AuthUser,
+  type ProviderCredential,
 } from "@/services/auth/AuthService";
 
+/** A custom token or a provider's ID token is the e-mail address that it proves. */
 export class FakeAuthService implements AuthService {
   user: AuthUser | null = null;
   /** While set, signing in and registering reject with this reason. */
   failureReason: AuthErrorReason | null = null;
+  readonly passwordResetEmails: string[] = [];
   private readonly accountsByEmail = new Map<string, { user: AuthUser; password: string }>();
   private readonly listeners = new Set<(user: AuthUser | null) => void>();
 
@@ -34,6 +37,27 @@ export class FakeAuthService implements AuthService {
       throw new AuthError("invalidCredentials");
     }
     this.setUser(account.user);
+  }
+
+  async signInWithCustomToken(email: string) {
+    this.throwConfiguredFailure();
+    const id = this.accountsByEmail.get(email)?.user.id ?? "newUser";
+    this.setUser({ id, email, isEmailVerified: true });
+  }
+
+  signInWithProvider({ idToken }: ProviderCredential) {
+    return this.signInWithCustomToken(idToken);
+  }
+
+  async reauthenticateWithProvider({ idToken }: ProviderCredential) {
+    if (idToken !== this.user?.email) {
+      throw new AuthError("differentAccount");
+    }
+  }
+
+  async sendPasswordReset(email: string) {
+    this.throwConfiguredFailure();
+    this.passwordResetEmails.push(email);
   }
 
   async register(email: string, password: string) {

@@ -1,4 +1,7 @@
+import type { Firestore } from "firebase-admin/firestore";
 import { HttpsError, type CallableRequest } from "firebase-functions/https";
+
+import { readRejectedTokens, writeTokenPolicy } from "./tokenPolicy";
 
 export interface SignedInUser {
   id: string;
@@ -20,4 +23,21 @@ export function requireUser({ auth }: CallableRequest): SignedInUser {
     isEmailVerified: auth.token.email_verified === true,
     signedInAt: new Date(auth.token.auth_time * 1000),
   };
+}
+
+/** Returns the caller, unless their token is missing or their token policy rejects it. */
+export async function requireActiveUser(
+  firestore: Firestore,
+  context: CallableRequest,
+): Promise<SignedInUser> {
+  const user = requireUser(context);
+  const rejectedTokens = await readRejectedTokens(firestore, user.id);
+  if (rejectedTokens === "all" || (rejectedTokens === "unverified" && !user.isEmailVerified)) {
+    throw new HttpsError("unauthenticated", `The token policy rejects ${rejectedTokens} tokens`);
+  }
+  // The owner's first request locks out whoever registered the address, before it stores anything.
+  if (rejectedTokens === null && user.isEmailVerified) {
+    await writeTokenPolicy(firestore, user.id, { rejectedTokens: "unverified" });
+  }
+  return user;
 }

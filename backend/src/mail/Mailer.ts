@@ -8,6 +8,6 @@ export interface MailMessage {
 }
 
 export interface Mailer {
-  /** Rejects when the mail server does not accept `message`. */
+  /** Rejects when an address is invalid, or the mail server does not accept `message`. */
   sendMail(message: MailMessage): Promise<void>;
 }

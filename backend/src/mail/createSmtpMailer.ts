@@ -1,3 +1,4 @@
+import { emailSchema } from "@paytide/shared";
 import { createTransport } from "nodemailer";
 
 import type { Mailer } from "./Mailer";
@@ -10,11 +11,15 @@ interface SmtpSettings {
 /** `getSettings` runs per message, because a secret has no value while the module loads. */
 export function createSmtpMailer(getSettings: () => SmtpSettings): Mailer {
   return {
-    async sendMail({ to, ...content }) {
+    async sendMail({ to, replyTo, ...content }) {
       const { smtpUrl, fromAddress } = getSettings();
-      // As a string, `to` would be parsed as a list of recipients.
-      const recipient = { name: "", address: to };
-      await createTransport(smtpUrl).sendMail({ ...content, from: fromAddress, to: recipient });
+      await createTransport(smtpUrl).sendMail({
+        ...content,
+        from: fromAddress,
+        // Nodemailer would parse any other text as a list of addresses.
+        to: emailSchema.parse(to),
+        replyTo: emailSchema.optional().parse(replyTo),
+      });
     },
   };
 }

@@ -5,7 +5,7 @@ import * as logger from "firebase-functions/logger";
 import type { BackendDependencies } from "../BackendDependencies";
 import { defineCallable, type Callable } from "../callable/defineCallable";
 import { createRefusal } from "../callable/refusal";
-import { requireUser } from "../callable/requireUser";
+import { requireActiveUser } from "../callable/requireUser";
 import { requireBudgetAccess } from "../database/budgets";
 import { consumeUsage, refundUsage } from "../database/usageCounter";
 import { decodeReceiptImage, ReceiptImageError } from "./image/decodeReceiptImage";
@@ -32,7 +32,7 @@ export function createReadReceipt({ firestore, getNow, getReceiptReader }: Depen
   return defineCallable(
     readReceiptContract,
     async ({ budgetId, imageBase64 }, context) => {
-      const { id: userId } = requireUser(context);
+      const { id: userId } = await requireActiveUser(firestore, context);
       const now = getNow();
       await requireBudgetAccess(firestore, { budgetId, userId, now });
       const image = await decodeUpload(imageBase64);

@@ -1,47 +1,63 @@
-import { emailSchema } from "@paytide/shared";
-import { useMutation } from "@tanstack/react-query";
-import type { ReactElement } from "react";
-import { z } from "zod";
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { Wordmark } from "@/components/brand";
-import { TextField, useZodForm } from "@/components/forms";
-import { Button, Column, Notice, Screen } from "@/components/ui";
+import { useZodForm } from "@/components/forms";
+import { AppText, Column, Row, Screen, SpacedRow, TextButton } from "@/components/ui";
 import { useSessionActions } from "@/store";
+import { spacing } from "@/theme";
 
-const credentialsSchema = z.object({
-  email: emailSchema,
-  password: z.string().min(1, "Enter your password."),
-});
+import { signInFormSchema } from "./authForms";
+import { CredentialsForm } from "./CredentialsForm";
+import { HelpSheet } from "./HelpSheet";
+import { TideIllustration } from "./TideIllustration";
+
+/** On a shorter screen, the illustration would push the Sign in button out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 700;
 
 export function SignInScreen(): ReactElement {
   const { signIn } = useSessionActions();
-  const form = useZodForm(credentialsSchema, { email: "", password: "" });
-  const request = useMutation({
-    mutationFn: ({ email, password }: z.output<typeof credentialsSchema>) =>
-      signIn(email, password),
-  });
+  const { height } = useWindowDimensions();
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const form = useZodForm(signInFormSchema, { email: "", password: "" });
 
   return (
     <Screen>
-      <Column fill gap="lg" justify="center">
-        <Wordmark />
-        <TextField
-          control={form.control}
-          name="email"
-          label="E-mail"
-          inputMode="email"
-          autoCapitalize="none"
+      <Column gap="md" justify="space-between" style={styles.content}>
+        <SpacedRow>
+          <Wordmark />
+          <TextButton label="Need help?" onPress={() => setIsHelpOpen(true)} />
+        </SpacedRow>
+        <Column gap="xs">
+          <AppText variant="title" role="heading">
+            Know what's safe to spend
+          </AppText>
+          <AppText color="secondary">Today, to payday and years ahead.</AppText>
+        </Column>
+        {height >= MIN_ILLUSTRATED_HEIGHT && <TideIllustration />}
+        <CredentialsForm
+          form={form}
+          submitLabel="Sign in"
+          submitCredentials={({ email, password }) =>
+            signIn(email, password).then(() => "signedIn")
+          }
         />
-        <TextField control={form.control} name="password" label="Password" secureTextEntry />
-        {request.isError && (
-          <Notice tone="red" message="We couldn't sign you in. Check your details." />
-        )}
-        <Button
-          label="Sign in"
-          isLoading={request.isPending}
-          onPress={form.handleSubmit((values) => request.mutate(values))}
-        />
+        <Row justify="center" style={styles.registrationLink}>
+          <AppText variant="caption" color="muted">
+            New to Paytide?
+          </AppText>
+          <TextButton label="Create account" onPress={() => router.navigate("/register")} />
+        </Row>
       </Column>
+      {isHelpOpen && (
+        <HelpSheet initialEmail={form.getValues("email")} onClose={() => setIsHelpOpen(false)} />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingTop: spacing.lg },
+  registrationLink: { flexWrap: "wrap", rowGap: 0 },
+});

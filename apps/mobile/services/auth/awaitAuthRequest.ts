@@ -3,18 +3,21 @@ import pTimeout, { TimeoutError } from "p-timeout";
 
 import { AuthError, type AuthErrorReason } from "./AuthService";
 
-const AUTH_TIMEOUT_MS = 15_000;
+export const AUTH_TIMEOUT_MS = 15_000;
 
 const REASONS_BY_CODE: Record<string, AuthErrorReason> = {
   "auth/invalid-credential": "invalidCredentials",
   "auth/user-not-found": "invalidCredentials",
+  // A reason of its own would reveal that the address has an account.
+  "auth/user-disabled": "invalidCredentials",
   "auth/wrong-password": "invalidCredentials",
   "auth/missing-password": "invalidCredentials",
   "auth/invalid-email": "invalidEmail",
   "auth/email-already-in-use": "emailInUse",
   "auth/weak-password": "weakPassword",
   "auth/password-does-not-meet-requirements": "weakPassword",
-  "auth/user-disabled": "accountDisabled",
+  "auth/account-exists-with-different-credential": "providerRefused",
+  "auth/user-mismatch": "differentAccount",
   "auth/too-many-requests": "tooManyAttempts",
   "auth/network-request-failed": "unreachable",
   "auth/timeout": "timeout",

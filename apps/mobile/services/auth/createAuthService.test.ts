@@ -56,6 +56,7 @@ it("forgets the last user on sign-out", async () => {
 
 it.each([
   ["auth/user-not-found", "invalidCredentials"],
+  ["auth/user-disabled", "invalidCredentials"],
   ["auth/wrong-password", "invalidCredentials"],
   ["auth/network-request-failed", "unreachable"],
   ["auth/internal-error", "unknown"],

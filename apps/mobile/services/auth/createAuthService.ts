@@ -1,15 +1,27 @@
 import {
   createUserWithEmailAndPassword,
+  OAuthProvider,
   onIdTokenChanged,
+  reauthenticateWithCredential,
+  sendPasswordResetEmail,
+  signInWithCredential,
+  signInWithCustomToken,
   signInWithEmailAndPassword,
   signOut,
   type Auth,
+  type AuthCredential,
   type User,
 } from "firebase/auth";
 import { z } from "zod";
 
 import type { KeyValueStorage } from "../storage/KeyValueStorage";
-import type { AuthService, AuthUser } from "./AuthService";
+import {
+  AuthError,
+  hasAuthErrorReason,
+  type AuthService,
+  type AuthUser,
+  type ProviderCredential,
+} from "./AuthService";
 import { awaitAuthRequest } from "./awaitAuthRequest";
 
 const LAST_USER_KEY = "paytide:lastUser";
@@ -39,6 +51,19 @@ function logCacheFailure(error: unknown): void {
   console.warn(`Could not access storage key ${LAST_USER_KEY}`, error);
 }
 
+async function submitProviderCredential(
+  { providerId, idToken }: ProviderCredential,
+  sendRequest: (credential: AuthCredential) => Promise<unknown>,
+): Promise<void> {
+  try {
+    await awaitAuthRequest(sendRequest(new OAuthProvider(providerId).credential({ idToken })));
+  } catch (error) {
+    // Firebase has one code for a wrong password and for a rejected provider token.
+    const isRefused = hasAuthErrorReason(error, "invalidCredentials");
+    throw isRefused ? new AuthError("providerRefused", { cause: error }) : error;
+  }
+}
+
 export function createAuthService(auth: Auth, storage: KeyValueStorage): AuthService {
   return {
     observeUser(listener) {
@@ -65,6 +90,33 @@ export function createAuthService(auth: Auth, storage: KeyValueStorage): AuthSer
 
     signInWithPassword: (email, password) =>
       awaitAuthRequest(signInWithEmailAndPassword(auth, email, password)),
+
+    signInWithCustomToken: (customToken) =>
+      awaitAuthRequest(signInWithCustomToken(auth, customToken)),
+
+    signInWithProvider: (providerCredential) =>
+      submitProviderCredential(providerCredential, (credential) =>
+        signInWithCredential(auth, credential),
+      ),
+
+    reauthenticateWithProvider: (providerCredential) =>
+      submitProviderCredential(providerCredential, async (credential) => {
+        await auth.authStateReady();
+        if (!auth.currentUser) {
+          throw new Error("reauthenticateWithProvider was called without a signed-in user");
+        }
+        await reauthenticateWithCredential(auth.currentUser, credential);
+      }),
+
+    async sendPasswordReset(email) {
+      try {
+        await awaitAuthRequest(sendPasswordResetEmail(auth, email));
+      } catch (error) {
+        if (!hasAuthErrorReason(error, "invalidCredentials")) {
+          throw error;
+        }
+      }
+    },
 
     register: (email, password) =>
       awaitAuthRequest(createUserWithEmailAndPassword(auth, email, password)),

@@ -1,1 +1,2 @@
-export {};
+export * from "./accountContracts";
+export * from "./budgetExport";

@@ -1,0 +1,13 @@
+import { recordSignInContract } from "@paytide/shared";
+
+import type { BackendClient } from "@/services/backend/BackendClient";
+
+/**
+ * Tells the server about a sign-in that Firebase handled alone, so that it locks out anyone who
+ * registered the address earlier. After a failure, the user's next request has the same effect.
+ */
+export function recordSignIn(backend: BackendClient): void {
+  backend
+    .callFunction(recordSignInContract, {})
+    .catch((error) => console.warn("Function recordSignIn failed", error));
+}

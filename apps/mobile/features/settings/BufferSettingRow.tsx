@@ -1,0 +1,77 @@
+import { computeSafeToSpend, formatCentsForInput, type Cents } from "@paytide/shared";
+import { useMemo, type ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+import { z } from "zod";
+
+import { AmountField, FormSheet, useZodForm } from "@/components/forms";
+import { optionalAmountTextSchema } from "@/components/forms/formSchemas";
+import { BeforeAfterRow, Card, ChipGroup, MoneyText, useFormatAmount } from "@/components/ui";
+import { useBudgetData, useSaveUserSettings, useToday, useUserSettings } from "@/store";
+
+import { SheetRow } from "./SheetRow";
+
+const SUGGESTED_AMOUNTS = [0, 10_000, 25_000, 50_000];
+
+const bufferFormSchema = z.object({ bufferAmount: optionalAmountTextSchema });
+
+function useSafeToSpendAmount(bufferAmount: Cents): Cents {
+  const budgetData = useBudgetData();
+  const today = useToday();
+  return useMemo(
+    () => computeSafeToSpend(budgetData, { today, bufferAmount }).amount,
+    [budgetData, today, bufferAmount],
+  );
+}
+
+function BufferSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { bufferAmount } = useUserSettings();
+  const saveSettings = useSaveUserSettings();
+  const formatAmount = useFormatAmount();
+  const form = useZodForm(bufferFormSchema, { bufferAmount: formatCentsForInput(bufferAmount) });
+  const typedText = useWatch({ control: form.control, name: "bufferAmount" });
+  const typedAmount = optionalAmountTextSchema.safeParse(typedText).data ?? null;
+  const amountBefore = useSafeToSpendAmount(bufferAmount);
+  const amountAfter = useSafeToSpendAmount(typedAmount ?? bufferAmount);
+
+  function selectAmount(amount: Cents): void {
+    const options = { shouldDirty: true, shouldValidate: true };
+    form.setValue("bufferAmount", formatCentsForInput(amount), options);
+  }
+
+  return (
+    <FormSheet
+      title="Buffer"
+      subtitle="A cushion for surprises. It's never counted as safe to spend."
+      form={form}
+      onSubmit={(values) => saveSettings(values, { successMessage: "Buffer saved" })}
+      onClose={onClose}
+    >
+      <AmountField control={form.control} name="bufferAmount" label="Buffer amount" isLarge />
+      <ChipGroup
+        label="Suggested buffers"
+        options={SUGGESTED_AMOUNTS.map((value) => ({
+          value,
+          label: value === 0 ? "None" : formatAmount(value, { hideZeroCents: true }),
+        }))}
+        value={typedAmount}
+        onChange={selectAmount}
+      />
+      <Card>
+        <BeforeAfterRow label="Safe to spend" before={amountBefore} after={amountAfter} />
+      </Card>
+    </FormSheet>
+  );
+}
+
+export function BufferSettingRow(): ReactElement {
+  const { bufferAmount } = useUserSettings();
+  return (
+    <SheetRow
+      icon="shield"
+      title="Buffer"
+      caption="Kept back for surprises"
+      trailing={<MoneyText amount={bufferAmount} variant="bodyStrong" hideZeroCents />}
+      renderSheet={(closeSheet) => <BufferSheet onClose={closeSheet} />}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { formatCount } from "@paytide/shared";
+import type { ReactElement } from "react";
+
+import { ItemRow, useConfirmation } from "@/components/ui";
+import { showToast } from "@/services/toast";
+import { useSessionActions, useSyncStatus } from "@/store";
+
+const SYNCED_CONFIRMATION = {
+  title: "Sign out?",
+  message: "Your budget is removed from this phone, and comes back when you sign in.",
+  confirmLabel: "Sign out",
+};
+
+export function SignOutRow(): ReactElement {
+  const { signOut } = useSessionActions();
+  const { unsentCount, heldCount } = useSyncStatus();
+  const requestConfirmation = useConfirmation();
+  const localOnlyCount = unsentCount + heldCount;
+
+  async function confirmSignOut(): Promise<void> {
+    const unsentConfirmation = {
+      title: `Lose ${formatCount(localOnlyCount, "unsent change")}?`,
+      message:
+        "Signing out deletes whatever this phone hasn't sent yet. Stay signed in until it has synced.",
+      confirmLabel: "Sign out anyway",
+      cancelLabel: "Stay signed in",
+      isDestructive: true,
+    };
+    if (await requestConfirmation(localOnlyCount > 0 ? unsentConfirmation : SYNCED_CONFIRMATION)) {
+      await signOut().catch(() =>
+        showToast({
+          type: "error",
+          message: "Couldn't finish signing out. Reopen Paytide and try again.",
+        }),
+      );
+    }
+  }
+
+  return <ItemRow icon="sign-out" title="Sign out" onPress={confirmSignOut} />;
+}

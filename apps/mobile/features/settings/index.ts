@@ -1,0 +1,3 @@
+export { BufferSettingRow } from "./BufferSettingRow";
+export { DeleteAccountScreen } from "./DeleteAccountScreen";
+export { SettingsScreen } from "./SettingsScreen";

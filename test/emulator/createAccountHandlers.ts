@@ -1,0 +1,57 @@
+import { randomUUID } from "node:crypto";
+
+import type { CallableRequest } from "firebase-functions/https";
+import { vi } from "vitest";
+
+import { getEmulatorAdmin } from "@dev/seed/emulatorAdmin";
+
+import { createContactSupport } from "../../backend/src/accounts/contactSupport";
+import { createIssueToken } from "../../backend/src/accounts/issueToken";
+import { createSendSignInCode } from "../../backend/src/accounts/sendSignInCode";
+import type { Callable } from "../../backend/src/callable/defineCallable";
+import type { MailMessage } from "../../backend/src/mail/Mailer";
+
+/** Runs the signed-out functions in this process, with a clock, mailbox and caller of their own. */
+export function createAccountHandlers() {
+  let timeMs = Date.parse("2027-01-11T00:00:00Z");
+  const callerAddress = randomUUID();
+  const messages: MailMessage[] = [];
+  const sendMail = vi.fn(async (message: MailMessage) => void messages.push(message));
+  const dependencies = {
+    ...getEmulatorAdmin(),
+    mailer: { sendMail },
+    getNow: () => new Date(timeMs),
+    getSupportEmail: () => "support@example.com",
+  };
+
+  const bindHandler = (callable: Callable) => (data: object) => {
+    const headers = { "x-forwarded-for": `${randomUUID()}, ${callerAddress}` };
+    return callable.run({ data, rawRequest: { headers } } as unknown as CallableRequest);
+  };
+
+  return {
+    messages,
+    sendMail,
+    advanceMinutes: (minuteCount: number) => void (timeMs += minuteCount * 60_000),
+    contactSupport: bindHandler(createContactSupport(dependencies)),
+    issueToken: bindHandler(createIssueToken(dependencies)),
+    sendSignInCode: bindHandler(createSendSignInCode(dependencies)),
+  };
+}
+
+/** Returns "accepted", or the reason for which `request` was refused. */
+export function getOutcome(request: Promise<unknown>): Promise<string> {
+  return request.then(
+    () => "accepted",
+    (error) => error.details?.reason ?? error.reason ?? error.kind ?? error.code,
+  );
+}
+
+/** Runs `sendRequest` `count` times, one after another, and returns each outcome. */
+export async function repeatRequest(count: number, sendRequest: () => Promise<unknown>) {
+  const outcomes: string[] = [];
+  while (outcomes.length < count) {
+    outcomes.push(await getOutcome(sendRequest()));
+  }
+  return outcomes;
+}

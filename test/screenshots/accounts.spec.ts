@@ -1,0 +1,55 @@
+import { buildFifoWorkerAccount } from "@dev/seed/personas";
+
+import { TODAY } from "../builders";
+import { createEmailAddress, TEST_PASSWORD } from "../e2e/support/AppDriver";
+import { test } from "../e2e/support/fixtures";
+
+test("sign-in, help and registration", async ({ app, page, saveScreenshot }) => {
+  await page.goto("/");
+  await app.getField("E-mail").waitFor();
+  await saveScreenshot("auth-sign-in");
+
+  await app.signIn(createEmailAddress());
+  await app.getText(/don't match/).waitFor();
+  await saveScreenshot("auth-refused");
+  await app.pressButton("E-mail me a code");
+  await app.fillField("Code", "48213907");
+  await app.getText("We've sent a code").waitFor();
+  await saveScreenshot("auth-code");
+  await app.pressButton("Close");
+
+  await app.pressButton("Need help?");
+  await saveScreenshot("auth-help");
+  await app.pressButton(/^Contact us/);
+  await saveScreenshot("auth-contact");
+  await app.pressButton("Close");
+
+  await app.pressButton("Create account");
+  await saveScreenshot("auth-register");
+  await app.fillField("E-mail", `a-rather-long-name.${createEmailAddress()}`);
+  await app.fillField("Password", TEST_PASSWORD);
+  await app.pressButton("Create account");
+  await page.waitForURL("**/setup");
+  await page.goto("/settings");
+  await app.getText("Verify your e-mail").waitFor();
+  await saveScreenshot("settings-unverified");
+});
+
+test("settings and account deletion", async ({ app, saveScreenshot }) => {
+  await app.startWithAccount(buildFifoWorkerAccount(TODAY));
+  await app.openFromMore("Settings");
+  await saveScreenshot("settings-top");
+
+  for (const rowTitle of ["Password", "Buffer", "Name", "Currency", "Export"]) {
+    await app.pressButton(new RegExp(`^${rowTitle}`));
+    await saveScreenshot(`settings-${rowTitle.toLowerCase()}`);
+    await app.pressButton("Close");
+  }
+
+  await app.getText(/not financial advice/).scrollIntoViewIfNeeded();
+  await saveScreenshot("settings-bottom");
+  await app.pressButton("Delete account");
+  await saveScreenshot("settings-delete");
+  await app.pressButton("Delete my account");
+  await saveScreenshot("settings-reauthenticate");
+});
