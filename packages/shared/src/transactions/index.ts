@@ -1,1 +1,2 @@
-export {};
+export * from "./groupTransactions";
+export * from "./vendors";

@@ -1,0 +1,1 @@
+export { AddTransactionScreen as default } from "@/features/transactions";

@@ -1,0 +1,62 @@
+import { buildDeleteChange, type Transaction } from "@paytide/shared";
+import { useLocalSearchParams } from "expo-router";
+import { useEffect, useState, type ReactElement } from "react";
+
+import { EmptyState, IconButton, navigateBack, Screen } from "@/components/ui";
+import { useBudgetData, useSaveChanges } from "@/store";
+
+import { TransactionEditor, useEntryForm } from "./TransactionEditor";
+
+const TITLE = "Edit transaction";
+
+interface EditFormProps {
+  transaction: Transaction;
+  onDelete: () => void;
+}
+
+function EditForm({ transaction, onDelete }: EditFormProps): ReactElement {
+  const form = useEntryForm(transaction);
+  return (
+    <TransactionEditor
+      title={TITLE}
+      form={form}
+      transaction={transaction}
+      actions={
+        <IconButton icon="trash-o" label="Delete transaction" color="red" onPress={onDelete} />
+      }
+    />
+  );
+}
+
+export function EditTransactionScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const transaction = useBudgetData().transactions.find((record) => record.id === id);
+  const saveChanges = useSaveChanges();
+  const [isDeleted, setIsDeleted] = useState(false);
+
+  // An effect, so that the form and its guard against unsaved input have unmounted first.
+  useEffect(() => {
+    if (isDeleted) {
+      navigateBack();
+    }
+  }, [isDeleted]);
+
+  async function deleteTransaction(): Promise<void> {
+    const options = { successMessage: "Transaction deleted", canUndo: true };
+    setIsDeleted(await saveChanges([buildDeleteChange("transaction", id)], options));
+  }
+
+  if (transaction) {
+    return <EditForm key={id} transaction={transaction} onDelete={deleteTransaction} />;
+  }
+  return (
+    <Screen title={TITLE}>
+      <EmptyState
+        icon="trash-o"
+        title="This transaction was deleted"
+        message="It no longer counts towards your balance."
+        action={{ label: "Go back", onPress: navigateBack }}
+      />
+    </Screen>
+  );
+}

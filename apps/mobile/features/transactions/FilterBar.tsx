@@ -1,0 +1,91 @@
+import { groupBy, LIMITS } from "@paytide/shared";
+import { useMemo, type ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { TextBox } from "@/components/forms";
+import { Chip, Column, getCategoryIcon, Icon, IconButton } from "@/components/ui";
+import { useBudgetData } from "@/store";
+import { spacing } from "@/theme";
+
+export interface ListFilter {
+  searchText: string;
+  category: string | null;
+}
+
+interface FilterBarProps {
+  filter: ListFilter;
+  onChange: (filter: ListFilter) => void;
+}
+
+/** Returns the categories that have a transaction, most used first. */
+function useUsedCategories(): string[] {
+  const { transactions } = useBudgetData();
+  return useMemo(
+    () =>
+      [...groupBy(transactions, ({ category }) => category)]
+        .sort(([, first], [, second]) => second.length - first.length)
+        .map(([category]) => category),
+    [transactions],
+  );
+}
+
+export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
+  const categories = useUsedCategories();
+  const setSearchText = (searchText: string): void => onChange({ ...filter, searchText });
+
+  return (
+    <Column gap="sm" style={styles.bar}>
+      <View style={styles.inset}>
+        <TextBox
+          label="Search transactions"
+          placeholder="Search vendor or amount"
+          value={filter.searchText}
+          onChangeText={setSearchText}
+          maxLength={LIMITS.maxNameLength}
+          autoCorrect={false}
+          enterKeyHint="search"
+          leading={<Icon name="search" color="muted" />}
+          trailing={
+            filter.searchText !== "" && (
+              <View style={styles.clearButton}>
+                <IconButton
+                  icon="times-circle"
+                  label="Clear search"
+                  color="muted"
+                  hasCircle={false}
+                  onPress={() => setSearchText("")}
+                />
+              </View>
+            )
+          }
+        />
+      </View>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label="Category"
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.inset, styles.chips]}
+      >
+        {[null, ...categories].map((category) => (
+          <Chip
+            key={category ?? ""}
+            role="radio"
+            label={category ?? "All"}
+            icon={category === null ? undefined : getCategoryIcon(category)}
+            isSelected={category === filter.category}
+            onPress={() => onChange({ ...filter, category })}
+          />
+        ))}
+      </ScrollView>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingBottom: spacing.md },
+  inset: { paddingHorizontal: spacing.lg },
+  chips: { gap: spacing.sm - 2 },
+  clearButton: { marginRight: -spacing.md },
+});
