@@ -18,10 +18,6 @@ test("Home and Set-asides of a roster worker", async ({ app, saveScreenshot }) =
   await app.pressButton(/^Safe to spend/);
   await saveScreenshot("home-explanation");
   await app.pressButton("Close");
-  await app.pressButton("Update balance");
-  await app.fillField("Bank balance", "3,042.20");
-  await saveScreenshot("home-update-balance");
-  await app.pressButton("Save");
 
   await app.pressButton("See all set-asides");
   await saveScreenshot("set-asides-full");
@@ -30,6 +26,13 @@ test("Home and Set-asides of a roster worker", async ({ app, saveScreenshot }) =
   await app.pressButton("Close");
   await app.pressButton("Edit Car rego");
   await saveScreenshot("set-asides-edit");
+  await app.pressButton("Back");
+  await app.pressButton("Back");
+
+  await app.pressButton("Update balance");
+  await saveScreenshot("home-update-balance-empty");
+  await app.fillField("Bank balance", "3,042.20");
+  await saveScreenshot("home-update-balance");
 });
 
 test("Home with every prompt, long names and large amounts", async ({ app, saveScreenshot }) => {

@@ -1,5 +1,5 @@
 import { computeBalanceDifference } from "@paytide/shared";
-import type { ReactElement } from "react";
+import { useMemo, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 
 import { signedAmountTextSchema } from "@/components/forms/formSchemas";
@@ -14,21 +14,23 @@ export function BalanceDifference({ form }: Pick<BalanceForm, "form">): ReactEle
   const budgetData = useBudgetData();
   const today = useToday();
   const formatAmount = useFormatAmount();
-  const [amountText, isOverdrawn, selectedEventIds] = useWatch({
+  const [amountText, isOverdrawn] = useWatch({
     control: form.control,
-    name: ["amount", "isOverdrawn", "selectedEventIds"],
+    name: ["amount", "isOverdrawn"],
   });
+  const selectedEventIds = useWatch({ control: form.control, name: "selectedEventIds" });
   const amount = signedAmountTextSchema.safeParse(amountText).data;
-  const { expectedBalance, difference } = computeBalanceDifference(budgetData, {
-    balance: applyOverdrawnSign(amount ?? 0, isOverdrawn),
-    selectedEventIds,
-    today,
-  });
-  const message = `Your pays, bills and expenses add up to ${formatAmount(expectedBalance)}.`;
+  // The expected balance does not depend on the typed one, so a keystroke recomputes no forecast.
+  const { expectedBalance } = useMemo(
+    () => computeBalanceDifference(budgetData, { balance: 0, selectedEventIds, today }),
+    [budgetData, selectedEventIds, today],
+  );
+  const message = `Your records add up to ${formatAmount(expectedBalance)}.`;
 
   if (amount === undefined) {
     return <Notice icon="calculator" title="What Paytide expects" message={message} />;
   }
+  const difference = applyOverdrawnSign(amount, isOverdrawn) - expectedBalance;
   if (difference === 0) {
     return <Notice tone="green" icon="check" title="Matches to the cent" message={message} />;
   }

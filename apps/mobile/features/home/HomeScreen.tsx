@@ -31,6 +31,8 @@ export function HomeScreen(): ReactElement {
     [budgetData, today],
   );
   const latestBalance = useMemo(() => getLatestBalance(budgetData, { today }), [budgetData, today]);
+  // No-break spaces make the age wrap as one phrase.
+  const ageText = describeBalanceAge(latestBalance, today).replace(/ /g, "\u00A0");
   const openBalanceSheet = (): void => setOpenSheet("balance");
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -38,7 +40,7 @@ export function HomeScreen(): ReactElement {
     <Screen
       isTab
       title={formatDate(today, "longWeekdayDayMonth")}
-      subtitle={`Balance ${formatAmount(safeToSpend.accountBalance)} · ${describeBalanceAge(latestBalance, today)}`}
+      subtitle={`Balance ${formatAmount(safeToSpend.accountBalance)} · ${ageText}`}
       actions={
         <>
           <TextButton
@@ -58,7 +60,7 @@ export function HomeScreen(): ReactElement {
       {isBalanceStale(latestBalance, today) && (
         <Notice
           icon="clock-o"
-          message="It's been a while. Check your balance against the bank to keep this figure right."
+          message="Check your balance against the bank to keep this figure right."
           action={{ label: "Check now", onPress: openBalanceSheet }}
         />
       )}

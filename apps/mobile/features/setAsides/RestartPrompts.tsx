@@ -25,7 +25,7 @@ function RestartPrompt({ settled }: { settled: SettledSetAside }): ReactElement 
   return (
     <PromptCard
       icon="refresh"
-      title={`${bill.name} ${bill.status === "skipped" ? "was skipped" : "is paid"}`}
+      title={`${bill.status === "skipped" ? "Skipped" : "Paid"}: ${bill.name}`}
       message={message}
     >
       <Button

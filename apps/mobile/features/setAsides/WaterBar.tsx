@@ -34,7 +34,8 @@ export function WaterBar({ reservation, width, isCompact = false }: WaterBarProp
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // Unlike role="slider", this gives the view the iOS trait that enables the two actions.
+        accessibilityRole="adjustable"
         aria-label={`Put aside for ${setAside.name}`}
         aria-valuetext={`${formatAmount(amount)} of ${formatAmount(setAside.target)}`}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
@@ -54,6 +55,7 @@ const styles = StyleSheet.create({
   bar: { borderRadius: radius.md, backgroundColor: colors.raised, overflow: "hidden" },
   handle: {
     position: "absolute",
+    top: 0,
     alignSelf: "center",
     width: 32,
     height: HANDLE_HEIGHT,

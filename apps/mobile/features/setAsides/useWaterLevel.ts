@@ -13,6 +13,7 @@ export const DRAG_DISTANCE = 156;
 
 /** Shorter than the scroll view's own threshold, so that a drag on the handle wins. */
 const ACTIVATION_DISTANCE = 4;
+const JITTER_DISTANCE = 2;
 const LONG_PRESS_DURATION_MS = 200;
 const LEVEL_TIMING = { duration: 600, easing: Easing.out(Easing.cubic) };
 
@@ -48,7 +49,7 @@ export function useWaterLevel(
         .onUpdate(({ translationY }) => {
           const nextLevel = Math.min(Math.max(startLevel - translationY / DRAG_DISTANCE, 0), 1);
           // A resting finger must not round an exact amount to the nearest step.
-          const isAtStart = Math.abs(translationY) < 1;
+          const isAtStart = Math.abs(translationY) < JITTER_DISTANCE;
           const nextAmount = isAtStart ? saved : getAmountAtLevel(nextLevel, target, step);
           level.set(nextLevel);
           if (nextAmount !== draggedAmount.get()) {
