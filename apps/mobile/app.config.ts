@@ -59,6 +59,7 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    "expo-iap",
     ["./plugins/withAsyncStorageSize", { megabytes: 200 }],
   ],
 };

@@ -5,6 +5,7 @@ import { getReactNativePersistence } from "firebase/auth";
 import { readEnvironment } from "./constants/env";
 import { createApp } from "./createApp";
 import type { AppServices } from "./services/AppServices";
+import { createStoreBilling } from "./services/billing/createStoreBilling";
 import { createDataServices } from "./services/createDataServices";
 import { createDocumentExporter } from "./services/documents/createDocumentExporter";
 import { createFirebaseClient } from "./services/firebase/createFirebaseClient";
@@ -20,13 +21,16 @@ const firebase = createFirebaseClient(
   getReactNativePersistence(AsyncStorage),
 );
 
+const dataServices = createDataServices(firebase);
+
 const services: AppServices = {
-  ...createDataServices(firebase),
+  ...dataServices,
   ...nativeControls,
   documentExporter: createDocumentExporter(),
   mediaStore: createMediaStore(firebase),
   photos: nativePhotoService,
   identityProvider: environment.openId && createOpenIdProvider(environment.openId),
+  billing: createStoreBilling(dataServices.backend, environment.legalUrls),
 };
 
 registerRootComponent(createApp(services));

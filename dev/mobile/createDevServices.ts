@@ -10,6 +10,7 @@ import { createMediaStore } from "@/services/media/createMediaStore";
 import { nativeControls } from "@/services/nativeControls";
 import { nativePhotoService } from "@/services/photos/nativePhotoService";
 
+import { FakeBilling } from "../../test/fakes/FakeBilling";
 import { browserControls } from "../fakes/browserControls";
 import { browserDocumentExporter } from "../fakes/browserDocumentExporter";
 import { browserPhotoService } from "../fakes/browserPhotoService";
@@ -23,8 +24,9 @@ export function createDevServices(): AppServices {
   const firebase = connectEmulators(
     isBrowser ? browserLocalPersistence : getReactNativePersistence(AsyncStorage),
   );
+  const dataServices = createDataServices(firebase);
   return {
-    ...createDataServices(firebase),
+    ...dataServices,
     ...(isBrowser ? browserControls : nativeControls),
     documentExporter: isBrowser ? browserDocumentExporter : createDocumentExporter(),
     mediaStore: isBrowser
@@ -32,5 +34,6 @@ export function createDevServices(): AppServices {
       : createMediaStore(firebase),
     photos: isBrowser ? browserPhotoService : nativePhotoService,
     identityProvider: emulatorIdentityProvider,
+    billing: new FakeBilling(dataServices.backend),
   };
 }

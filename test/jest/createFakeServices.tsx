@@ -5,6 +5,7 @@ import { createMemoryMediaStore } from "@dev/fakes/createMemoryMediaStore";
 
 import { createFakePhotoService } from "../fakes/createFakePhotoService";
 import { createSyncServices } from "../fakes/createSyncServices";
+import { FakeBilling } from "../fakes/FakeBilling";
 import { FakeDocumentExporter } from "../fakes/FakeDocumentExporter";
 
 function FakeDatePicker({ label, onChange, onClose }: DatePickerProps) {
@@ -18,8 +19,9 @@ function FakeDatePicker({ label, onChange, onClose }: DatePickerProps) {
 export type FakeAccount = Parameters<typeof createSyncServices>[0];
 
 export function createFakeServices(account: FakeAccount = {}) {
+  const dataServices = createSyncServices(account);
   return {
-    ...createSyncServices(account),
+    ...dataServices,
     DatePicker: FakeDatePicker,
     SheetTextInput: TextInput,
     backHandler: BackHandler,
@@ -27,5 +29,6 @@ export function createFakeServices(account: FakeAccount = {}) {
     mediaStore: createMemoryMediaStore(),
     photos: createFakePhotoService(),
     identityProvider: null,
+    billing: new FakeBilling(dataServices.backend),
   };
 }

@@ -3,6 +3,7 @@ import type { BackHandlerStatic, TextInputProps } from "react-native";
 
 import type { AuthService } from "./auth/AuthService";
 import type { BackendClient } from "./backend/BackendClient";
+import type { Billing } from "./billing/Billing";
 import type { DatePickerProps } from "./datePicker/DatePickerProps";
 import type { DocumentExporter } from "./documents/DocumentExporter";
 import type { IdentityProvider } from "./identity/IdentityProvider";
@@ -36,4 +37,5 @@ export interface AppServices extends DataServices, ControlServices {
   photos: PhotoService;
   /** Null when the build configures none. */
   identityProvider: IdentityProvider | null;
+  billing: Billing;
 }

@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { FieldValues, UseFormReturn } from "react-hook-form";
 
+import { showToast } from "@/services/toast";
+
 export interface FormSubmitOptions<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;
   /** Resolves to whether the values were saved. After false, the form stays open with its input. */
@@ -13,6 +15,11 @@ export interface FormSubmitOptions<Input extends FieldValues, Output> {
 interface FormSubmission {
   submitForm: () => Promise<void>;
   hasUnsavedInput: boolean;
+}
+
+/** A picker cannot take focus, so its error may be scrolled out of view. */
+function showInvalidFormToast(): void {
+  showToast({ type: "error", message: "Check the fields marked in red." });
 }
 
 /** Validates and submits `form` until one submission succeeds, so a double tap saves once. */
@@ -42,7 +49,7 @@ export function useFormSubmit<Input extends FieldValues, Output>({
     try {
       await form.handleSubmit(async (values) => {
         wasSaved = await onSubmit(values);
-      })();
+      }, showInvalidFormToast)();
     } finally {
       isLockedRef.current = wasSaved;
       setIsSaved(wasSaved);

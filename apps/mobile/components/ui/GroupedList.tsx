@@ -44,7 +44,8 @@ export function GroupedList<Item>(props: GroupedListProps<Item>): ReactElement {
   return (
     <FlashList
       data={entries}
-      getItemType={(entry) => entry.type}
+      // A first row is one point taller, a change that FlashList ignores in a recycled cell.
+      getItemType={(entry) => (entry.type === "item" && entry.isFirst ? "firstItem" : entry.type)}
       keyExtractor={(entry) =>
         entry.type === "heading" ? `heading:${entry.key}` : props.getItemKey(entry.item)
       }

@@ -1,4 +1,9 @@
-import { GENERAL_INFORMATION_NOTICE, hasPaidFeature } from "@paytide/shared";
+import {
+  GENERAL_INFORMATION_NOTICE,
+  getRequiredTier,
+  hasPaidFeature,
+  TIER_LABELS,
+} from "@paytide/shared";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
@@ -10,11 +15,11 @@ import { MENU_GROUPS, type MenuItem } from "./menuGroups";
 
 function MenuRow({ route, paidFeature, ...rowProps }: MenuItem): ReactElement {
   const { tier } = useBudgetAccess();
-  const needsUpgrade = paidFeature !== undefined && !hasPaidFeature(tier, paidFeature.name);
+  const needsUpgrade = paidFeature !== undefined && !hasPaidFeature(tier, paidFeature);
   return (
     <ItemRow
       {...rowProps}
-      badge={needsUpgrade ? { label: paidFeature.tierLabel } : undefined}
+      badge={needsUpgrade ? { label: TIER_LABELS[getRequiredTier(paidFeature)] } : undefined}
       hasChevron
       onPress={() => router.navigate(route)}
     />

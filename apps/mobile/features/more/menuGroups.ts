@@ -7,7 +7,7 @@ export interface MenuItem {
   caption: string;
   icon: IconName;
   route: string;
-  paidFeature?: { name: PaidFeature; tierLabel: string };
+  paidFeature?: PaidFeature;
 }
 
 export const MENU_GROUPS: { title: string; items: MenuItem[] }[] = [
@@ -78,7 +78,7 @@ export const MENU_GROUPS: { title: string; items: MenuItem[] }[] = [
         caption: "Budget with a partner",
         icon: "users",
         route: "/sharing",
-        paidFeature: { name: "sharing", tierLabel: "Pro" },
+        paidFeature: "sharing",
       },
       { title: "Plans", caption: "Free, Plus and Pro", icon: "star", route: "/plans" },
       {

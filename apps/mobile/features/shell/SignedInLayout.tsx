@@ -1,6 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
+import { PurchaseRecovery } from "@/features/plans";
 import { useSessionStatus } from "@/store";
 
 import { FirstSyncScreen } from "./FirstSyncScreen";
@@ -12,6 +13,7 @@ export function SignedInLayout(): ReactElement {
   }
   return (
     <>
+      <PurchaseRecovery />
       <SyncBanner />
       <Stack screenOptions={{ headerShown: false }} />
     </>
