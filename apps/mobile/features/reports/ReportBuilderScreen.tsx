@@ -9,7 +9,7 @@ import {
 import { router } from "expo-router";
 import { useMemo, useState, type ReactElement } from "react";
 
-import { AppText, Card, EmptyState, IconButton, Notice, Screen, Section } from "@/components/ui";
+import { AppText, EmptyState, IconButton, Notice, Screen, Section } from "@/components/ui";
 import { useBudgetData, useToday } from "@/store";
 
 import { CategorySection } from "./CategorySection";
@@ -74,12 +74,10 @@ export function ReportBuilderScreen(): ReactElement {
       <CategorySection categories={summary.categories} />
       <SectionSwitches sections={sections} onChange={setSections} />
       <Section title="For a spreadsheet">
-        <Card>
-          <AppText variant="caption" color="muted">
-            Every pay, bill and expense in this range, with its running balance.
-          </AppText>
-          <ExportButtons format="csv" progress={progress} onExport={exportCsv} />
-        </Card>
+        <AppText variant="caption" color="muted">
+          Every pay, bill and expense in this range, with its running balance.
+        </AppText>
+        <ExportButtons format="csv" progress={progress} onExport={exportCsv} />
       </Section>
     </Screen>
   );

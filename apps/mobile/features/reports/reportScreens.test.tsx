@@ -1,4 +1,4 @@
-import { createMemoryMediaStore } from "@dev/fakes/createMemoryMediaStore";
+import { createMemoryMediaStore, MemoryRemoteMedia } from "@dev/fakes/createMemoryMediaStore";
 import type { SavedReport } from "@paytide/shared";
 import {
   buildBalanceSnapshot,
@@ -22,9 +22,10 @@ const SAVED_REPORT: SavedReport = {
 };
 
 async function renderReports(route = "/reports", reports: SavedReport[] = []) {
+  const remoteMedia = new MemoryRemoteMedia();
   const services = {
     documentExporter: new FakeDocumentExporter(),
-    mediaStore: createMemoryMediaStore(),
+    mediaStore: createMemoryMediaStore(remoteMedia),
   };
   const budgetData = buildBudgetData({
     balanceSnapshots: [buildBalanceSnapshot()],
@@ -33,7 +34,7 @@ async function renderReports(route = "/reports", reports: SavedReport[] = []) {
     reports,
   });
   await renderApp(route, { budgetData, services });
-  return services;
+  return { ...services, remoteMedia };
 }
 
 describe("a new report", () => {
@@ -74,6 +75,22 @@ describe("a new report", () => {
     await pressButton("Past reports");
 
     expect(await screen.findAllByText("Made 11 Jan 2027")).toHaveLength(1);
+  });
+
+  it("stays on the phone when its upload fails", async () => {
+    const { documentExporter, remoteMedia } = await renderReports();
+    jest.spyOn(documentExporter, "printPdf").mockResolvedValueOnce(Buffer.from("original"));
+    remoteMedia.isReachable = false;
+
+    await pressButton("Share");
+    await pressButton("Past reports");
+    await pressButton(/Made 11 Jan 2027/);
+    await pressButton(/Open/);
+
+    expect(documentExporter.exportedFiles[1]).toMatchObject({
+      destination: "preview",
+      text: "original",
+    });
   });
 
   it("leaves no message and no record after a cancelled save", async () => {

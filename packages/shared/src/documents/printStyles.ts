@@ -74,11 +74,11 @@ footer { margin-top: 18pt; padding-top: 6pt; border-top: 0.5pt solid ${border}; 
 const TABLE_STYLES = `
 table { width: 100%; table-layout: fixed; border-spacing: 0; line-height: 1.25; }
 tr { break-inside: avoid; }
-th, td { padding: 2.75pt 4pt; text-align: left; vertical-align: top; }
+th, td { padding: 3.5pt 4pt 2pt; text-align: left; vertical-align: top; }
 th { font-size: 7.5pt; font-weight: 600; vertical-align: bottom; background: ${fill}; border-bottom: 0.75pt solid ${text}; }
 td { border-bottom: 0.5pt solid ${border}; }
 .compact table { font-size: 7.75pt; }
-.numeric { text-align: right; white-space: nowrap; }
+.numeric { padding-left: 1pt; text-align: right; }
 .total { break-before: avoid; }
 .total td { font-weight: 700; border-bottom: 0.75pt solid ${text}; }
 .block-header { display: none; }

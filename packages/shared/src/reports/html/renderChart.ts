@@ -33,7 +33,7 @@ export function renderChart(report: Report, formatters: Formatters): HtmlContent
     >
       <path d="${geometry.areaPath}" fill="${fill}" />
       ${[
-        renderAmountAxis(report, geometry),
+        renderAmountAxis(geometry),
         renderDateAxis(report, geometry, formatters),
         renderBalanceLine(report, geometry),
         renderTodayMarker(report, geometry),
@@ -43,13 +43,10 @@ export function renderChart(report: Report, formatters: Formatters): HtmlContent
   );
 }
 
-function renderAmountAxis(
-  { currencySymbol }: Report,
-  { ticks, getY }: BalanceChartGeometry,
-): HtmlContent {
+function renderAmountAxis({ ticks, getY }: BalanceChartGeometry): HtmlContent {
   return ticks.map((amount) => {
     const y = getY(amount);
-    const label = formatCompactCents(amount, { currencySymbol });
+    const label = formatCompactCents(amount);
     return [
       html`<path d="M0 ${y}H${PLOT.width}" stroke="${amount === 0 ? muted : border}" />`,
       html`<text x="-8" y="${y + 3}" text-anchor="end" fill="${muted}">${label}</text>`,

@@ -26,7 +26,8 @@ const SECTION_RENDERERS: Record<ReportSection, SectionRenderer> = {
 };
 
 export function renderReportHtml(report: Report): string {
-  const formatters = createFormatters(report.currencySymbol);
+  // Only the summary has room for a currency prefix as wide as "AUD".
+  const formatters = createFormatters("$");
   const sections = REPORT_SECTIONS.filter((section) => report.sections.includes(section));
   return renderDocument({
     documentType: "Cashflow report",
@@ -38,7 +39,7 @@ export function renderReportHtml(report: Report): string {
       { label: "Currency", value: "Australian dollars" },
     ],
     body: [
-      renderSummary(report, formatters),
+      renderSummary(report, createFormatters(report.currencySymbol)),
       sections.map((section) => SECTION_RENDERERS[section](report, formatters)),
     ],
     footnote: "These figures come from the account holder's own entries, not from a bank.",
