@@ -1,8 +1,11 @@
+import type { PurchaseProof } from "@paytide/shared";
 import type { Auth } from "firebase-admin/auth";
 import type { Firestore } from "firebase-admin/firestore";
 
+import type { PurchaseVerifier } from "./billing/PurchaseVerifier";
 import type { Mailer } from "./mail/Mailer";
 import type { ReceiptReader } from "./receipts/ReceiptReader";
+import type { InviteLinks } from "./sharing/InviteLinks";
 
 /** Everything through which the functions reach the outside. An entry point supplies it. */
 export interface BackendDependencies {
@@ -11,6 +14,8 @@ export interface BackendDependencies {
   mailer: Mailer;
   /** The inbox that receives the contact form. */
   getSupportEmail: () => string;
+  getPurchaseVerifier: (store: PurchaseProof["store"]) => PurchaseVerifier;
+  getInviteLinks: () => InviteLinks;
   getNow: () => Date;
   /** A function, because parameters and secrets have values only while a request is handled. */
   getReceiptReader: () => ReceiptReader;

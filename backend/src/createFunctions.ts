@@ -1,15 +1,29 @@
+import type { HttpsFunction } from "firebase-functions/https";
+import type { ScheduleFunction } from "firebase-functions/scheduler";
+
 import { createContactSupport } from "./accounts/contactSupport";
 import { createDeleteAccount } from "./accounts/deleteAccount";
 import { createIssueToken } from "./accounts/issueToken";
 import { createRecordSignIn } from "./accounts/recordSignIn";
 import { createSendSignInCode } from "./accounts/sendSignInCode";
 import type { BackendDependencies } from "./BackendDependencies";
+import { createRefreshSubscriptions } from "./billing/refreshSubscriptions";
+import { createVerifyPurchase } from "./billing/verifyPurchase";
 import type { Callable } from "./callable/defineCallable";
 import { createApplyEdits } from "./functions/applyEdits";
 import { createReadReceipt } from "./receipts/readReceipt";
+import { createAnswerInvite } from "./sharing/answerInvite";
+import { createCancelInvite } from "./sharing/cancelInvite";
+import { createInviteMember } from "./sharing/inviteMember";
+import { createListInvites } from "./sharing/listInvites";
+import { createListMembers } from "./sharing/listMembers";
+import { createOpenInvite } from "./sharing/openInvite";
+import { createLeaveBudget, createRevokeMember } from "./sharing/removeMember";
 
 /** Returns each Cloud Function under its contract's name. Both entry points export every key. */
-export function createFunctions(dependencies: BackendDependencies): Record<string, Callable> {
+export function createFunctions(
+  dependencies: BackendDependencies,
+): Record<string, Callable | HttpsFunction | ScheduleFunction> {
   return {
     applyEdits: createApplyEdits(dependencies),
     readReceipt: createReadReceipt(dependencies),
@@ -18,5 +32,15 @@ export function createFunctions(dependencies: BackendDependencies): Record<strin
     issueToken: createIssueToken(dependencies),
     recordSignIn: createRecordSignIn(dependencies),
     sendSignInCode: createSendSignInCode(dependencies),
+    verifyPurchase: createVerifyPurchase(dependencies),
+    refreshSubscriptions: createRefreshSubscriptions(dependencies),
+    inviteMember: createInviteMember(dependencies),
+    answerInvite: createAnswerInvite(dependencies),
+    cancelInvite: createCancelInvite(dependencies),
+    listInvites: createListInvites(dependencies),
+    listMembers: createListMembers(dependencies),
+    openInvite: createOpenInvite(dependencies),
+    revokeMember: createRevokeMember(dependencies),
+    leaveBudget: createLeaveBudget(dependencies),
   };
 }

@@ -2,13 +2,15 @@ import { initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
 import { setGlobalOptions } from "firebase-functions/options";
-import { defineSecret, defineString } from "firebase-functions/params";
+import { defineInt, defineSecret, defineString, projectID } from "firebase-functions/params";
 import OpenAI from "openai";
 
+import { createStoreVerifiers } from "./billing/createStoreVerifiers";
 import { createFunctions } from "./createFunctions";
 import { createSmtpMailer } from "./mail/createSmtpMailer";
 import { createTesseractReader } from "./receipts/tesseractReader";
 import { createVisionReader } from "./receipts/visionReader";
+import { buildInviteLinks } from "./sharing/buildInviteLinks";
 
 const smtpUrl = defineSecret("SMTP_URL");
 const supportEmail = defineString("SUPPORT_EMAIL", { description: "Receives the contact form" });
@@ -21,8 +23,16 @@ const visionModel = defineString("VISION_MODEL", {
   default: "",
   description: "The model that reads receipts. Empty selects Tesseract",
 });
+const applicationId = defineString("APPLICATION_ID", { default: "au.paytide.app" });
+const appleAppId = defineInt("APPLE_APP_ID");
+const appleIssuerId = defineString("APPLE_ISSUER_ID");
+const appleKeyId = defineString("APPLE_KEY_ID");
+const applePrivateKey = defineSecret("APPLE_PRIVATE_KEY");
+const appleRootCertificates = defineString("APPLE_ROOT_CERTIFICATES", {
+  description: "Base64 DER certificates, separated by commas",
+});
 
-setGlobalOptions({ secrets: [smtpUrl, modelApiKey] });
+setGlobalOptions({ secrets: [smtpUrl, modelApiKey, applePrivateKey] });
 
 const app = initializeApp();
 const tesseractReader = createTesseractReader();
@@ -41,11 +51,35 @@ export const {
   issueToken,
   recordSignIn,
   sendSignInCode,
+  verifyPurchase,
+  refreshSubscriptions,
+  inviteMember,
+  answerInvite,
+  cancelInvite,
+  listInvites,
+  listMembers,
+  openInvite,
+  revokeMember,
+  leaveBudget,
 } = createFunctions({
   auth: getAuth(app),
   firestore: getFirestore(app),
   mailer: createSmtpMailer(() => ({ smtpUrl: smtpUrl.value(), fromAddress: mailFrom.value() })),
   getSupportEmail: () => supportEmail.value(),
+  getPurchaseVerifier: createStoreVerifiers(() => ({
+    applicationId: applicationId.value(),
+    appleAppId: appleAppId.value(),
+    appleIssuerId: appleIssuerId.value(),
+    appleKeyId: appleKeyId.value(),
+    applePrivateKey: applePrivateKey.value(),
+    appleRootCertificates: appleRootCertificates.value(),
+  })),
+  getInviteLinks: () =>
+    buildInviteLinks({
+      projectId: projectID.value(),
+      applicationId: applicationId.value(),
+      appleAppId: appleAppId.value(),
+    }),
   getNow: () => new Date(),
   getReceiptReader: () =>
     visionModel.value()

@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
 import { PurchaseRecovery } from "@/features/plans";
+import { InviteObserver } from "@/features/sharing";
 import { useSessionStatus } from "@/store";
 
 import { FirstSyncScreen } from "./FirstSyncScreen";
@@ -14,6 +15,7 @@ export function SignedInLayout(): ReactElement {
   return (
     <>
       <PurchaseRecovery />
+      <InviteObserver />
       <SyncBanner />
       <Stack screenOptions={{ headerShown: false }} />
     </>
