@@ -8,19 +8,22 @@ import {
   ScheduleOptionFields,
   SchedulePreview,
   useSourcePreview,
+  type PreviewOptions,
 } from "@/features/schedules";
 
 import { parseBillDraft, type BillFormFields, type BillFormValues } from "./billForm";
 import { BillPaymentFields } from "./BillPaymentFields";
 
-interface BillFieldsProps {
+interface BillFieldsProps extends Partial<PreviewOptions> {
   form: UseFormReturn<BillFormValues, unknown, BillFormFields>;
-  /** The saved bill that the form edits, so that the preview shows its one-off changes. */
-  sourceId?: string;
 }
 
 /** Every field of a bill, with a preview. It saves nothing. */
-export function BillFields({ form, sourceId = DRAFT_SOURCE_ID }: BillFieldsProps): ReactElement {
+export function BillFields({
+  form,
+  sourceId = DRAFT_SOURCE_ID,
+  effectiveDate,
+}: BillFieldsProps): ReactElement {
   const { control } = form;
   const frequency = useWatch({ control, name: "frequency" });
   return (
@@ -29,12 +32,16 @@ export function BillFields({ form, sourceId = DRAFT_SOURCE_ID }: BillFieldsProps
       <BillPaymentFields control={control} />
       <SelectField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
       {frequency !== "once" && <ScheduleOptionFields frequency={frequency} />}
-      <BillPreview form={form} sourceId={sourceId} />
+      <BillPreview form={form} sourceId={sourceId} effectiveDate={effectiveDate} />
     </FormProvider>
   );
 }
 
-function BillPreview({ form, sourceId }: Required<BillFieldsProps>): ReactElement | null {
+function BillPreview({
+  form,
+  sourceId,
+  effectiveDate,
+}: BillFieldsProps & PreviewOptions): ReactElement | null {
   const draft = useWatch({
     control: form.control,
     compute: (values): SourceFields | null => {
@@ -42,6 +49,9 @@ function BillPreview({ form, sourceId }: Required<BillFieldsProps>): ReactElemen
       return fields && { recordType: "bill", sourceId, fields };
     },
   });
-  const preview = useSourcePreview(draft);
-  return preview && <SchedulePreview label="Coming up" occurrences={preview.occurrences} />;
+  const amountText = useWatch({ control: form.control, name: "amount" });
+  const preview = useSourcePreview(draft, effectiveDate);
+  return (
+    preview && <SchedulePreview occurrences={preview.occurrences} showAmounts={amountText !== ""} />
+  );
 }

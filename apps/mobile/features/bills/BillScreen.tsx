@@ -70,7 +70,9 @@ export function BillScreen(): ReactElement {
         </NextOccurrenceCard>
       )}
       <BillTermsCard bill={bill} />
-      <OccurrenceSection title="Coming up" occurrences={upcoming} onSelect={openOccurrence} />
+      {(bill.frequency !== "once" || !next) && (
+        <OccurrenceSection title="Coming up" occurrences={upcoming} onSelect={openOccurrence} />
+      )}
       <OccurrenceSection title="Recent" occurrences={recent} onSelect={openOccurrence} />
       <SourceActions recordType="bill" source={bill} />
       {selection && <BillOccurrenceSheet {...selection} onClose={() => setSelection(null)} />}

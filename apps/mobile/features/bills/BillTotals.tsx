@@ -9,9 +9,9 @@ export function BillTotals({ overview }: { overview: BillOverview }): ReactEleme
   return (
     <Row align="stretch">
       <StatCard
-        label={overview.isPaydayAssumed ? "Due in 30 days" : "Due by payday"}
+        label={overview.isPaydayAssumed ? "Next 30 days" : "Before payday"}
         value={formatAmount(overview.dueAmount)}
-        caption={formatCount(overview.dueCount, "payment")}
+        caption={`${formatCount(overview.dueCount, "payment")} due`}
       />
       <AverageWeekCard amounts={overview} />
     </Row>

@@ -54,9 +54,12 @@ export function buildBillFormValues(
   };
 }
 
-/** Returns null until the values, apart from the name, are complete enough for a preview. */
+/** Parses for a preview, which needs no name or amount yet. Returns null for invalid values. */
 export function parseBillDraft(values: BillFormValues): BillFormFields | null {
-  return billFormSchema.safeParse({ ...values, name: "Draft" }).data ?? null;
+  return (
+    billFormSchema.safeParse({ ...values, name: "Draft", amount: values.amount || "1" }).data ??
+    null
+  );
 }
 
 function buildBillFields(values: z.output<typeof billValuesSchema>): BillFormFields {

@@ -1,6 +1,6 @@
 export { BillEditorScreen } from "./BillEditorScreen";
 export { BillFields } from "./BillFields";
-export { billFormSchema, buildBillFormValues, type BillFormFields } from "./billForm";
+export { billFormSchema, buildBillFormValues } from "./billForm";
 export { BillListScreen } from "./BillListScreen";
 export { BillOccurrenceSheet } from "./BillOccurrenceSheet";
 export { BillRow } from "./BillRow";

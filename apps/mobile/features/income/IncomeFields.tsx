@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 import { FormProvider, useWatch, type UseFormReturn } from "react-hook-form";
 
 import { AmountField, ChoiceField, DateField, TextField } from "@/components/forms";
-import { DRAFT_SOURCE_ID } from "@/features/schedules";
+import { DRAFT_SOURCE_ID, type PreviewOptions } from "@/features/schedules";
 import { useToday } from "@/store";
 
 import type { IncomeFormFields, IncomeFormValues } from "./incomeForm";
-import { IncomePreview } from "./IncomePreview";
+import { PayPreview, ShiftPreview } from "./IncomePreview";
 import { RegularPayFields } from "./RegularPayFields";
 import { RosterFields } from "./RosterFields";
 
@@ -22,20 +22,20 @@ const NAME_PLACEHOLDERS = {
   once: "Invoice, tax refund…",
 };
 
-interface IncomeFieldsProps {
+interface IncomeFieldsProps extends Partial<PreviewOptions> {
   form: UseFormReturn<IncomeFormValues, unknown, IncomeFormFields>;
-  /** The saved source that the form edits, so that the preview keeps the shifts already worked. */
-  sourceId?: string;
 }
 
 /** Every field of an income source, with a preview. It saves nothing. */
 export function IncomeFields({
   form,
   sourceId = DRAFT_SOURCE_ID,
+  effectiveDate,
 }: IncomeFieldsProps): ReactElement {
   const today = useToday();
   const { control } = form;
   const incomeType = useWatch({ control, name: "incomeType" });
+  const previewOptions = { sourceId, effectiveDate };
   return (
     <FormProvider {...form}>
       <ChoiceField
@@ -51,7 +51,9 @@ export function IncomeFields({
         placeholder={NAME_PLACEHOLDERS[incomeType]}
       />
       {incomeType === "regular" && <RegularPayFields />}
-      {incomeType === "roster" && <RosterFields />}
+      {incomeType === "roster" && (
+        <RosterFields shiftPreview={<ShiftPreview {...previewOptions} />} />
+      )}
       {incomeType === "once" && (
         <>
           <AmountField isLarge control={control} name="amount" label="Amount" />
@@ -64,7 +66,7 @@ export function IncomeFields({
           />
         </>
       )}
-      <IncomePreview sourceId={sourceId} />
+      <PayPreview {...previewOptions} />
     </FormProvider>
   );
 }

@@ -3,14 +3,49 @@ import type { ReactElement } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 
 import { useFormatAmount } from "@/components/ui";
-import { describeAnnualAmount, SchedulePreview, useSourcePreview } from "@/features/schedules";
+import {
+  describeAnnualAmount,
+  SchedulePreview,
+  useSourcePreview,
+  type PreviewOptions,
+  type SourcePreview,
+} from "@/features/schedules";
 
-import { parseIncomeDraft, type IncomeFormValues } from "./incomeForm";
+import { hasPayAmount, parseIncomeDraft, type IncomeFormValues } from "./incomeForm";
 import { RosterCalendar } from "./RosterCalendar";
 
-/** The shifts and pays that saving the form would give, with leave and changed pays applied. */
-export function IncomePreview({ sourceId }: { sourceId: string }): ReactElement | null {
+export function ShiftPreview(options: PreviewOptions): ReactElement | null {
+  const preview = useIncomePreview(options);
+  return (
+    preview && <RosterCalendar budgetData={preview.budgetData} startDate={options.effectiveDate} />
+  );
+}
+
+/** The pays that saving the form would give, with leave and changed pays applied. */
+export function PayPreview(options: PreviewOptions): ReactElement | null {
   const formatAmount = useFormatAmount();
+  const { control } = useFormContext<IncomeFormValues>();
+  const hasAmount = useWatch({ control, compute: hasPayAmount });
+  const nextDate = useWatch({ control, name: "nextDate" });
+  const preview = useIncomePreview(options);
+  const source = preview?.budgetData.incomeSources[0];
+  if (!preview || !source || nextDate === null) {
+    return null;
+  }
+
+  const annualText = describeAnnualAmount(getAnnualIncomeAmount(source), formatAmount);
+  return (
+    <SchedulePreview
+      hint={
+        hasAmount && source.frequency !== "once" ? `About ${annualText}, take-home.` : undefined
+      }
+      occurrences={preview.occurrences}
+      showAmounts={hasAmount}
+    />
+  );
+}
+
+function useIncomePreview({ sourceId, effectiveDate }: PreviewOptions): SourcePreview | null {
   const { control } = useFormContext<IncomeFormValues>();
   const draft = useWatch({
     control,
@@ -19,21 +54,5 @@ export function IncomePreview({ sourceId }: { sourceId: string }): ReactElement 
       return fields && { recordType: "incomeSource", sourceId, fields };
     },
   });
-  const preview = useSourcePreview(draft);
-  const source = preview?.budgetData.incomeSources[0];
-  if (!preview || !source) {
-    return null;
-  }
-
-  const annualText = describeAnnualAmount(getAnnualIncomeAmount(source), formatAmount);
-  return (
-    <>
-      {source.frequency === "roster" && <RosterCalendar budgetData={preview.budgetData} />}
-      <SchedulePreview
-        label="Coming up"
-        hint={source.frequency === "once" ? undefined : `About ${annualText}, take-home.`}
-        occurrences={preview.occurrences}
-      />
-    </>
-  );
+  return useSourcePreview(draft, effectiveDate);
 }

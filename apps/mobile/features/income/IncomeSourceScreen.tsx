@@ -57,7 +57,9 @@ export function IncomeSourceScreen(): ReactElement {
         <RosterCalendar budgetData={selectSourceData(budgetData, id)} />
       )}
       <IncomeTermsCard source={source} />
-      <OccurrenceSection title="Coming up" occurrences={upcoming} onSelect={setOccurrenceId} />
+      {(source.frequency !== "once" || !next) && (
+        <OccurrenceSection title="Coming up" occurrences={upcoming} onSelect={setOccurrenceId} />
+      )}
       <OccurrenceSection title="Recent" occurrences={recent} onSelect={setOccurrenceId} />
       <SourceActions recordType="incomeSource" source={source} />
       {occurrenceId !== null && (

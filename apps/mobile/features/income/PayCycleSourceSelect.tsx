@@ -18,13 +18,11 @@ export function PayCycleSourceSelect({
   const budgetData = useBudgetData();
   const today = useToday();
   const saveChanges = useSaveChanges();
-  const options = items
-    .filter(canSetPayCycle)
-    .map(({ source }) => ({
-      value: source.id,
-      label: source.name,
-      caption: describeSchedule(source),
-    }));
+  const options = items.filter(canSetPayCycle).map(({ source }) => ({
+    value: source.id,
+    label: source.name,
+    caption: describeSchedule(source),
+  }));
   if (options.length < 2) {
     return null;
   }
@@ -40,7 +38,7 @@ export function PayCycleSourceSelect({
     <View style={styles.container}>
       <SelectInput
         label="Pay cycles follow"
-        hint="Its paydays start each pay cycle in your forecast and reports. Safe to spend looks to your next pay from any job."
+        hint="Its paydays start each pay cycle. Safe to spend looks to your next pay from any job."
         options={options}
         value={findPrimaryIncomeSource(budgetData, { today })?.id ?? null}
         onChange={savePrimarySource}

@@ -4,10 +4,10 @@ import { StyleSheet, View } from "react-native";
 
 import { AmountField, NumberField } from "@/components/forms";
 import { AppText, Card, Column, IconButton, Row } from "@/components/ui";
-import { colors, radius, spacing } from "@/theme";
+import { spacing } from "@/theme";
 
+import { BlockSwatch } from "./BlockSwatch";
 import type { IncomeFormValues } from "./incomeForm";
-import { getBlockColor } from "./rosterDisplay";
 
 interface RosterBlockFieldsProps {
   blockIndex: number;
@@ -28,7 +28,7 @@ export function RosterBlockFields({
     <Card>
       {blockName !== undefined && (
         <Row>
-          <View style={[styles.swatch, { backgroundColor: colors[getBlockColor(blockIndex)] }]} />
+          <BlockSwatch blockIndex={blockIndex} />
           <Column fill>
             <AppText variant="bodyStrong" role="heading">
               {blockName}
@@ -66,7 +66,6 @@ export function RosterBlockFields({
 }
 
 const styles = StyleSheet.create({
-  swatch: { width: 10, height: 10, borderRadius: radius.full },
   // Keeps the heading as tall as one without a button.
   removeButton: { margin: -spacing.md },
 });

@@ -11,22 +11,33 @@ import {
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { AppText, Card, Icon, Row, SpacedRow } from "@/components/ui";
+import { AppText, Card, Column, Icon, Row, SpacedRow } from "@/components/ui";
 import { useToday } from "@/store";
 import { colors, radius, spacing } from "@/theme";
 
-import { describeShifts, getBlockColor, getPreviewRange } from "./rosterDisplay";
+import { BlockSwatch } from "./BlockSwatch";
+import { getPreviewRange, listShiftSummaries } from "./rosterDisplay";
 
 const WEEKDAY_COUNT = 7;
 
-/** The coming weeks of shifts and paydays. `budgetData` holds one roster and no other income. */
-export function RosterCalendar({ budgetData }: { budgetData: BudgetData }): ReactElement {
+interface RosterCalendarProps {
+  /** Holds one roster and no other income. */
+  budgetData: BudgetData;
+  /** Defaults to today. */
+  startDate?: IsoDate;
+}
+
+/** The coming weeks of shifts and paydays. */
+export function RosterCalendar({ budgetData, startDate }: RosterCalendarProps): ReactElement {
   const today = useToday();
-  const range = getPreviewRange(today);
+  const range = getPreviewRange(startDate ?? today);
   const dates = listDates(range);
   const shifts = listShifts(budgetData, range);
   const shiftsByDate = new Map(shifts.map((shift) => [shift.date, shift]));
   const payDates = new Set(listPays(budgetData, { today, ...range }).map(({ date }) => date));
+  const summaries = budgetData.incomeSources.flatMap((source) =>
+    listShiftSummaries(source, shifts, today),
+  );
 
   return (
     <Card>
@@ -55,9 +66,16 @@ export function RosterCalendar({ budgetData }: { budgetData: BudgetData }): Reac
           />
         ))}
       </View>
-      <AppText variant="caption" color="muted">
-        {describeShifts(shifts, today)}
-      </AppText>
+      <Column gap="xs">
+        {summaries.map((summary, blockIndex) => (
+          <Row key={summary}>
+            <BlockSwatch blockIndex={blockIndex} />
+            <AppText variant="caption" color="muted">
+              {summary}
+            </AppText>
+          </Row>
+        ))}
+      </Column>
     </Card>
   );
 }
@@ -76,11 +94,7 @@ function RosterDay({ date, shift, isToday, isPayday }: RosterDayProps): ReactEle
         <AppText variant="captionStrong" color={shift ? "text" : "muted"}>
           {Number(date.slice(8))}
         </AppText>
-        {shift && (
-          <View
-            style={[styles.shiftBar, { backgroundColor: colors[getBlockColor(shift.blockIndex)] }]}
-          />
-        )}
+        {shift && <BlockSwatch blockIndex={shift.blockIndex} style={styles.shiftBar} />}
       </View>
       {isPayday && (
         <View style={styles.corner}>

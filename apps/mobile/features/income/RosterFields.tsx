@@ -17,7 +17,7 @@ const PAY_FREQUENCY_OPTIONS = buildFrequencyOptions([
   "perRoster",
 ]);
 
-export function RosterFields(): ReactElement {
+export function RosterFields({ shiftPreview }: { shiftPreview: ReactElement }): ReactElement {
   const today = useToday();
   const { control } = useFormContext<IncomeFormValues>();
   const [nextDate, payFrequency, payLagText] = useWatch({
@@ -34,6 +34,7 @@ export function RosterFields(): ReactElement {
         hint="Day one of your current or next swing."
         initialDate={today}
       />
+      {shiftPreview}
       <ChoiceField
         control={control}
         name="roster.payFrequency"

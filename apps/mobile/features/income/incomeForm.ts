@@ -8,6 +8,7 @@ import {
   incomeFrequencySchema,
   incomeSourceSchema,
   LAST_DAY_OF_MONTH,
+  LIMITS,
   nameSchema,
   restoreSavedAnchor,
   scheduleValuesSchema,
@@ -104,9 +105,22 @@ export function buildIncomeFormValues(
   }
 }
 
-/** Returns null until the values, apart from the name, are complete enough for a preview. */
+export function hasPayAmount({ incomeType, amount, roster }: IncomeFormValues): boolean {
+  return (incomeType === "roster" ? roster.firstBlock.ratePerShift : amount) !== "";
+}
+
+/** Parses for a preview, which needs no name, amount or pay date yet. Returns null for invalid values. */
 export function parseIncomeDraft(values: IncomeFormValues): IncomeFormFields | null {
-  return incomeFormSchema.safeParse({ ...values, name: "Draft" }).data ?? null;
+  const { roster } = values;
+  const firstBlock = { ...roster.firstBlock, ratePerShift: roster.firstBlock.ratePerShift || "1" };
+  const result = incomeFormSchema.safeParse({
+    ...values,
+    name: "Draft",
+    amount: values.amount || "1",
+    nextDate: values.nextDate ?? LIMITS.maxDate,
+    roster: { ...roster, firstBlock, payLagDays: roster.payLagDays || "0" },
+  });
+  return result.data ?? null;
 }
 
 function buildIncomeTerms(values: ParsedIncome): IncomeTerms {

@@ -3,31 +3,42 @@ import {
   formatDate,
   formatDateRange,
   getWeekdayIndex,
+  isDayNightPattern,
+  listRosterBlocks,
   toDayNumber,
   type DateRange,
+  type IncomeSource,
   type IsoDate,
   type Shift,
 } from "@paytide/shared";
 
-import type { ColorName } from "@/theme";
-
 import { rosterValuesSchema } from "./rosterForm";
+import { DAY_NIGHT_NAMES } from "./rosterPresets";
 
 const PREVIEW_WEEK_COUNT = 5;
 
-/** Alternates, so that neighbouring blocks differ. */
-export function getBlockColor(blockIndex: number): ColorName {
-  return blockIndex % 2 === 0 ? "accent" : "bills";
-}
-
-/** Returns whole weeks from the Monday on or before `today`. */
-export function getPreviewRange(today: IsoDate): DateRange {
-  const startDate = addDays(today, -getWeekdayIndex(toDayNumber(today)));
+/** Returns whole weeks from the Monday on or before `date`. */
+export function getPreviewRange(date: IsoDate): DateRange {
+  const startDate = addDays(date, -getWeekdayIndex(toDayNumber(date)));
   return { startDate, endDate: addDays(startDate, PREVIEW_WEEK_COUNT * 7 - 1) };
 }
 
-/** Returns "On shift 11 – 17 Jan, 25 Jan – 7 Feb" for `shifts` in date order. */
-export function describeShifts(shifts: readonly Pick<Shift, "date">[], today: IsoDate): string {
+/** Returns "On shift: 11 – 17 Jan, 25 Jan – 7 Feb", or one such line for days and one for nights. */
+export function listShiftSummaries(
+  source: IncomeSource,
+  shifts: readonly Shift[],
+  today: IsoDate,
+): string[] {
+  if (!isDayNightPattern(listRosterBlocks(source))) {
+    return [`On shift: ${formatShiftDates(shifts, today)}`];
+  }
+  return DAY_NIGHT_NAMES.map((name, index) => {
+    const blockShifts = shifts.filter(({ blockIndex }) => blockIndex === index);
+    return `${name}: ${formatShiftDates(blockShifts, today)}`;
+  });
+}
+
+function formatShiftDates(shifts: readonly Shift[], today: IsoDate): string {
   const ranges: DateRange[] = [];
   for (const { date } of shifts) {
     const lastRange = ranges[ranges.length - 1];
@@ -37,9 +48,7 @@ export function describeShifts(shifts: readonly Pick<Shift, "date">[], today: Is
       ranges.push({ startDate: date, endDate: date });
     }
   }
-  return ranges.length === 0
-    ? "No shifts in these weeks"
-    : `On shift ${ranges.map((range) => formatDateRange(range, today)).join(", ")}`;
+  return ranges.map((range) => formatDateRange(range, today)).join(", ") || "none in these weeks";
 }
 
 /** Explains arrears with the user's own dates, once the form has them. */

@@ -1,3 +1,5 @@
+import { isDayNightPattern } from "@paytide/shared";
+
 import type { RosterBlockValues } from "./rosterForm";
 
 type BlockDays = Pick<RosterBlockValues, "onDays" | "offDays">;
@@ -6,6 +8,8 @@ export interface RosterPreset {
   label: string;
   blocks: readonly [BlockDays, ...BlockDays[]];
 }
+
+export const DAY_NIGHT_NAMES = ["Days", "Nights"];
 
 export const ROSTER_PRESETS: readonly RosterPreset[] = [
   { label: "2:1 weeks", blocks: [{ onDays: "14", offDays: "7" }] },
@@ -34,12 +38,10 @@ export function findRosterPreset(blocks: readonly BlockDays[]): RosterPreset | n
   );
 }
 
-/** Two blocks with no break between them are days and then nights. */
 export function getBlockName(blocks: readonly BlockDays[], index: number): string {
-  if (blocks.length === 2 && blocks[0]?.offDays === "0") {
-    return index === 0 ? "Days" : "Nights";
-  }
-  return `Block ${index + 1}`;
+  const pattern = blocks.map(({ offDays }) => ({ offDays: Number(offDays) }));
+  const names = isDayNightPattern(pattern) ? DAY_NIGHT_NAMES : [];
+  return names[index] ?? `Block ${index + 1}`;
 }
 
 function getPatternKey(blocks: readonly BlockDays[]): string {

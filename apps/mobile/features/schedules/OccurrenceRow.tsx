@@ -33,18 +33,23 @@ export function OccurrenceAmount({ occurrence, variant }: OccurrenceAmountProps)
 
 interface OccurrenceRowProps {
   occurrence: Occurrence;
+  showAmount?: boolean;
   onPress?: () => void;
 }
 
 /** One pay or bill, titled by its date, for a list that belongs to a single source. */
-export function OccurrenceRow({ occurrence, onPress }: OccurrenceRowProps): ReactElement {
+export function OccurrenceRow({
+  occurrence,
+  showAmount = true,
+  onPress,
+}: OccurrenceRowProps): ReactElement {
   const today = useToday();
   return (
     <ItemRow
       title={formatDateFromToday(getDisplayDate(occurrence), today)}
       caption={describeOccurrence(occurrence, today)}
       badge={getOccurrenceBadge(occurrence)}
-      trailing={<OccurrenceAmount occurrence={occurrence} />}
+      trailing={showAmount && <OccurrenceAmount occurrence={occurrence} />}
       hasChevron={onPress !== undefined}
       onPress={onPress}
     />

@@ -47,9 +47,9 @@ export function SourceActions({ recordType, source }: SourceActionsProps): React
       return;
     }
     const changes = planSourceDeletion(budgetData, { recordType, sourceId, today, scope });
-    if (await saveChanges(changes, { successMessage: `${name} deleted`, canUndo: true })) {
-      navigateBack();
-    }
+    // Before the save, so that this screen does not slide away in its "deleted" state.
+    navigateBack();
+    await saveChanges(changes, { successMessage: `${name} deleted`, canUndo: true });
   }
 
   return (

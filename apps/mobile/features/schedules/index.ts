@@ -17,4 +17,9 @@ export { SourceActions } from "./SourceActions";
 export { useSaveEventChanges } from "./useSaveEventChanges";
 export { useSaveSource } from "./useSaveSource";
 export { useSourceOccurrences } from "./useSourceOccurrences";
-export { DRAFT_SOURCE_ID, useSourcePreview, type SourcePreview } from "./useSourcePreview";
+export {
+  DRAFT_SOURCE_ID,
+  useSourcePreview,
+  type PreviewOptions,
+  type SourcePreview,
+} from "./useSourcePreview";

@@ -6,6 +6,7 @@ import {
   getDayOfMonth,
   getMonthDayRule,
   getPaymentFrequency,
+  isDayNightPattern,
   isMonthBased,
   LAST_DAY_OF_MONTH,
   listRosterBlocks,
@@ -46,7 +47,7 @@ export function buildFrequencyOptions<Frequency extends PaymentFrequency>(
 /** Returns "Fortnightly" or, for a roster, "14 on, 7 off". */
 export function describeSchedule(terms: SourceTerms): string {
   return terms.frequency === "roster"
-    ? listRosterBlocks(terms).map(describeRosterBlock).join(", ")
+    ? describeRosterPattern(listRosterBlocks(terms))
     : FREQUENCY_LABELS[terms.frequency];
 }
 
@@ -82,8 +83,14 @@ export function describeAnnualAmount(amount: Cents, formatAmount: AmountFormatte
   return `${formatAmount(Math.round(amount / 100) * 100, { hideZeroCents: true })} a year`;
 }
 
-function describeRosterBlock({ onDays, offDays }: RosterBlock): string {
-  return offDays === 0 ? `${onDays} on` : `${onDays} on, ${offDays} off`;
+function describeRosterPattern(blocks: readonly RosterBlock[]): string {
+  const shiftNames = isDayNightPattern(blocks) ? ["day", "night"] : [];
+  const blockTexts = blocks.map(({ onDays, offDays }, index) => {
+    const shiftName = shiftNames[index];
+    const onText = shiftName ? formatCount(onDays, shiftName) : `${onDays} on`;
+    return offDays === 0 ? onText : `${onText}, ${offDays} off`;
+  });
+  return blockTexts.join(", ");
 }
 
 function describeDays(terms: SourceTerms): string {

@@ -2,10 +2,11 @@ import {
   listSourceOccurrences,
   previewSourceSave,
   type BudgetData,
+  type IsoDate,
   type Occurrence,
   type SourceFields,
 } from "@paytide/shared";
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
 
 import { useBudgetData, useToday } from "@/store";
 
@@ -14,17 +15,27 @@ export const DRAFT_SOURCE_ID = "draft";
 
 const PREVIEW_COUNT = 3;
 
+export interface PreviewOptions {
+  /** The saved source that the form edits, whose history and one-off changes the preview keeps. */
+  sourceId: string;
+  /** When the change starts. Defaults to today. */
+  effectiveDate?: IsoDate;
+}
+
 export interface SourcePreview {
   /** Holds no other bill or income source. */
   budgetData: BudgetData;
   occurrences: Occurrence[];
 }
 
-/** Returns what saving `draft` would schedule. Pass null while the form is incomplete. */
-export function useSourcePreview(draft: SourceFields | null): SourcePreview | null {
+/** Returns what saving `source` would schedule. Pass null while the form is incomplete. */
+export function useSourcePreview(
+  source: SourceFields | null,
+  effectiveDate?: IsoDate,
+): SourcePreview | null {
   const savedData = useBudgetData();
-  const today = useToday();
-  const source = useDeferredValue(draft);
+  const currentDate = useToday();
+  const today = effectiveDate ?? currentDate;
 
   return useMemo(() => {
     if (source === null) {

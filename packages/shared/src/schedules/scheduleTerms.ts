@@ -35,3 +35,8 @@ export function getMonthDayRule(terms: SourceTerms): MonthDayRule {
   }
   return terms.businessDayAdjustment === "previous" ? "lastBusinessDay" : "lastDay";
 }
+
+/** Two blocks with no break between them are read as days and then nights. */
+export function isDayNightPattern(blocks: readonly { offDays: number }[]): boolean {
+  return blocks.length === 2 && blocks[0]?.offDays === 0;
+}
