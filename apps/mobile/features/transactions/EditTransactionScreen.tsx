@@ -2,7 +2,8 @@ import { buildDeleteChange, type Transaction } from "@paytide/shared";
 import { useLocalSearchParams } from "expo-router";
 import { useEffect, useState, type ReactElement } from "react";
 
-import { EmptyState, IconButton, navigateBack, Screen } from "@/components/ui";
+import { IconButton, navigateBack } from "@/components/ui";
+import { MissingSourceScreen } from "@/features/schedules";
 import { useBudgetData, useSaveChanges } from "@/store";
 
 import { TransactionEditor, useEntryForm } from "./TransactionEditor";
@@ -49,14 +50,5 @@ export function EditTransactionScreen(): ReactElement {
   if (transaction) {
     return <EditForm key={id} transaction={transaction} onDelete={deleteTransaction} />;
   }
-  return (
-    <Screen title={TITLE}>
-      <EmptyState
-        icon="trash-o"
-        title="This transaction was deleted"
-        message="It no longer counts towards your balance."
-        action={{ label: "Go back", onPress: navigateBack }}
-      />
-    </Screen>
-  );
+  return <MissingSourceScreen title={TITLE} />;
 }

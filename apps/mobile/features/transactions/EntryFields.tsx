@@ -108,8 +108,8 @@ export function EntryFields({
           </Column>
         </Column>
       </Row>
-      <CategoryField form={form} vendors={vendors} />
       <DateField control={control} name="date" label="Date" initialDate={today} />
+      <CategoryField form={form} vendors={vendors} />
     </>
   );
 }

@@ -51,9 +51,9 @@ export function SafeToSpendPreview({
   return (
     <Card>
       <BeforeAfterRow label="Safe to spend" before={before} after={after ?? before} />
-      {date !== undefined && date < balanceDate && (
+      {date !== undefined && date < balanceDate && after === before && (
         <AppText variant="caption" color="muted">
-          Your balance from {formatDateFromToday(balanceDate, today)} already includes this.
+          No change: this is dated before your balance of {formatDateFromToday(balanceDate, today)}.
         </AppText>
       )}
     </Card>

@@ -38,7 +38,7 @@ export function buildListSections(
     key: cycle.startDate,
     heading: {
       title: formatDateRange(cycle, today),
-      detail: `${formatAmount(Math.abs(cycle.spentAmount))} ${cycle.spentAmount < 0 ? "back" : "spent"}`,
+      detail: formatSpending(cycle.spentAmount, formatAmount),
     },
     items: cycle.days.flatMap((day) =>
       day.transactions.map((transaction, index) => ({
