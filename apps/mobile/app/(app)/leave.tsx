@@ -1,0 +1,1 @@
+export { LeavePlannerScreen as default } from "@/features/leave";

@@ -1,0 +1,1 @@
+export { LeavePlannerScreen } from "./LeavePlannerScreen";
