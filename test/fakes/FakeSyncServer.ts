@@ -29,7 +29,6 @@ interface ServerBudget {
 
 /** Firestore and `applyEdits` in memory. It decides edits with the Cloud Function's own code. */
 export class FakeSyncServer {
-  readonly invitedEmails = new Set<string>();
   private readonly budgets = new Map<string, ServerBudget>();
   private readonly profiles = new Map<string, UserProfile>();
   private readonly listeners = new Set<() => void>();

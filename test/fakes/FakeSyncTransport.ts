@@ -55,10 +55,6 @@ export class FakeSyncTransport implements SyncTransport {
     return this.sendRequest(() => this.server.mergeSettings(userId, settings));
   }
 
-  hasPendingInvite(email: string) {
-    return this.sendRequest(() => this.server.invitedEmails.has(email));
-  }
-
   protected async sendRequest<Result>(handleRequest: (userId: string) => Result): Promise<Result> {
     if (!this.network.isOnline || this.failureKind) {
       throw new BackendError(this.failureKind ?? "unreachable");

@@ -6,7 +6,6 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from "react";
-import { AppState } from "react-native";
 
 import { useServices } from "@/services/ServicesProvider";
 import { showToast } from "@/services/toast";
@@ -14,6 +13,7 @@ import { showToast } from "@/services/toast";
 import { systemClock } from "./clock";
 import { createRecordId } from "./createRecordId";
 import { createSyncEngine, type SyncEngine } from "./createSyncEngine";
+import { useForegroundEffect } from "./useForegroundEffect";
 
 const EngineContext = createContext<SyncEngine | null>(null);
 
@@ -34,15 +34,8 @@ export function StoreProvider({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => engine.start(setFatalError), [engine]);
 
-  useEffect(() => {
-    // Timers do not run in the background, so the date can be stale on return.
-    const subscription = AppState.addEventListener("change", (appState) => {
-      if (appState === "active") {
-        engine.syncActions.retrySync();
-      }
-    });
-    return () => subscription.remove();
-  }, [engine]);
+  // Timers do not run in the background, so the date can be stale on return.
+  useForegroundEffect(engine.syncActions.retrySync);
 
   if (fatalError) {
     throw fatalError;

@@ -1,6 +1,7 @@
 import type { RecordChange, UserSettings } from "@paytide/shared";
 import type { StoreApi } from "zustand/vanilla";
 
+import { createOwnBudget } from "./edits/createOwnBudget";
 import { queueChanges } from "./edits/queueChanges";
 import { queueSettings } from "./edits/queueSettings";
 import { describeSaveError, type SaveResult } from "./edits/SaveResult";
@@ -38,6 +39,14 @@ export interface SyncEngine {
   switchBudget: (budgetId: string) => Promise<void>;
 }
 
+async function selectBudget(context: SessionContext, budgetId: string): Promise<void> {
+  const { database } = context;
+  if (budgetId === database.userId && !database.budgets.has(budgetId)) {
+    await createOwnBudget(context);
+  }
+  await database.saveAccount({ selectedBudgetId: budgetId });
+}
+
 /** Creates the local store and its sync, with no dependency on React or on a native module. */
 export function createSyncEngine(dependencies: EngineDependencies): SyncEngine {
   const manager = new SessionManager(dependencies);
@@ -69,8 +78,7 @@ export function createSyncEngine(dependencies: EngineDependencies): SyncEngine {
     saveChanges: (budgetId, changes) =>
       runSave((context) => queueChanges(context, budgetId, changes)),
     saveSettings: (changes) => runSave((context) => queueSettings(context, changes)),
-    switchBudget: (budgetId) =>
-      runCommand(({ database }) => database.saveAccount({ selectedBudgetId: budgetId })),
+    switchBudget: (budgetId) => runCommand((context) => selectBudget(context, budgetId)),
     sessionActions: {
       register: (email, password) => manager.register(email, password),
       signIn: (email, password) => dependencies.auth.signInWithPassword(email, password),

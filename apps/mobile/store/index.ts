@@ -3,3 +3,4 @@ export { getBudgetKeyPrefix, getUserKeyPrefix } from "./local/storageKeys";
 export * from "./saveHooks";
 export * from "./stateHooks";
 export { StoreProvider } from "./StoreProvider";
+export { useForegroundEffect } from "./useForegroundEffect";

@@ -1,3 +1,5 @@
+import { createHash } from "node:crypto";
+
 import { getRecordKey } from "@paytide/shared";
 import type { CollectionReference, DocumentReference, Firestore } from "firebase-admin/firestore";
 
@@ -23,4 +25,17 @@ export function getRecordReference(
 
 export function getUsageCollection(firestore: Firestore): CollectionReference {
   return firestore.collection("usageCounters");
+}
+
+export function getInvitesCollection(firestore: Firestore): CollectionReference {
+  return firestore.collection("invites");
+}
+
+export function getPurchasesCollection(firestore: Firestore): CollectionReference {
+  return firestore.collection("purchases");
+}
+
+/** Returns a document id for `parts`, which may be personal data or invalid in an id. */
+export function createHashedId(...parts: string[]): string {
+  return createHash("sha256").update(parts.join("\n")).digest("hex");
 }

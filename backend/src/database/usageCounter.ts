@@ -1,8 +1,6 @@
-import { createHash } from "node:crypto";
-
 import type { DocumentReference, DocumentSnapshot, Firestore } from "firebase-admin/firestore";
 
-import { getUsageCollection } from "./references";
+import { createHashedId, getUsageCollection } from "./references";
 
 /** Longer than any period. Firestore's TTL policy on `expiresAt` then deletes the counter. */
 const COUNTER_LIFETIME_MS = 3 * 24 * 60 * 60_000;
@@ -12,12 +10,12 @@ export interface UsageCounter {
   key: string;
   /** The window that the count belongs to, such as "2027-01-11" or "2027-01-11T09". */
   period: string;
+  /** Lets account deletion find the counter. */
+  userId?: string;
 }
 
 function getCounterReference(firestore: Firestore, counter: UsageCounter): DocumentReference {
-  // A key can hold an e-mail address, which is personal data and not always a valid document id.
-  const counterId = createHash("sha256").update(`${counter.key}\n${counter.period}`).digest("hex");
-  return getUsageCollection(firestore).doc(counterId);
+  return getUsageCollection(firestore).doc(createHashedId(counter.key, counter.period));
 }
 
 function getCount(snapshot: DocumentSnapshot): number {
@@ -42,7 +40,7 @@ export function consumeUsage(
       return { isAllowed: false, remainingCount: 0 };
     }
     const expiresAt = new Date(snapshot.readTime.toMillis() + COUNTER_LIFETIME_MS);
-    transaction.set(reference, { count, expiresAt });
+    transaction.set(reference, { count, expiresAt, userId: counter.userId ?? null });
     return { isAllowed: true, remainingCount: limit - count };
   });
 }

@@ -26,6 +26,4 @@ export interface SyncTransport {
   fetchRecords(budgetId: string, afterRevision: number, pageSize: number): Promise<SyncRecord[]>;
   /** Merges `settings` into the stored settings per field, and returns the result. */
   mergeSettings(userId: string, settings: TimestampedFields): Promise<TimestampedFields>;
-  /** `email` must be the signed-in user's verified address. */
-  hasPendingInvite(email: string): Promise<boolean>;
 }

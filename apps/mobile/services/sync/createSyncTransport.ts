@@ -97,16 +97,5 @@ export function createSyncTransport(firestore: Firestore, backend: BackendClient
           return settings;
         }),
       ),
-
-    async hasPendingInvite(email) {
-      const inviteQuery = query(
-        collection(firestore, "invites"),
-        where("email", "==", email.toLowerCase()),
-        where("status", "==", "pending"),
-        limit(1),
-      );
-      const { empty } = await awaitBackendRequest(getDocsFromServer(inviteQuery));
-      return !empty;
-    },
   };
 }

@@ -32,7 +32,6 @@ export class UserSession {
     const database = new LocalDatabase(dependencies.storage, user.id, newDeviceId, onChange);
     this.context = { ...dependencies, database };
     this.syncLoop = new SyncLoop(this.context, {
-      getUser: () => this.user,
       isOnline,
       onStatusChange: onChange,
       onAccountDeleted,

@@ -59,9 +59,11 @@ export function buildSessionState(
   };
 }
 
+/** Starts with the user's own budget, which `switchBudget` creates if a partner has none yet. */
 function listBudgets(database: LocalDatabase, activeBudgetId: string): BudgetListItem[] {
-  const items = [...database.budgets.values()].map(({ id, replica }) => {
-    const name = replica.getRecord("budget", id)?.fields.name;
+  const budgetIds = new Set([database.userId, ...database.budgets.keys()]);
+  return [...budgetIds].map((id) => {
+    const name = database.budgets.get(id)?.replica.getRecord("budget", id)?.fields.name;
     return {
       id,
       name: typeof name === "string" ? name : database.getHeader(id).name,
@@ -69,7 +71,6 @@ function listBudgets(database: LocalDatabase, activeBudgetId: string): BudgetLis
       isActive: id === activeBudgetId,
     };
   });
-  return items.sort((first, second) => Number(second.isOwner) - Number(first.isOwner));
 }
 
 function countActions({ queue }: LocalDatabase): Pick<SyncStatus, "unsentCount" | "heldCount"> {

@@ -55,13 +55,26 @@ describe("Setup", () => {
     expect(device.getState().status).toBe("firstSync");
   });
 
-  it("does not open for an invited user", async () => {
-    const environment = new TestEnvironment();
-    environment.server.invitedEmails.add(NEW_USER.email);
-
+  it("ends when the user joins a shared budget", async () => {
+    const environment = new TestEnvironment({ tier: "pro" });
     const device = await environment.startDevice(NEW_USER);
 
-    expect(device.getState().status).toBe("ready");
+    environment.server.setPartners(OWNER.id, [NEW_USER.id]);
+    await flushPromises();
+
+    expect(device.getState()).toMatchObject({ status: "ready", access: { budgetId: "owner" } });
+  });
+
+  it("opens again when a user who joined instead of finishing it is revoked", async () => {
+    const environment = new TestEnvironment({ tier: "pro" });
+    const device = await environment.startDevice(NEW_USER);
+    environment.server.setPartners(OWNER.id, [NEW_USER.id]);
+    await flushPromises();
+
+    environment.server.setPartners(OWNER.id, []);
+    await flushPromises();
+
+    expect(device.getState().status).toBe("needsSetup");
   });
 
   it("keeps the real budget fields when another device sends its defaults later", async () => {
@@ -184,6 +197,31 @@ describe("a partner", () => {
     expect(device.shownErrors).toEqual([
       "You no longer have access to “My budget”, so it was removed from this phone.",
     ]);
+  });
+
+  it("gets an empty budget on first switching to their own", async () => {
+    const { device } = await startPartnerDevice();
+
+    await device.engine.switchBudget(PARTNER.id);
+    await flushPromises();
+
+    expect(device.getState()).toMatchObject({
+      status: "ready",
+      access: { budgetId: "partner", isOwner: true, tier: "free" },
+      budgetData: { bills: [] },
+    });
+  });
+
+  it("returns to their own budget, without Setup, on revocation", async () => {
+    const { environment, device } = await startPartnerDevice();
+    await device.engine.switchBudget(PARTNER.id);
+    await device.saveChanges([buildExpenseChange("coffee")]);
+    await device.engine.switchBudget(OWNER.id);
+
+    environment.server.setPartners(OWNER.id, []);
+    await flushPromises();
+
+    expect(device.getState()).toMatchObject({ status: "ready", access: { budgetId: "partner" } });
   });
 
   it("keeps the selected budget across a restart", async () => {

@@ -1,6 +1,5 @@
 import type { BudgetHeader, UserProfile } from "@paytide/shared";
 
-import type { AuthUser } from "@/services/auth/AuthService";
 import type { ServerObserver } from "@/services/sync/SyncTransport";
 
 import type { SessionContext } from "../EngineDependencies";
@@ -13,7 +12,6 @@ import { ensureAnyBudget, isAccountDeleted, reconcileBudgets } from "./reconcile
 import { subscribeWithRetry } from "./subscribeWithRetry";
 
 interface SyncLoopCallbacks {
-  getUser: () => AuthUser;
   isOnline: () => boolean;
   onStatusChange: () => void;
   onAccountDeleted: () => void;
@@ -114,7 +112,7 @@ export class SyncLoop {
     );
     tasks.push(pushSettings(context));
     if (this.isBudgetListConfirmed) {
-      tasks.push(ensureAnyBudget(context, this.callbacks.getUser()));
+      tasks.push(ensureAnyBudget(context));
     }
     return Promise.allSettled(tasks);
   }

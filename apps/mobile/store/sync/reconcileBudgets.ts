@@ -1,7 +1,5 @@
 import type { BudgetHeader } from "@paytide/shared";
 
-import type { AuthUser } from "@/services/auth/AuthService";
-
 import { createOwnBudget } from "../edits/createOwnBudget";
 import type { SessionContext } from "../EngineDependencies";
 import { isDefaultBudgetAction } from "../local/EditQueue";
@@ -12,14 +10,22 @@ import { formatRevokedMessage } from "../messages";
 const EMPTY_BUDGET_REVISION = 1;
 
 /** Returns the selected budget; otherwise the user's own, unless it is empty and one is shared. */
-export function getActiveBudgetId({ account, budgets, userId }: LocalDatabase): string {
+export function getActiveBudgetId(database: LocalDatabase): string {
+  const { account, budgets, userId } = database;
   const { selectedBudgetId, headers } = account;
   if (selectedBudgetId !== null && budgets.has(selectedBudgetId)) {
     return selectedBudgetId;
   }
-  const ownRevision = headers.find(({ id }) => id === userId)?.revision ?? 0;
   const sharedHeader = headers.find(({ id }) => id !== userId);
-  return sharedHeader && ownRevision <= EMPTY_BUDGET_REVISION ? sharedHeader.id : userId;
+  return sharedHeader && isOwnBudgetEmpty(database) ? sharedHeader.id : userId;
+}
+
+function isOwnBudgetEmpty({ account, queue, userId }: LocalDatabase): boolean {
+  const revision = account.headers.find(({ id }) => id === userId)?.revision ?? 0;
+  return (
+    revision <= EMPTY_BUDGET_REVISION &&
+    queue.listPendingActions(userId).every(isDefaultBudgetAction)
+  );
 }
 
 /** A user's own budget leaves the server's list only when their account is deleted. */
@@ -34,17 +40,21 @@ export async function reconcileBudgets(
   headers: BudgetHeader[],
 ): Promise<void> {
   const accessibleIds = [database.userId, ...headers.map(({ id }) => id)];
-  for (const budget of [...database.budgets.values()]) {
-    if (!accessibleIds.includes(budget.id)) {
-      await database.removeBudget(budget);
-      showError(formatRevokedMessage(database.getHeader(budget.id).name));
-    }
+  const removedBudgets = [...database.budgets.values()].filter(
+    ({ id }) => !accessibleIds.includes(id),
+  );
+  for (const budget of removedBudgets) {
+    await database.removeBudget(budget);
+    showError(formatRevokedMessage(database.getHeader(budget.id).name));
   }
   for (const header of headers) {
     await database.ensureBudget(header.id);
   }
 
   await database.saveAccount({ headers });
+  if (removedBudgets.length > 0 && isOwnBudgetEmpty(database)) {
+    await database.saveAccount({ isSetupPending: true });
+  }
   const existingHeader = database.account.isSetupPending && findSetupReplacement(database);
   if (existingHeader) {
     await database.saveAccount({ isSetupPending: false, selectedBudgetId: existingHeader.id });
@@ -58,19 +68,15 @@ function findSetupReplacement({ account, queue, userId }: LocalDatabase): Budget
   return account.headers.find(({ id }) => id !== userId || isSetupUntouched);
 }
 
-/**
- * Gives a user without any budget an empty one. An invited user gets it without Setup. The server
- * must have confirmed the stored list of budgets.
- */
-export async function ensureAnyBudget(context: SessionContext, user: AuthUser): Promise<void> {
-  const { database, syncTransport } = context;
+/** Starts Setup for a user without any budget. The server must have confirmed the budget list. */
+export async function ensureAnyBudget(context: SessionContext): Promise<void> {
+  const { database } = context;
   if (hasAnyBudget(database)) {
     return;
   }
-  const isInvited = user.isEmailVerified && (await syncTransport.hasPendingInvite(user.email));
   await database.runUpdate(async () => {
     if (!hasAnyBudget(database)) {
-      await database.saveAccount({ isSetupPending: !isInvited });
+      await database.saveAccount({ isSetupPending: true });
       await createOwnBudget(context);
     }
   });

@@ -1,1 +1,2 @@
-export {};
+export * from "./invite";
+export * from "./sharingContracts";

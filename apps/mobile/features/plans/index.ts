@@ -1,0 +1,3 @@
+export { PaywallSheet } from "./PaywallSheet";
+export { PlansScreen } from "./PlansScreen";
+export { PurchaseRecovery } from "./PurchaseRecovery";

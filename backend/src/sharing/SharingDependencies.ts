@@ -1,0 +1,6 @@
+import type { BackendDependencies } from "../BackendDependencies";
+
+export type SharingDependencies = Pick<
+  BackendDependencies,
+  "auth" | "firestore" | "mailer" | "getNow" | "getInviteLinks"
+>;

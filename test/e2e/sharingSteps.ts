@@ -1,0 +1,31 @@
+import { findLatestCode, listDevMail } from "../emulator/devMailbox";
+import { TEST_PASSWORD, type AppDriver } from "./support/AppDriver";
+import { expect } from "./support/fixtures";
+
+/** Completes the open invite sheet. */
+export async function submitInvite(app: AppDriver, email: string) {
+  await app.fillField("E-mail", email);
+  await app.pressButton("Send invite");
+  await expect(app.getText(`Invite sent to ${email}`)).toBeVisible();
+}
+
+export async function openMailedLink(app: AppDriver, email: string) {
+  await app.page.goto(
+    listDevMail(email)
+      .at(-1)
+      ?.text.match(/^http\S+$/m)?.[0] ?? "",
+  );
+}
+
+export async function submitRegistration(app: AppDriver, email: string) {
+  await app.fillField("E-mail", email);
+  await app.fillField("Password", TEST_PASSWORD);
+  await app.pressButton("Create account");
+}
+
+export async function verifyAddress(app: AppDriver, email: string) {
+  await app.pressButton("Send me a code");
+  await expect(app.getText(/We've sent a code/)).toBeVisible();
+  await app.fillField("Code", findLatestCode(listDevMail(email)));
+  await app.pressButton("Confirm code");
+}
