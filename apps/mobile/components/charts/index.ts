@@ -1,1 +1,2 @@
 export { BalanceChart } from "./BalanceChart";
+export { DateAxis } from "./ChartAxes";

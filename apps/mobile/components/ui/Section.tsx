@@ -18,7 +18,7 @@ export interface SectionTitleProps {
 export function SectionTitle({ title, detail, action }: SectionTitleProps): ReactElement {
   return (
     <Row justify="space-between" style={styles.titleRow}>
-      <AppText variant="heading" role="heading">
+      <AppText variant="heading" role="heading" style={styles.title}>
         {title}
       </AppText>
       {detail !== undefined && (
@@ -47,5 +47,6 @@ const styles = StyleSheet.create({
   // The title row's touch height already provides most of the space above a section.
   section: { marginTop: -spacing.sm },
   titleRow: { minHeight: MIN_TOUCH_SIZE },
+  title: { paddingVertical: spacing.sm },
   content: { gap: spacing.md },
 });

@@ -57,5 +57,5 @@ export function BeforeAfterRow({ label, before, after }: BeforeAfterRowProps): R
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  label: { flexShrink: 1 },
+  label: { flex: 1, flexWrap: "wrap", rowGap: 0 },
 });
