@@ -3,6 +3,7 @@ import type { ExpoConfig } from "expo/config";
 import { applicationId } from "./constants/application.json";
 
 const CAMERA_PERMISSION = "Paytide uses the camera to scan your receipts.";
+const WIDGET = { name: "SafeToSpend", description: "What you can spend before your next payday." };
 const BACKGROUND_COLOR = "#0A1322";
 
 const config: ExpoConfig = {
@@ -30,6 +31,7 @@ const config: ExpoConfig = {
       backgroundColor: BACKGROUND_COLOR,
     },
     blockedPermissions: [
+      "android.permission.ACCESS_WIFI_STATE",
       "android.permission.RECORD_AUDIO",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.READ_EXTERNAL_STORAGE",
@@ -60,6 +62,47 @@ const config: ExpoConfig = {
       },
     ],
     "expo-iap",
+    "./plugins/withLocalNotificationsOnly",
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#5CACFF" }],
+    [
+      "expo-widgets",
+      {
+        bundleIdentifier: `${applicationId}.widgets`,
+        groupIdentifier: `group.${applicationId}`,
+        widgets: [
+          {
+            ...WIDGET,
+            displayName: "Safe to spend",
+            ios: {
+              supportedFamilies: ["systemSmall", "systemMedium"],
+              contentMarginsDisabled: true,
+            },
+          },
+        ],
+      },
+    ],
+    [
+      "react-native-android-widget",
+      {
+        fonts: ["400Regular", "600SemiBold", "700Bold"].map(
+          (weight) => `../../node_modules/@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`,
+        ),
+        widgets: [
+          {
+            ...WIDGET,
+            label: "Safe to spend",
+            minWidth: "180dp",
+            minHeight: "110dp",
+            targetCellWidth: 3,
+            targetCellHeight: 2,
+            resizeMode: "horizontal|vertical",
+            previewImage: "./assets/widget-preview.png",
+            // Android's shortest period, so that the widget changes day soon after midnight.
+            updatePeriodMillis: 1_800_000,
+          },
+        ],
+      },
+    ],
     ["./plugins/withAsyncStorageSize", { megabytes: 200 }],
   ],
 };

@@ -13,6 +13,8 @@ import { createOpenIdProvider } from "./services/identity/createOpenIdProvider";
 import { createMediaStore } from "./services/media/createMediaStore";
 import { nativeControls } from "./services/nativeControls";
 import { nativePhotoService } from "./services/photos/nativePhotoService";
+import { createPushService } from "./services/push/createPushService";
+import { createWidgetService } from "./services/widget/createWidgetService";
 
 const environment = readEnvironment();
 
@@ -31,6 +33,8 @@ const services: AppServices = {
   photos: nativePhotoService,
   identityProvider: environment.openId && createOpenIdProvider(environment.openId),
   billing: createStoreBilling(dataServices.backend, environment.legalUrls),
+  push: createPushService(),
+  widget: createWidgetService(),
 };
 
 registerRootComponent(createApp(services));

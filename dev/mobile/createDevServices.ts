@@ -9,13 +9,16 @@ import { createFirestoreMedia } from "@/services/media/createFirestoreMedia";
 import { createMediaStore } from "@/services/media/createMediaStore";
 import { nativeControls } from "@/services/nativeControls";
 import { nativePhotoService } from "@/services/photos/nativePhotoService";
+import { createPushService } from "@/services/push/createPushService";
 
 import { FakeBilling } from "../../test/fakes/FakeBilling";
 import { browserControls } from "../fakes/browserControls";
 import { browserDocumentExporter } from "../fakes/browserDocumentExporter";
 import { browserPhotoService } from "../fakes/browserPhotoService";
+import { createBrowserPushService } from "../fakes/createBrowserPushService";
 import { createMemoryMediaStore } from "../fakes/createMemoryMediaStore";
 import { emulatorIdentityProvider } from "../fakes/emulatorIdentityProvider";
+import { FakeWidgetService } from "../fakes/FakeWidgetService";
 import { connectEmulators } from "./connectEmulators";
 
 /** Returns the real services on the emulators, with stand-ins for what Expo Go or a browser lacks. */
@@ -35,5 +38,7 @@ export function createDevServices(): AppServices {
     photos: isBrowser ? browserPhotoService : nativePhotoService,
     identityProvider: emulatorIdentityProvider,
     billing: new FakeBilling(dataServices.backend),
+    push: isBrowser ? createBrowserPushService() : createPushService(),
+    widget: new FakeWidgetService(),
   };
 }

@@ -2,6 +2,8 @@ import { BackHandler, TextInput } from "react-native";
 
 import type { DatePickerProps } from "@/services/datePicker/DatePickerProps";
 import { createMemoryMediaStore } from "@dev/fakes/createMemoryMediaStore";
+import { FakePushService } from "@dev/fakes/FakePushService";
+import { FakeWidgetService } from "@dev/fakes/FakeWidgetService";
 
 import { createFakePhotoService } from "../fakes/createFakePhotoService";
 import { createSyncServices } from "../fakes/createSyncServices";
@@ -30,5 +32,7 @@ export function createFakeServices(account: FakeAccount = {}) {
     photos: createFakePhotoService(),
     identityProvider: null,
     billing: new FakeBilling(dataServices.backend),
+    push: new FakePushService(),
+    widget: new FakeWidgetService(),
   };
 }

@@ -10,8 +10,10 @@ import type { IdentityProvider } from "./identity/IdentityProvider";
 import type { MediaStore } from "./media/MediaStore";
 import type { NetworkMonitor } from "./network/NetworkMonitor";
 import type { PhotoService } from "./photos/PhotoService";
+import type { PushService } from "./push/PushService";
 import type { KeyValueStorage } from "./storage/KeyValueStorage";
 import type { SyncTransport } from "./sync/SyncTransport";
+import type { WidgetService } from "./widget/WidgetService";
 
 /** The services that hold and sync the user's data. */
 export interface DataServices {
@@ -38,4 +40,6 @@ export interface AppServices extends DataServices, ControlServices {
   /** Null when the build configures none. */
   identityProvider: IdentityProvider | null;
   billing: Billing;
+  push: PushService;
+  widget: WidgetService;
 }

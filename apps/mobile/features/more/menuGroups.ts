@@ -61,6 +61,12 @@ export const MENU_GROUPS: { title: string; items: MenuItem[] }[] = [
         icon: "flask",
         route: "/simulations",
       },
+      {
+        title: "Reminders",
+        caption: "What is coming, and when",
+        icon: "bell",
+        route: "/reminders",
+      },
     ],
   },
   {

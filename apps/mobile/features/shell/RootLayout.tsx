@@ -11,6 +11,8 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MediaSync } from "@/features/media";
+import { ReminderSync } from "@/features/reminders";
+import { WidgetSync } from "@/features/widget";
 import { useSessionStatus } from "@/store";
 import { colors } from "@/theme";
 
@@ -58,6 +60,8 @@ export function RootLayout(): ReactElement {
       <AppProviders>
         <RootNavigator />
         <MediaSync />
+        <ReminderSync />
+        <WidgetSync />
       </AppProviders>
       <ToastHost />
       <AppSwitcherCover />

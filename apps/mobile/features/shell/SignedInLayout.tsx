@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
 import { PurchaseRecovery } from "@/features/plans";
+import { ReminderTapObserver } from "@/features/reminders";
 import { InviteObserver } from "@/features/sharing";
 import { useSessionStatus } from "@/store";
 
@@ -18,6 +19,7 @@ export function SignedInLayout(): ReactElement {
       <InviteObserver />
       <SyncBanner />
       <Stack screenOptions={{ headerShown: false }} />
+      <ReminderTapObserver />
     </>
   );
 }
