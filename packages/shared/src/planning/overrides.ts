@@ -111,9 +111,15 @@ export function buildCopyChanges(
   origin: Occurrence,
   target: Occurrence,
 ): RecordChange[] {
-  return target.eventType === "bill"
-    ? buildBillOverrideChanges(budgetData, target, getBillValues(budgetData, origin.id))
-    : buildPayOverrideChanges(budgetData, target, getPayValues(budgetData, origin.id));
+  // A missed date would make a recurring `target` count as settled in the past.
+  const isDateMissed = origin.status === "overdue" || origin.status === "late";
+  const dateValues = isDateMissed ? { actualDate: null } : {};
+  if (target.eventType === "bill") {
+    const values = { ...getBillValues(budgetData, origin.id), ...dateValues };
+    return buildBillOverrideChanges(budgetData, target, values);
+  }
+  const values = { ...getPayValues(budgetData, origin.id), ...dateValues };
+  return buildPayOverrideChanges(budgetData, target, values);
 }
 
 /** An unpaid bill is in no balance. A past recurring one is still assumed paid, so it stays. */
