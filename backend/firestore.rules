@@ -4,16 +4,21 @@ rules_version = '2';
 // and whatever is not allowed here, such as usageCounters, is denied.
 service cloud.firestore {
   match /databases/{database}/documents {
-    // Mirrors requireActiveUser.
-    function isTokenAccepted() {
-      let policyPath = /databases/$(database)/documents/tokenPolicies/$(request.auth.uid);
-      let rejectedTokens = exists(policyPath) ? get(policyPath).data.rejectedTokens : 'none';
-      return rejectedTokens == 'none'
-        || (rejectedTokens == 'unverified' && request.auth.token.email_verified == true);
+    // Mirrors tokenPolicy.ts.
+    function isTokenAccepted(policy) {
+      let token = request.auth.token;
+      return token.email.lower() == policy.email
+        && (policy.rejectedTokens == 'none'
+          || (policy.rejectedTokens == 'unverified' && token.email_verified == true));
+    }
+
+    function getPolicyPath() {
+      return /databases/$(database)/documents/tokenPolicies/$(request.auth.uid);
     }
 
     function isSignedIn() {
-      return request.auth != null && isTokenAccepted();
+      return request.auth != null
+        && (!exists(getPolicyPath()) || isTokenAccepted(get(getPolicyPath()).data));
     }
 
     function isUser(userId) {

@@ -24,21 +24,31 @@ const OPERATIONS: Record<string, (database: Database) => Promise<unknown>> = {
   "reading an invite": (database) => database.doc("invites/first").get(),
 };
 
+function writePolicy(rejectedTokens: string, email = "owner@example.com") {
+  return writeDocuments({ "tokenPolicies/owner": { rejectedTokens, email } });
+}
+
 describe.each(Object.entries(OPERATIONS))("%s", (_name, runOperation) => {
   it("is denied to an unverified token once the address's owner has signed in", async () => {
-    await writeDocuments({ "tokenPolicies/owner": { rejectedTokens: "unverified" } });
+    await writePolicy("unverified");
 
     await assertFails(runOperation(getOwnerDatabase({ isVerified: false })));
   });
 
   it("is allowed to an unverified token of a user who verified while signed in", async () => {
-    await writeDocuments({ "tokenPolicies/owner": { rejectedTokens: "none" } });
+    await writePolicy("none");
 
     await assertSucceeds(runOperation(getOwnerDatabase({ isVerified: false })));
   });
 
+  it("is denied once the account's address differs from the one that was verified", async () => {
+    await writePolicy("unverified", "original@example.com");
+
+    await assertFails(runOperation(getOwnerDatabase({ isVerified: true })));
+  });
+
   it("is denied to a token of a deleted account", async () => {
-    await writeDocuments({ "tokenPolicies/owner": { rejectedTokens: "all" } });
+    await writePolicy("all");
 
     await assertFails(runOperation(getOwnerDatabase({ isVerified: true })));
   });

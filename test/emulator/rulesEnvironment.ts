@@ -45,7 +45,7 @@ export const DOCUMENTS = {
   "invites/first": { budgetId: "owner", email: "invitee@example.com", status: "pending" },
   "usageCounters/first": { count: 10 },
   "signInCodes/first": { attemptCount: 5 },
-  "tokenPolicies/owner": { rejectedTokens: "unverified" },
+  "tokenPolicies/owner": { rejectedTokens: "unverified", email: "owner@example.com" },
   "purchases/first": { userId: "owner" },
   "unlisted/first": { ownerId: "owner" },
 };

@@ -33,6 +33,17 @@ test("sign-in, help and registration", async ({ app, page, saveScreenshot }) => 
   await page.goto("/settings");
   await app.getText("Verify your e-mail").waitFor();
   await saveScreenshot("settings-unverified");
+  await app.pressButton(/^Buffer/);
+  await app.fillField("Buffer amount", "1,234,567.89");
+  await app.pressButton("Save");
+  await app.pressButton(/^Name/);
+  await app.fillField(
+    "Budget name",
+    "The Papadopoulos-Whitfield household and farm budget for 2027",
+  );
+  await app.pressButton("Save");
+  await app.getControl("button", /^Currency/).scrollIntoViewIfNeeded();
+  await saveScreenshot("settings-long-values");
 });
 
 test("settings and account deletion", async ({ app, saveScreenshot }) => {

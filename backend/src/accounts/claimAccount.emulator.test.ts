@@ -161,6 +161,19 @@ it("keeps the password of a verified account", async () => {
   expect(await tryPassword(email, TEST_PASSWORD)).toBe("accepted");
 });
 
+it("rejects a sign-in after the account's address was changed to another one", async () => {
+  const { email, user } = await registerUnverified();
+  await signInByCode(createDevice(), email);
+  const otherEmail = createUniqueEmail();
+  await admin.auth.updateUser(user.uid, { email: otherEmail, emailVerified: true });
+  const device = createDevice();
+  await signInByCode(device, otherEmail);
+
+  const request = device.backend.callFunction(recordSignInContract, {});
+
+  expect(await getOutcome(request)).toBe("unauthenticated");
+});
+
 it("reports a reset link as sent to an address without an account", async () => {
   const request = createDevice().service.sendPasswordReset(createUniqueEmail());
 

@@ -38,6 +38,7 @@ export async function claimAccount(
   const isRegistrant = signedInUserId === user.uid;
   await writeTokenPolicy(firestore, user.uid, {
     rejectedTokens: isRegistrant ? "none" : "unverified",
+    email,
   });
   if (!isRegistrant) {
     await replaceCredentials(auth, user, newPassword ?? generatePassword());

@@ -4,7 +4,7 @@ import { FirebaseAuthError, type Auth } from "firebase-admin/auth";
 import type { BackendDependencies } from "../BackendDependencies";
 import { defineCallable, type Callable } from "../callable/defineCallable";
 import { requireActiveUser, requireUser } from "../callable/requireUser";
-import { readRejectedTokens, writeTokenPolicy } from "../callable/tokenPolicy";
+import { readTokenPolicy, writeTokenPolicy } from "../callable/tokenPolicy";
 import { createAccountRefusal } from "./accountRefusals";
 import { deleteUserData } from "./deleteUserData";
 
@@ -20,7 +20,8 @@ export function createDeleteAccount({ auth, firestore, getNow }: Dependencies): 
     deleteAccountContract,
     async (_request, context) => {
       const user = requireUser(context);
-      const isAlreadyDeleted = (await readRejectedTokens(firestore, user.id)) === "all";
+      const isAlreadyDeleted =
+        (await readTokenPolicy(firestore, user.id))?.rejectedTokens === "all";
 
       if (!isAlreadyDeleted) {
         await requireActiveUser(firestore, context);
@@ -30,7 +31,11 @@ export function createDeleteAccount({ auth, firestore, getNow }: Dependencies): 
         await deleteUserData(firestore, user);
         await deleteAuthUser(auth, user.id);
         const expiresAt = new Date(getNow().getTime() + POLICY_LIFETIME_MS);
-        await writeTokenPolicy(firestore, user.id, { rejectedTokens: "all", expiresAt });
+        await writeTokenPolicy(firestore, user.id, {
+          rejectedTokens: "all",
+          email: user.email,
+          expiresAt,
+        });
       }
 
       // Removes whatever another of the user's phones wrote before its token was rejected.

@@ -1,7 +1,13 @@
 import { FieldValue, type Firestore, type Query } from "firebase-admin/firestore";
 
 import type { SignedInUser } from "../callable/requireUser";
-import { getBudgetReference, getUsageCollection, getUserReference } from "../database/references";
+import {
+  getBudgetReference,
+  getInvitesCollection,
+  getPurchasesCollection,
+  getUsageCollection,
+  getUserReference,
+} from "../database/references";
 import { getSignInCodeReference } from "./signInCodes";
 
 /** Deletes everything that Firestore holds for `user`. Each step is safe to repeat. */
@@ -25,12 +31,12 @@ export async function deleteUserData(firestore: Firestore, user: SignedInUser): 
 }
 
 function listOwnedQueries(firestore: Firestore, user: SignedInUser): Query[] {
-  const invites = firestore.collection("invites");
+  const invites = getInvitesCollection(firestore);
   return [
     invites.where("budgetId", "==", user.id),
     // An invite to an unverified address may be meant for someone else.
     ...(user.isEmailVerified ? [invites.where("email", "==", user.email)] : []),
-    firestore.collection("purchases").where("userId", "==", user.id),
+    getPurchasesCollection(firestore).where("userId", "==", user.id),
     getUsageCollection(firestore).where("userId", "==", user.id),
     firestore.collectionGroup("media").where("ownerId", "==", user.id),
   ];

@@ -1,9 +1,11 @@
-import { createHash, randomBytes, randomInt, scrypt, timingSafeEqual } from "node:crypto";
+import { randomBytes, randomInt, scrypt, timingSafeEqual } from "node:crypto";
 import { promisify } from "node:util";
 
 import { SIGN_IN_CODE_LIMITS } from "@paytide/shared";
 import { Timestamp, type DocumentReference, type Firestore } from "firebase-admin/firestore";
 import { z } from "zod";
+
+import { createHashedId } from "../database/references";
 
 const { digitCount, lifetimeMinutes, attemptsPerCode } = SIGN_IN_CODE_LIMITS;
 const SALT_BYTE_COUNT = 16;
@@ -28,7 +30,7 @@ function hashCode(code: string, salt: Uint8Array): Promise<Buffer> {
 }
 
 export function getSignInCodeReference(firestore: Firestore, email: string): DocumentReference {
-  return firestore.collection("signInCodes").doc(createHash("sha256").update(email).digest("hex"));
+  return firestore.collection("signInCodes").doc(createHashedId(email));
 }
 
 export function generateSignInCode(): string {

@@ -1,7 +1,7 @@
 import type { Firestore } from "firebase-admin/firestore";
 import { HttpsError, type CallableRequest } from "firebase-functions/https";
 
-import { readRejectedTokens, writeTokenPolicy } from "./tokenPolicy";
+import { isTokenAccepted, readTokenPolicy, writeTokenPolicy } from "./tokenPolicy";
 
 export interface SignedInUser {
   id: string;
@@ -12,7 +12,10 @@ export interface SignedInUser {
   signedInAt: Date;
 }
 
-/** Throws without `RefusalDetails`, because a retry succeeds once the app has a fresh token. */
+/**
+ * Returns the caller without applying their token policy, which `requireActiveUser` does. Throws
+ * without `RefusalDetails`, because a retry succeeds once the app has a fresh token.
+ */
 export function requireUser({ auth }: CallableRequest): SignedInUser {
   if (!auth) {
     throw new HttpsError("unauthenticated", "The request has no valid ID token");
@@ -31,13 +34,13 @@ export async function requireActiveUser(
   context: CallableRequest,
 ): Promise<SignedInUser> {
   const user = requireUser(context);
-  const rejectedTokens = await readRejectedTokens(firestore, user.id);
-  if (rejectedTokens === "all" || (rejectedTokens === "unverified" && !user.isEmailVerified)) {
-    throw new HttpsError("unauthenticated", `The token policy rejects ${rejectedTokens} tokens`);
+  const policy = await readTokenPolicy(firestore, user.id);
+  if (policy && !isTokenAccepted(policy, user)) {
+    throw new HttpsError("unauthenticated", "The user's token policy rejects the ID token");
   }
   // The owner's first request locks out whoever registered the address, before it stores anything.
-  if (rejectedTokens === null && user.isEmailVerified) {
-    await writeTokenPolicy(firestore, user.id, { rejectedTokens: "unverified" });
+  if (!policy && user.isEmailVerified) {
+    await writeTokenPolicy(firestore, user.id, { rejectedTokens: "unverified", email: user.email });
   }
   return user;
 }

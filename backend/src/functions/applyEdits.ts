@@ -11,7 +11,7 @@ import type { DocumentSnapshot, Firestore, Transaction } from "firebase-admin/fi
 
 import type { BackendDependencies } from "../BackendDependencies";
 import { defineCallable, type Callable } from "../callable/defineCallable";
-import { requireUser } from "../callable/requireUser";
+import { requireActiveUser } from "../callable/requireUser";
 import { createReplica, parseBudgetHeader } from "../database/budgets";
 import {
   getBudgetReference,
@@ -21,8 +21,8 @@ import {
 } from "../database/references";
 
 export function createApplyEdits({ firestore, getNow }: BackendDependencies): Callable {
-  return defineCallable(applyEditsContract, (request, context) => {
-    const { id: userId } = requireUser(context);
+  return defineCallable(applyEditsContract, async (request, context) => {
+    const { id: userId } = await requireActiveUser(firestore, context);
     const { budgetId } = request;
 
     return firestore.runTransaction(async (transaction) => {

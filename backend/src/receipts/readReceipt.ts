@@ -37,7 +37,11 @@ export function createReadReceipt({ firestore, getNow, getReceiptReader }: Depen
       await requireBudgetAccess(firestore, { budgetId, userId, now });
       const image = await decodeUpload(imageBase64);
 
-      const counter = { key: `scans:${userId}`, period: getLocalDate(now, SCAN_LIMIT_TIME_ZONE) };
+      const counter = {
+        key: `scans:${userId}`,
+        userId,
+        period: getLocalDate(now, SCAN_LIMIT_TIME_ZONE),
+      };
       const { isAllowed } = await consumeUsage(firestore, counter, LIMITS.scansPerDay);
       if (!isAllowed) {
         throw createScanRefusal("dailyLimitReached", "resource-exhausted");

@@ -1,5 +1,4 @@
 import { GENERAL_INFORMATION_NOTICE } from "@paytide/shared";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { Logo } from "@/components/brand";
@@ -45,7 +44,7 @@ export function CreateAccountScreen(): ReactElement {
   const form = useZodForm(registrationFormSchema, { email: "", password: "" });
 
   return (
-    <Screen title="Start for free" onBack={() => router.dismissTo("/sign-in")}>
+    <Screen title="Start for free">
       <Column fill gap="xl">
         <BenefitsCard />
         <CredentialsForm

@@ -1,7 +1,10 @@
+export { emailFormSchema } from "./authForms";
 export { ContactSheet } from "./ContactSheet";
 export { CreateAccountScreen } from "./CreateAccountScreen";
+export { EmailField } from "./CredentialFields";
 export { PasswordResetSheet } from "./PasswordResetSheet";
 export { ReauthenticationSheet } from "./ReauthenticationSheet";
 export { RequestFailureNotice } from "./RequestFailureNotice";
 export { SignInScreen } from "./SignInScreen";
+export { useFormRequest } from "./useFormRequest";
 export { VerifyEmailSheet } from "./VerifyEmailSheet";

@@ -1,4 +1,4 @@
-import type { Tier } from "@paytide/shared";
+import { TIER_LABELS } from "@paytide/shared";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 
@@ -9,8 +9,6 @@ import { showToast } from "@/services/toast";
 import { useOwnSubscription } from "@/store";
 
 import { SheetRow } from "./SheetRow";
-
-const TIER_LABELS: Record<Tier, string> = { free: "Free", plus: "Plus", pro: "Pro" };
 
 export function AccountRows({ user }: { user: AuthUser }): ReactElement {
   const { tier } = useOwnSubscription();

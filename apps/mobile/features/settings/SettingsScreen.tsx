@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 
 import { ItemRow, Notice, RowGroup, Screen, Section } from "@/components/ui";
 import { ContactSheet } from "@/features/auth";
+import { ReminderPreferences } from "@/features/reminders";
 import { useCurrentUser } from "@/store";
 
 import { AccountRows } from "./AccountRows";
@@ -28,6 +29,9 @@ export function SettingsScreen(): ReactElement | null {
           <BudgetDetailsRow />
           <CurrencyDisplayRow />
         </RowGroup>
+      </Section>
+      <Section title="Reminders">
+        <ReminderPreferences />
       </Section>
       <Section title="Data and support">
         <RowGroup>

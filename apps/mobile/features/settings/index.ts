@@ -1,3 +1,4 @@
 export { BufferSettingRow } from "./BufferSettingRow";
 export { DeleteAccountScreen } from "./DeleteAccountScreen";
 export { SettingsScreen } from "./SettingsScreen";
+export { SignOutRow } from "./SignOutRow";
