@@ -1,4 +1,10 @@
-import { buildBalanceSnapshot, buildBill, buildBudgetData, buildIncomeSource } from "../builders";
+import {
+  buildBalanceSnapshot,
+  buildBill,
+  buildBudgetData,
+  buildIncomeSource,
+  TODAY,
+} from "../builders";
 import type { AppDriver } from "./support/AppDriver";
 import { expect, test } from "./support/fixtures";
 
@@ -55,7 +61,7 @@ test("an offline override counts at once and reaches a second phone later", asyn
   await expect(getSelectedDay(app)).toContainText("$1,900.00");
   await app.page.context().setOffline(false);
 
-  await secondApp.setDate("2027-01-11");
+  await secondApp.setDate(TODAY);
   await secondApp.page.goto("/");
   await secondApp.signIn(email);
   await secondApp.openTab("Forecast");

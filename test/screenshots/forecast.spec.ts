@@ -18,6 +18,7 @@ test("forecast, override and pay cycle of a roster worker", async ({ app, saveSc
   await saveScreenshot("forecast-four-weeks");
 
   await app.pressButton(/^Mine site pay/);
+  await saveScreenshot("forecast-override-expected");
   await app.pressButton("+ 1 shift");
   await app.pressButton("+ 1 shift");
   await saveScreenshot("forecast-override");

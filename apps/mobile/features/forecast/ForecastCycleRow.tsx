@@ -5,11 +5,12 @@ import { StyleSheet } from "react-native";
 
 import {
   AppText,
-  Column,
+  Badge,
   IconButton,
-  ItemRow,
   MoneyText,
   Row,
+  SpacedRow,
+  Touchable,
   useFormatAmount,
   type BadgeProps,
 } from "@/components/ui";
@@ -24,6 +25,7 @@ interface ForecastCycleRowProps {
   onOverride: (pay: IncomeEvent) => void;
 }
 
+/** Its two lines wrap separately: beside the button, `ItemRow`'s columns would be too narrow. */
 export function ForecastCycleRow({
   cycle,
   badge,
@@ -36,30 +38,39 @@ export function ForecastCycleRow({
     formatAmount(Math.round(amount / 100) * 100, { hideZeroCents: true }),
   );
 
+  function openCycle(): void {
+    router.navigate({ pathname: "/pay-cycle", params: { date: cycle.startDate } });
+  }
+
   return (
     <Row gap="xs" style={styles.row}>
-      <Column fill>
-        <ItemRow
-          title={formatDateRange(cycle, today)}
-          badge={badge}
-          caption={
-            cycle.hasOverriddenPay
-              ? `Pay changed to ${incomeText}\nBills ${billsText}`
-              : `Pay ${incomeText} · bills\u00A0${billsText}`
-          }
-          trailing={
-            <Column align="flex-end">
-              <MoneyText amount={closingBalance} color={closingBalance < 0 ? "red" : "text"} />
-              <AppText variant="caption" color="muted">
-                at end
+      <Touchable onPress={openCycle} style={styles.summary}>
+        <SpacedRow>
+          <SpacedRow style={styles.title}>
+            <AppText variant="bodyStrong">{formatDateRange(cycle, today)}</AppText>
+            {badge && <Badge {...badge} />}
+          </SpacedRow>
+          <MoneyText
+            amount={closingBalance}
+            color={closingBalance < 0 ? "red" : "text"}
+            style={styles.balance}
+          />
+        </SpacedRow>
+        <Row justify="space-between" align="flex-start">
+          <AppText variant="caption" color="muted" style={styles.totals}>
+            Pay {incomeText}
+            {cycle.hasOverriddenPay && (
+              <AppText variant="captionStrong" color="accent">
+                {" changed"}
               </AppText>
-            </Column>
-          }
-          onPress={() =>
-            router.navigate({ pathname: "/pay-cycle", params: { date: cycle.startDate } })
-          }
-        />
-      </Column>
+            )}
+            {` · bills\u00A0${billsText}`}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            at end
+          </AppText>
+        </Row>
+      </Touchable>
       {mainPay ? (
         <IconButton
           icon="pencil"
@@ -76,4 +87,8 @@ export function ForecastCycleRow({
 const styles = StyleSheet.create({
   // The button's touch area is wider than its circle.
   row: { marginRight: -spacing.sm },
+  summary: { flex: 1, paddingVertical: spacing.md },
+  title: { flexShrink: 1 },
+  balance: { marginLeft: "auto" },
+  totals: { flex: 1 },
 });

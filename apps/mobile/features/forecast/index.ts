@@ -1,1 +1,2 @@
+export { getRangeEndDate, RANGE_CHOICES, type RangeChoice } from "./forecastRanges";
 export { ForecastScreen } from "./ForecastScreen";

@@ -25,6 +25,9 @@ import { useOverridePreview } from "./useOverridePreview";
 
 const USER_EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
+/** The longest amount text that fits beside the badge on a 320-point screen. */
+const MAX_LENGTH_BESIDE_BADGE = 8;
+
 interface OverrideFieldsProps {
   form: UseFormReturn<OverrideFormInput, unknown, OverrideFormValues>;
   pay: IncomeEvent;
@@ -41,6 +44,8 @@ export function OverrideFields({ form, pay, previewEndDate }: OverrideFieldsProp
   const { before, after } = useOverridePreview(pay, { amount, date, isReceived }, previewEndDate);
 
   const isDateVisible = isMovingDate || isReceived || date !== pay.scheduledDate;
+  const isDifferenceVisible =
+    after.pay.status !== "late" && amount.length <= MAX_LENGTH_BESIDE_BADGE;
   const latestBalance = getLatestBalance(budgetData, { today });
   const effectText = describeOverrideEffect(after.pay, latestBalance, { today, formatAmount });
 
@@ -59,7 +64,7 @@ export function OverrideFields({ form, pay, previewEndDate }: OverrideFieldsProp
         name="amount"
         label={isReceived ? "Amount paid" : "New amount"}
         trailing={
-          after.pay.status !== "late" && (
+          isDifferenceVisible && (
             <DifferenceBadge difference={after.pay.amount - pay.expectedAmount} />
           )
         }
