@@ -1,4 +1,4 @@
-import type { Bill } from "@paytide/shared";
+import { pickEditedFields, type Bill } from "@paytide/shared";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
@@ -29,6 +29,7 @@ function BillEditor({ bill }: { bill: Bill | undefined }): ReactElement {
   const { bills } = useBudgetData();
   const saveSource = useSaveSource();
   const [sourceId] = useState(() => bill?.id ?? createRecordId());
+  const [openedBill] = useState(bill);
   const form = useZodForm(billFormSchema, buildBillFormValues(bill, today));
 
   function applySuggestion({ name, category, frequency }: CommonBill): void {
@@ -41,7 +42,9 @@ function BillEditor({ bill }: { bill: Bill | undefined }): ReactElement {
     <FormScreen
       title={bill ? "Edit bill" : "Add bill"}
       form={form}
-      onSubmit={(fields) => saveSource({ recordType: "bill", sourceId, fields })}
+      onSubmit={(fields) =>
+        saveSource({ recordType: "bill", sourceId, fields: pickEditedFields(openedBill, fields) })
+      }
     >
       {!bill && (
         <ScrollView

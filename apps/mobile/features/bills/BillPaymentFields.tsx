@@ -1,3 +1,4 @@
+import { billFrequencySchema } from "@paytide/shared";
 import type { ReactElement } from "react";
 import { useWatch, type Control } from "react-hook-form";
 
@@ -7,16 +8,7 @@ import { useToday } from "@/store";
 
 import type { BillFormFields, BillFormValues } from "./billForm";
 
-const FREQUENCY_OPTIONS = buildFrequencyOptions([
-  "weekly",
-  "fortnightly",
-  "fourWeekly",
-  "monthly",
-  "quarterly",
-  "halfYearly",
-  "yearly",
-  "once",
-]);
+const FREQUENCY_OPTIONS = buildFrequencyOptions(billFrequencySchema.options);
 
 interface BillPaymentFieldsProps {
   control: Control<BillFormValues, unknown, BillFormFields>;

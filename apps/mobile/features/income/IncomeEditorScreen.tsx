@@ -1,4 +1,4 @@
-import type { IncomeSource } from "@paytide/shared";
+import { pickEditedFields, type IncomeSource } from "@paytide/shared";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 
@@ -24,12 +24,19 @@ function IncomeEditor({ source }: { source: IncomeSource | undefined }): ReactEl
   const today = useToday();
   const saveSource = useSaveSource();
   const [sourceId] = useState(() => source?.id ?? createRecordId());
+  const [openedSource] = useState(source);
   const form = useZodForm(incomeFormSchema, buildIncomeFormValues(source, today));
   return (
     <FormScreen
       title={source ? "Edit income" : "Add income"}
       form={form}
-      onSubmit={(fields) => saveSource({ recordType: "incomeSource", sourceId, fields })}
+      onSubmit={(fields) =>
+        saveSource({
+          recordType: "incomeSource",
+          sourceId,
+          fields: pickEditedFields(openedSource, fields),
+        })
+      }
     >
       <IncomeFields form={form} sourceId={sourceId} />
     </FormScreen>

@@ -34,7 +34,7 @@ export function useSaveSource(): (source: SourceFields) => Promise<boolean> {
       (version) => version.sourceId === sourceId,
     );
     // A settled one-off has no future, so its edit can only be a correction.
-    const isOneOff = savedSource?.frequency === "once" && fields.frequency === "once";
+    const isOneOff = savedSource?.frequency === "once" && (fields.frequency ?? "once") === "once";
     return isOneOff && !hasEarlierTerms ? "correctPast" : requestChoice(EDIT_SCOPE_DIALOG);
   }
 

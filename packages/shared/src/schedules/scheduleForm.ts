@@ -8,6 +8,7 @@ import {
   type IncomeSource,
   type IsoDate,
 } from "../model";
+import { pickChangedFields } from "../planning";
 import {
   getAnchorDate,
   getDayOfMonth,
@@ -110,6 +111,20 @@ export function restoreSavedAnchor<Terms extends SourceTerms>(
   return savedSchedule && dates.join() === savedSchedule.upcomingDates.join()
     ? { ...terms, ...savedSchedule.anchorFields }
     : terms;
+}
+
+/**
+ * Returns the fields that differ from `openedRecord`, the record as the form first showed it, so
+ * that a save keeps what another device has changed since. A new record keeps every field.
+ */
+export function pickEditedFields<Fields extends Pick<SourceTerms, "dayOfMonth">>(
+  openedRecord: NoInfer<Fields> | undefined,
+  fields: Fields,
+): Partial<Fields> {
+  const editedFields = openedRecord ? pickChangedFields(openedRecord, fields) : fields;
+  // A new anchor resets dayOfMonth unless it is given too.
+  const isAnchorEdited = "nextDue" in editedFields || "anchorDate" in editedFields;
+  return isAnchorEdited ? { ...editedFields, dayOfMonth: fields.dayOfMonth } : editedFields;
 }
 
 function listUnadjustedDates(terms: SourceTerms, startDate: IsoDate): IsoDate[] {
