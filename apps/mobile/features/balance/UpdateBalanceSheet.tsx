@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { FormSheet, MoreOptions } from "@/components/forms";
+import { useBudgetData } from "@/store";
 
 import { BalanceChecklist } from "./BalanceChecklist";
 import { BalanceDifference } from "./BalanceDifference";
@@ -9,16 +10,17 @@ import { useBalanceForm } from "./useBalanceForm";
 
 export function UpdateBalanceSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { form, checklist, saveBalance } = useBalanceForm();
+  const hasEarlierBalance = useBudgetData().balanceSnapshots.length > 0;
   return (
     <FormSheet
       title="Update balance"
-      subtitle="Type what your bank shows right now."
+      subtitle="Type what your bank shows now."
       form={form}
       onSubmit={(values) => saveBalance(values, "Balance updated")}
       onClose={onClose}
     >
       <BalanceFields form={form} />
-      <BalanceDifference form={form} />
+      {hasEarlierBalance && <BalanceDifference form={form} />}
       <BalanceChecklist form={form} checklist={checklist} />
       <MoreOptions hasError={form.formState.errors.bufferAmount !== undefined}>
         <BufferField form={form} />

@@ -1,5 +1,5 @@
 import { formatDate, type SafeToSpend } from "@paytide/shared";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import {
@@ -11,6 +11,7 @@ import {
   Row,
   RowGroup,
   Sheet,
+  TextButton,
   useFormatAmount,
 } from "@/components/ui";
 import { useToday } from "@/store";
@@ -18,7 +19,10 @@ import { colors, spacing } from "@/theme";
 
 import { listExplanationTerms, type ExplanationTerm } from "./explanationTerms";
 
+const INITIAL_ITEM_COUNT = 12;
+
 function TermRow({ label, caption, amount, items }: ExplanationTerm): ReactElement {
+  const [visibleCount, setVisibleCount] = useState(INITIAL_ITEM_COUNT);
   return (
     <Column>
       <ItemRow
@@ -28,7 +32,7 @@ function TermRow({ label, caption, amount, items }: ExplanationTerm): ReactEleme
       />
       {items.length > 0 && (
         <Column gap="xs" style={styles.items}>
-          {items.map((item) => (
+          {items.slice(0, visibleCount).map((item) => (
             <Row key={item.id} accessible align="flex-start" justify="space-between">
               <AppText variant="caption" color="secondary">
                 {item.name} · {item.detail}
@@ -36,6 +40,12 @@ function TermRow({ label, caption, amount, items }: ExplanationTerm): ReactEleme
               <MoneyText variant="caption" color="secondary" amount={item.amount} />
             </Row>
           ))}
+          {items.length > visibleCount && (
+            <TextButton
+              label={`Show all ${items.length}`}
+              onPress={() => setVisibleCount(items.length)}
+            />
+          )}
         </Column>
       )}
     </Column>

@@ -5,8 +5,10 @@ import { useMemo, useState, type ReactElement } from "react";
 import { IconButton, Notice, Screen, TextButton, useFormatAmount } from "@/components/ui";
 import { describeBalanceAge, isBalanceStale, UpdateBalanceSheet } from "@/features/balance";
 import { useEventSheet } from "@/features/events";
+import { HomeReminders } from "@/features/reminders";
 import { SetAsideTiles, TransferPrompts } from "@/features/setAsides";
 import { FinishSetupCard } from "@/features/setup";
+import { SharingNotices } from "@/features/sharing";
 import { useBudgetData, useToday, useUserSettings } from "@/store";
 
 import { LateEventsSection, NextBillsSection } from "./EventSections";
@@ -56,6 +58,7 @@ export function HomeScreen(): ReactElement {
         </>
       }
     >
+      <SharingNotices />
       <SafeToSpendMeter safeToSpend={safeToSpend} onExplain={() => setOpenSheet("explanation")} />
       {isBalanceStale(latestBalance, today) && (
         <Notice
@@ -68,6 +71,7 @@ export function HomeScreen(): ReactElement {
       <FinishSetupCard />
       <PayCycleTrack safeToSpend={safeToSpend} />
       <LateEventsSection events={lateEvents} onOpenEvent={openEvent} />
+      <HomeReminders />
       <NextBillsSection events={nextBills} onOpenEvent={openEvent} />
       <SetAsideTiles />
       {openSheet === "balance" && <UpdateBalanceSheet onClose={closeSheet} />}

@@ -1,11 +1,9 @@
-import { planShortfallSetAside, type SafeToSpend } from "@paytide/shared";
+import { describeLaterShortfall, planShortfallSetAside, type SafeToSpend } from "@paytide/shared";
 import { router } from "expo-router";
 import { useMemo, type ReactElement } from "react";
 
 import { Notice, useFormatAmount } from "@/components/ui";
 import { createRecordId, useBudgetData, useSaveChanges, useToday } from "@/store";
-
-import { describeLaterShortfall } from "./meterDisplay";
 
 /** Warns that part of today's amount is needed after payday, and sets it aside in one tap. */
 export function LaterShortfallNotice({ safeToSpend }: { safeToSpend: SafeToSpend }): ReactElement {

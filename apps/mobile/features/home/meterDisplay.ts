@@ -1,9 +1,9 @@
-import { formatDate, type Cents, type IsoDate, type SafeToSpend } from "@paytide/shared";
+import { describeSafeToSpendStatus, type Cents, type SafeToSpend } from "@paytide/shared";
 
 import type { AmountFormatter, BadgeProps } from "@/components/ui";
 import type { ColorName } from "@/theme";
 
-export interface MeterSegment {
+interface MeterSegment {
   label: string;
   amount: Cents;
   color: ColorName;
@@ -23,22 +23,10 @@ export function listDeductionSegments(safeToSpend: SafeToSpend): MeterSegment[] 
   ];
 }
 
-export function getMeterBadge({
-  statusLevel,
-  deficitAmount,
-  bufferAmount,
-}: SafeToSpend): BadgeProps {
-  if (statusLevel === "green") {
-    return { tone: "green", icon: "check", label: "Covered to payday" };
-  }
-  if (statusLevel === "amber") {
-    return { tone: "amber", icon: "exclamation-circle", label: "Running low" };
-  }
-  if (deficitAmount === 0) {
-    return { tone: "red", icon: "exclamation-circle", label: "Nothing spare" };
-  }
-  const label = deficitAmount <= bufferAmount ? "Into your buffer" : "Not covered";
-  return { tone: "red", icon: "exclamation-triangle", label };
+export function getMeterBadge(safeToSpend: SafeToSpend): BadgeProps {
+  const tone = safeToSpend.statusLevel;
+  const icon = tone === "green" ? "check" : "exclamation-circle";
+  return { tone, icon, label: describeSafeToSpendStatus(safeToSpend) };
 }
 
 /** Returns the text beside the amount: what it allows a day, or how much is missing. */
@@ -54,18 +42,4 @@ export function describeAllowance(
   }
   const wholeDollars = formatAmount(amountPerDay - (amountPerDay % 100), { hideZeroCents: true });
   return daysUntilPayday === 1 ? "until tomorrow" : `about ${wholeDollars} a day`;
-}
-
-export function describeLaterShortfall(
-  { amount, laterShortfallAmount, projectedLow }: SafeToSpend,
-  today: IsoDate,
-  formatAmount: AmountFormatter,
-): string {
-  const amountText =
-    laterShortfallAmount === amount
-      ? "all"
-      : formatAmount(laterShortfallAmount, { hideZeroCents: true });
-  const dateText =
-    projectedLow.date === today ? "today" : `on ${formatDate(projectedLow.date, "dayMonth")}`;
-  return `Keep ${amountText} of this for ${projectedLow.bill ? "bills" : "expenses"} ${dateText}`;
 }

@@ -8,7 +8,8 @@ import { useLocalSearchParams } from "expo-router";
 import { useMemo, useState, type ReactElement } from "react";
 
 import { FormScreen, useZodForm } from "@/components/forms";
-import { EmptyState, ItemRow, navigateBack, RowGroup, Screen } from "@/components/ui";
+import { ItemRow, navigateBack, RowGroup } from "@/components/ui";
+import { MissingSourceScreen } from "@/features/schedules";
 import { useBudgetData, useSaveChanges, useToday } from "@/store";
 
 import { SetAsideFields } from "./SetAsideFields";
@@ -76,13 +77,6 @@ export function EditSetAsideScreen(): ReactElement {
   return state ? (
     <EditSetAsideForm key={id} state={state} />
   ) : (
-    <Screen title={TITLE}>
-      <EmptyState
-        icon="tint"
-        title="This set-aside was deleted"
-        message="It no longer affects what's safe to spend."
-        action={{ label: "Go back", onPress: navigateBack }}
-      />
-    </Screen>
+    <MissingSourceScreen title={TITLE} />
   );
 }

@@ -1,1 +1,2 @@
 export { FinishSetupCard } from "./FinishSetupCard";
+export { SetupScreen } from "./SetupScreen";

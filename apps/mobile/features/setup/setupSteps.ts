@@ -14,7 +14,7 @@ export const STEP_CONTENT: Record<SetupStep, StepContent> = {
     label: "Starting balance",
     icon: "bank",
     title: "What's in your account?",
-    description: "Use the everyday account that your pay goes into and your bills come out of.",
+    description: "Use the everyday account for your pay and your bills.",
   },
   income: {
     label: "Pay schedule",

@@ -1,0 +1,58 @@
+import { TODAY } from "../builders";
+import { createEmailAddress, TEST_PASSWORD, type AppDriver } from "./support/AppDriver";
+import { expect, test } from "./support/fixtures";
+
+async function waitForStep(app: AppDriver, stepNumber: number) {
+  await expect(app.getText(new RegExp(`^Step ${stepNumber} of 5`))).toBeVisible();
+}
+
+test.beforeEach(async ({ app }) => {
+  await app.setDate(TODAY);
+  await app.page.goto("/register");
+  await app.fillField("E-mail", createEmailAddress());
+  await app.fillField("Password", TEST_PASSWORD);
+  await app.pressButton("Create account");
+});
+
+test("a new account that skips every step sees $0 and Finish setup", async ({ app }) => {
+  for (const stepNumber of [1, 2, 3, 4, 5]) {
+    await waitForStep(app, stepNumber);
+    await app.pressButton("Skip");
+  }
+
+  await expect(app.getControl("button", /^Safe to spend/)).toContainText("$0.00");
+  await expect(app.getText("Finish setup")).toBeVisible();
+});
+
+test("$1,000, a $300 bill before payday and a $100 buffer leave $600", async ({ app }) => {
+  await app.fillField("Bank balance", "1,000");
+  await app.fillField("Buffer", "100");
+  await app.pressButton("Continue");
+
+  await app.fillField("Name", "Wages");
+  await app.fillField("Take-home pay", "800");
+  await app.selectChip("Weekly");
+  await app.pickDate("Next pay date", "2027-01-15");
+  await app.pressButton("Save");
+  await app.pressButton("Continue");
+
+  await app.pressButton("Rent");
+  await app.fillField("Amount", "300");
+  await app.pickDate("Next due date", "2027-01-14");
+  await app.pressButton("Save");
+  await app.pressButton("Continue");
+
+  await waitForStep(app, 4);
+  await app.pressButton("Skip");
+  await app.pressButton("Finish");
+
+  const meter = app.getControl("button", /^Safe to spend/);
+  await expect(meter).toContainText("$600.00");
+  await test.step("also after a restart on the day that the bill is due", async () => {
+    await app.setDate("2027-01-14");
+    await app.page.reload();
+
+    await expect(app.getText("Thursday 14 Jan")).toBeVisible();
+    await expect(meter).toContainText("$600.00");
+  });
+});
