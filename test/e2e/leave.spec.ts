@@ -12,6 +12,9 @@ test("unpaid leave over the next payday makes that pay $0 and lowers the chart",
   app,
 }) => {
   await app.startWithAccount({ budgetData });
+  await app.openTab("Forecast");
+  const chart = app.getControl("slider", /^Balance chart/);
+  await expect(chart).toHaveAttribute("aria-valuetext", "$1,500.00 on Fri 15 Jan");
   await app.openFromMore("Leave planner");
 
   await app.pressButton(/^Wednesday 13 Jan/);
@@ -24,10 +27,7 @@ test("unpaid leave over the next payday makes that pay $0 and lowers the chart",
   await app.openTab("Forecast");
 
   await expect(app.getControl("button", /^Wages/)).toContainText("$0.00");
-  await expect(app.getControl("slider", /^Balance chart/)).toHaveAttribute(
-    "aria-valuetext",
-    "$700.00 on Fri 15 Jan",
-  );
+  await expect(chart).toHaveAttribute("aria-valuetext", "$700.00 on Fri 15 Jan");
 });
 
 test("a pay overridden from the calendar is marked on its day", async ({ app }) => {

@@ -6,7 +6,7 @@ import { useBudgetData, useToday } from "@/store";
 import type { LeaveFields } from "./leaveForm";
 import { previewLeave, type LeavePreview } from "./leavePreview";
 
-/** Compares the budget with `draft` and without this leave. It is deferred, so typing never waits. */
+/** Compares the budget with `draft` and without this leave. A keystroke renders before it. */
 export function useLeavePreview(
   recordId: string,
   draft: LeaveFields,

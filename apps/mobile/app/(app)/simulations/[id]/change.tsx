@@ -1,0 +1,1 @@
+export { ChangeEditorScreen as default } from "@/features/simulations";

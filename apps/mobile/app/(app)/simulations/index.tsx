@@ -1,0 +1,1 @@
+export { SimulationListScreen as default } from "@/features/simulations";

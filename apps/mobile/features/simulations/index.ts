@@ -1,0 +1,3 @@
+export { ChangeEditorScreen } from "./ChangeEditorScreen";
+export { SimulationListScreen } from "./SimulationListScreen";
+export { SimulationScreen } from "./SimulationScreen";
