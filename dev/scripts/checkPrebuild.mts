@@ -31,7 +31,11 @@ function readGeneratedFile(path: string): string {
 }
 
 function listPlistKeys(path: string): string[] {
-  return [...readGeneratedFile(path).matchAll(/<key>(.+?)<\/key>/g)].map(([, key]) => key).sort();
+  return (
+    readGeneratedFile(path)
+      .match(/(?<=<key>)[^<]+/g)
+      ?.sort() ?? []
+  );
 }
 
 async function generateProjects(): Promise<void> {

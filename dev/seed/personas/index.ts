@@ -3,13 +3,14 @@ import type { IsoDate } from "@paytide/shared";
 import type { AccountContent } from "../buildServerDocuments";
 import { buildCoupleBudget } from "./couple";
 import { buildFifoWorkerBudget } from "./fifoWorker";
+import { addGarage } from "./garage";
 import { buildStudentBudget } from "./student";
 
 export function buildFifoWorkerAccount(today: IsoDate): AccountContent {
   return {
     tier: "plus",
     settings: { bufferAmount: 30_000 },
-    budgetData: buildFifoWorkerBudget(today),
+    budgetData: addGarage(buildFifoWorkerBudget(today), today),
   };
 }
 

@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.sm - 2,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs + 1,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.md,

@@ -26,6 +26,8 @@ export function TabsLayout(): ReactElement {
     <Tabs
       screenOptions={{
         headerShown: false,
+        // A hidden tab recomputes its figures when it is shown, not on every edit.
+        freezeOnBlur: true,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: "below-icon",
         tabBarAllowFontScaling: false,

@@ -1,6 +1,9 @@
 import moment from "moment";
 
 import type { DateRange, IsoDate } from "../model";
+import { countDaysBetween } from "./dates";
+
+const SHORT_RANGE_DAYS = 62;
 
 const DATE_FORMATS = {
   /** Thu 21 Jan */
@@ -35,11 +38,13 @@ export function formatDateFromToday(date: IsoDate, today: IsoDate): string {
 }
 
 /**
- * Returns "7 – 20 Jan 2027", "21 Jan – 3 Feb 2027" or "24 Dec 2026 – 6 Jan 2027". Given `today`, a
- * range that lies within the year of `today` omits the year.
+ * Returns "7 – 20 Jan 2027", "21 Jan – 3 Feb 2027" or "24 Dec 2026 – 6 Jan 2027". Given `today`, the
+ * end omits the year of `today`, and a short range over New Year reads "31 Dec – 13 Jan".
  */
 export function formatDateRange({ startDate, endDate }: DateRange, today?: IsoDate): string {
-  if (!isSameYear(startDate, endDate)) {
+  const isShortRange =
+    today !== undefined && countDaysBetween(startDate, endDate) <= SHORT_RANGE_DAYS;
+  if (!isSameYear(startDate, endDate) && !isShortRange) {
     return `${formatDate(startDate, "dayMonthYear")} – ${formatDate(endDate, "dayMonthYear")}`;
   }
   const isCurrentYear = today !== undefined && isSameYear(endDate, today);
