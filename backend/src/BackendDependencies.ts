@@ -2,6 +2,7 @@ import type { PurchaseProof } from "@paytide/shared";
 import type { Auth } from "firebase-admin/auth";
 import type { Firestore } from "firebase-admin/firestore";
 
+import type { ChatModel } from "./assistant/ChatModel";
 import type { PurchaseVerifier } from "./billing/PurchaseVerifier";
 import type { Mailer } from "./mail/Mailer";
 import type { ReceiptReader } from "./receipts/ReceiptReader";
@@ -16,6 +17,7 @@ export interface BackendDependencies {
   getSupportEmail: () => string;
   getPurchaseVerifier: (store: PurchaseProof["store"]) => PurchaseVerifier;
   getInviteLinks: () => InviteLinks;
+  getChatModel: () => ChatModel;
   getNow: () => Date;
   /** A function, because parameters and secrets have values only while a request is handled. */
   getReceiptReader: () => ReceiptReader;

@@ -6,6 +6,8 @@ import { createDeleteAccount } from "./accounts/deleteAccount";
 import { createIssueToken } from "./accounts/issueToken";
 import { createRecordSignIn } from "./accounts/recordSignIn";
 import { createSendSignInCode } from "./accounts/sendSignInCode";
+import { createAssistantReply } from "./assistant/assistantReply";
+import { createClearChatThread, createGetChatThread } from "./assistant/chatThread";
 import type { BackendDependencies } from "./BackendDependencies";
 import { createRefreshSubscriptions } from "./billing/refreshSubscriptions";
 import { createVerifyPurchase } from "./billing/verifyPurchase";
@@ -42,5 +44,8 @@ export function createFunctions(
     openInvite: createOpenInvite(dependencies),
     revokeMember: createRevokeMember(dependencies),
     leaveBudget: createLeaveBudget(dependencies),
+    assistantReply: createAssistantReply(dependencies),
+    getChatThread: createGetChatThread(dependencies),
+    clearChatThread: createClearChatThread(dependencies),
   };
 }

@@ -5,6 +5,7 @@ import { setGlobalOptions } from "firebase-functions/options";
 import { defineInt, defineSecret, defineString, projectID } from "firebase-functions/params";
 import OpenAI from "openai";
 
+import { createChatModel } from "./assistant/createChatModel";
 import { createStoreVerifiers } from "./billing/createStoreVerifiers";
 import { createFunctions } from "./createFunctions";
 import { createSmtpMailer } from "./mail/createSmtpMailer";
@@ -19,6 +20,9 @@ const modelBaseUrl = defineString("MODEL_BASE_URL", {
   description: "The base URL of a Chat Completions API",
 });
 const modelApiKey = defineSecret("MODEL_API_KEY");
+const chatModel = defineString("CHAT_MODEL", {
+  description: "The assistant's model. It must support tool calls",
+});
 const visionModel = defineString("VISION_MODEL", {
   default: "",
   description: "The model that reads receipts. Empty selects Tesseract",
@@ -61,6 +65,9 @@ export const {
   openInvite,
   revokeMember,
   leaveBudget,
+  assistantReply,
+  getChatThread,
+  clearChatThread,
 } = createFunctions({
   auth: getAuth(app),
   firestore: getFirestore(app),
@@ -80,6 +87,7 @@ export const {
       applicationId: applicationId.value(),
       appleAppId: appleAppId.value(),
     }),
+  getChatModel: () => createChatModel(createModelClient(), chatModel.value()),
   getNow: () => new Date(),
   getReceiptReader: () =>
     visionModel.value()

@@ -10,6 +10,7 @@ import { createTesseractReader } from "../../backend/src/receipts/tesseractReade
 import { EMULATOR_PORTS, EMULATOR_PROJECT_ID, EXPO_PORT, LOOPBACK_HOST } from "../emulatorConfig";
 import { createDevMailer } from "./createDevMailer";
 import { devPurchaseVerifier } from "./devPurchaseVerifier";
+import { scriptedModel } from "./scriptedModel";
 
 // The Functions emulator runs this entry with dev/backend as its working directory.
 const MAIL_LOG_PATH = resolve("../../.cache/dev-mail.jsonl");
@@ -35,6 +36,9 @@ export const {
   openInvite,
   revokeMember,
   leaveBudget,
+  assistantReply,
+  getChatThread,
+  clearChatThread,
 } = createFunctions({
   auth: getAuth(app),
   firestore: getFirestore(app),
@@ -46,6 +50,7 @@ export const {
     appUrl: `http://localhost:${EXPO_PORT}/invite`,
     storeListings: [],
   }),
+  getChatModel: () => scriptedModel,
   getNow: () => new Date(),
   getReceiptReader: () => tesseractReader,
 });
