@@ -21,13 +21,15 @@ export async function queueChanges(
   changes: readonly RecordChange[],
 ): Promise<SaveResult> {
   const { database, clock, createId } = context;
-  const records = database.budgets.get(budgetId)?.replica;
-  if (!records) {
+  const budget = database.budgets.get(budgetId);
+  if (!budget) {
     return { ok: false, userMessage: EDIT_REFUSALS.notMember.userMessage };
   }
+  const records = budget.replica;
 
   const { edits, undoChanges } = buildEdits(changes, {
     budgetId,
+    baseRevision: budget.cursor.revision,
     records,
     clock: getEditClock(context),
     createId,
