@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { budgetHeaderSchema, getBudgetAccess } from "@paytide/shared";
-import { beforeEach, describe, expect, it, vi } from "vitest";
+import { beforeEach, describe, expect, it, onTestFinished, vi } from "vitest";
 
 import { getEmulatorAdmin } from "@dev/seed/emulatorAdmin";
 import { buildBudgetData } from "@test/builders";
@@ -9,6 +9,7 @@ import { getOutcome } from "@test/emulator/createAccountHandlers";
 import { createTestUser, runCallable, type TestUser } from "@test/emulator/runCallable";
 
 import { deleteUserData } from "../accounts/deleteUserData";
+import { createHashedId } from "../database/references";
 import type { PurchaseVerifier, StoreSubscription } from "./PurchaseVerifier";
 import { createRefreshSubscriptions } from "./refreshSubscriptions";
 import { createVerifyPurchase } from "./verifyPurchase";
@@ -44,6 +45,9 @@ function addSubscription(fields: Partial<StoreSubscription> = {}) {
     ...fields,
   };
   subscriptionsByToken.set(token, subscription);
+  onTestFinished(async () => {
+    await firestore.doc(`purchases/${createHashedId("playStore", token)}`).delete();
+  });
   return subscription;
 }
 

@@ -13,7 +13,7 @@ interface ComparisonItem {
 const TIERS = tierSchema.options;
 
 const ITEMS: ComparisonItem[] = [
-  { label: "Forecast, receipts and reports", getValue: () => true },
+  { label: "Every budgeting tool", getValue: () => true },
   {
     label: "Assistant messages a day",
     getValue: (tier) =>

@@ -4,7 +4,7 @@ import type { PurchaseOutcome } from "@/services/billing/Billing";
 
 export const TIER_SUMMARIES: Record<Tier, string> = {
   free: "Everything you need to budget from pay to pay",
-  plus: "The full assistant and the tax logbook",
+  plus: "Full assistant and tax logbook",
   pro: "All of Plus, shared with a partner",
 };
 

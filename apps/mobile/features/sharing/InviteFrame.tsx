@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 
 import { AppText, Column, Screen } from "@/components/ui";
@@ -21,10 +22,13 @@ export function InviteFrame({
   footer,
   children,
 }: InviteFrameProps): ReactElement {
+  const user = useCurrentUser();
+  // The default, Home, is closed to a signed-out user.
+  const onBack = user ? undefined : () => router.dismissTo("/sign-in");
   return (
-    <Screen title="Invite" footer={footer}>
+    <Screen title="Invite" onBack={onBack} footer={footer}>
       <Column fill gap="xl" justify="center">
-        <AvatarPair ownerEmail={ownerEmail} partnerEmail={useCurrentUser()?.email} />
+        <AvatarPair ownerEmail={ownerEmail} partnerEmail={user?.email} />
         <Column gap="sm">
           <AppText variant="title" align="center" role="heading">
             {heading}

@@ -2,10 +2,11 @@ import { answerInviteContract, type Invite } from "@paytide/shared";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 
-import { Button, ItemRow, Row, RowGroup, useConfirmation } from "@/components/ui";
+import { Button, Row, useConfirmation } from "@/components/ui";
 import { RequestFailureNotice } from "@/features/auth";
 import { useServices } from "@/services/ServicesProvider";
 
+import { InviteBenefits } from "./InviteBenefits";
 import { InviteFrame } from "./InviteFrame";
 
 type InviteAnswer = "accepted" | "declined";
@@ -73,15 +74,7 @@ export function InviteOffer({ invite, onAccepted, onDeclined }: InviteOfferProps
       ownerEmail={ownerEmail}
       footer={footer}
     >
-      <RowGroup>
-        <ItemRow
-          icon="line-chart"
-          title="One forecast"
-          caption="See and change the same bills and pays"
-        />
-        <ItemRow icon="lock" title="Yours stays yours" caption="They can't see your own budget" />
-        <ItemRow icon="gift" title="Free for you" caption="Leave whenever you like" />
-      </RowGroup>
+      <InviteBenefits />
     </InviteFrame>
   );
 }

@@ -8,6 +8,7 @@ import { SignOutRow } from "@/features/settings";
 import { useBudgetAccess, useBudgetList, useCurrentUser } from "@/store";
 import { colors } from "@/theme";
 
+import { InviteBenefits } from "./InviteBenefits";
 import { InviteFrame } from "./InviteFrame";
 import { InviteOffer } from "./InviteOffer";
 import { QueryStatus } from "./QueryStatus";
@@ -17,15 +18,17 @@ import { useReceivedInvites } from "./sharingQueries";
 function SignInStep(): ReactElement {
   return (
     <InviteFrame
-      heading="You're invited to share a budget"
-      message="Use the e-mail address that the invite was sent to."
+      heading="You're invited to Paytide"
+      message="To share the budget, continue with the e-mail address that got the invite."
       footer={
         <>
           <Button label="Create account" onPress={() => router.push("/register")} />
           <Button label="Sign in" variant="secondary" onPress={() => router.push("/sign-in")} />
         </>
       }
-    />
+    >
+      <InviteBenefits />
+    </InviteFrame>
   );
 }
 

@@ -10,6 +10,11 @@ import { spacing } from "@/theme";
 
 import { useMemberActions } from "./useMemberActions";
 
+const BUTTONS = [
+  { label: "Remove", actionName: "cancelInvite" },
+  { label: "Resend", actionName: "sendInvite" },
+] as const;
+
 function describeStatus({ status, expiresAt }: Invite, timeZone: string): string {
   const expiryText = formatDate(getLocalDate(new Date(expiresAt), timeZone));
   if (status === "declined") {
@@ -36,24 +41,18 @@ export function SentInviteCard({ invite }: { invite: Invite }): ReactElement {
         caption={describeStatus(invite, timezone)}
       />
       <Row>
-        <Button
-          fill
-          variant="outline"
-          label="Remove"
-          accessibilityLabel={`Remove the invite to ${email}`}
-          isLoading={request.isPending && request.variables === "cancelInvite"}
-          isDisabled={request.isPending}
-          onPress={() => request.mutate("cancelInvite")}
-        />
-        <Button
-          fill
-          variant="outline"
-          label="Resend"
-          accessibilityLabel={`Resend the invite to ${email}`}
-          isLoading={request.isPending && request.variables === "sendInvite"}
-          isDisabled={request.isPending}
-          onPress={() => request.mutate("sendInvite")}
-        />
+        {BUTTONS.map(({ label, actionName }) => (
+          <Button
+            key={actionName}
+            fill
+            variant="outline"
+            label={label}
+            accessibilityLabel={`${label} the invite to ${email}`}
+            isLoading={request.isPending && request.variables === actionName}
+            isDisabled={request.isPending}
+            onPress={() => request.mutate(actionName)}
+          />
+        ))}
       </Row>
       {request.isError && (
         <RequestFailureNotice

@@ -72,6 +72,14 @@ describe("an invitee without a budget", () => {
   });
 });
 
+it("goes back to sign-in from a link that started the app", async () => {
+  await renderInvitee("/invite", []);
+
+  await pressButton("Back");
+
+  expect(screen.getByLabelText("Password")).toBeOnTheScreen();
+});
+
 describe("an owner", () => {
   it("is told on Plus that sharing needs Pro", async () => {
     await renderApp("/sharing", { tier: "plus" });
