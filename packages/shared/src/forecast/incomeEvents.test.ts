@@ -177,6 +177,27 @@ describe("roster pay", () => {
     });
   });
 
+  it("leaves the days before the first shift out of a new job's first pay", () => {
+    const budgetData = buildBudgetData({
+      incomeSources: [buildRoster({ rosterStartDate: "2027-01-14", firstShiftDate: "2027-01-14" })],
+    });
+
+    expect(listDatedAmounts(budgetData, "2027-02-04")).toEqual([
+      ["2027-01-21", 260_000],
+      ["2027-02-04", 650_000],
+    ]);
+  });
+
+  it("lists no shift before the first shift date", () => {
+    const budgetData = buildBudgetData({
+      incomeSources: [buildRoster({ firstShiftDate: "2027-01-16" })],
+    });
+
+    const shifts = listShifts(budgetData, { startDate: "2026-12-01", endDate: "2027-01-25" });
+
+    expect(shifts.map(({ date }) => date)).toEqual(["2027-01-16", "2027-01-17", "2027-01-25"]);
+  });
+
   it("repeats the shifts before the roster's start date", () => {
     const shifts = listShifts(buildBudgetData({ incomeSources }), {
       startDate: "2026-12-26",

@@ -32,15 +32,18 @@ export function listPatternShifts(
   const blocks = listRosterBlocks(terms);
   const patternDayCount = countPatternDays(terms);
   const rosterStartDay = toDayNumber(terms.rosterStartDate ?? terms.anchorDate);
+  const firstDay = terms.firstShiftDate
+    ? Math.max(startDay, toDayNumber(terms.firstShiftDate))
+    : startDay;
   const lastDay = terms.endDate ? Math.min(endDay, toDayNumber(terms.endDate)) : endDay;
-  const patternIndex = Math.floor((startDay - rosterStartDay) / patternDayCount);
+  const patternIndex = Math.floor((firstDay - rosterStartDay) / patternDayCount);
 
   const shifts: PatternShift[] = [];
   let blockStartDay = rosterStartDay + patternIndex * patternDayCount;
   while (blockStartDay <= lastDay) {
     blocks.forEach(({ onDays, offDays, ratePerShift }, blockIndex) => {
       const lastShiftDay = Math.min(blockStartDay + onDays - 1, lastDay);
-      for (let day = Math.max(blockStartDay, startDay); day <= lastShiftDay; day++) {
+      for (let day = Math.max(blockStartDay, firstDay); day <= lastShiftDay; day++) {
         shifts.push({ day, ratePerShift, blockIndex });
       }
       blockStartDay += onDays + offDays;

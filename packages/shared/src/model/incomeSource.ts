@@ -62,6 +62,8 @@ export const incomeSourceSchema = z.object({
   extraRosterBlocks: z.array(rosterBlockSchema).max(11).default([]),
   /** The first day on. Null selects `anchorDate`. */
   rosterStartDate: isoDateSchema.nullable().default(null),
+  /** The day on which the job began: no shift falls before it. Null sets no limit. */
+  firstShiftDate: isoDateSchema.nullable().default(null),
   payFrequency: rosterPayFrequencySchema.default("perRoster"),
   /** Days from the last shift that a pay covers to its pay date. */
   payLagDays: dayCountSchema.default(1),

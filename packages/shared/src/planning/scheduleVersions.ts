@@ -2,19 +2,15 @@ import { addDays } from "../calendar";
 import { buildLedger } from "../forecast/ledger";
 import { resolveOccurrence } from "../forecast/occurrences";
 import type { SourceTerms } from "../forecast/schedules";
+import { applyRecordChanges, type BudgetData, type IsoDate, type RecordChange } from "../model";
+import { isPauseChange } from "./sourceChange";
 import {
-  applyRecordChanges,
-  buildDeleteChange,
-  type BudgetData,
-  type IsoDate,
-  type RecordChange,
-  type ScheduleVersion,
-} from "../model";
-import { hasPastOccurrences, listBoundaryOccurrences } from "./sourceHistory";
+  hasPastOccurrences,
+  hasWorkedShifts,
+  listBoundaryOccurrences,
+  listVersions,
+} from "./sourceHistory";
 import { computeVersionBoundary } from "./versionBoundary";
-
-/** A correction of dates applies only to the current terms: earlier terms had dates of their own. */
-const RETROACTIVE_FIELDS = ["name", "category", "amount", "shared", "myShare", "ratePerShift"];
 
 /** Stores the terms that `change` replaces, when the past depends on them. */
 export function planPastPreservation(
@@ -31,7 +27,8 @@ export function planPastPreservation(
   const hasHistory =
     earlierVersions.length > 0 ||
     !oldTerms.active ||
-    hasPastOccurrences(budgetData, { sourceId, today });
+    hasPastOccurrences(budgetData, { sourceId, today }) ||
+    (isPauseChange(change) && hasWorkedShifts(budgetData, { sourceId, today }));
   if (!hasHistory) {
     return [];
   }
@@ -61,29 +58,6 @@ export function planPastPreservation(
       fields: { sourceId, endDate, sequence, fields: oldTerms, ...boundary, isDeleted: false },
     },
   ];
-}
-
-/** Applies `change` to the earlier terms of its source. */
-export function planPastCorrection(budgetData: BudgetData, change: RecordChange): RecordChange[] {
-  const versions = listVersions(budgetData, change.recordId);
-  if (change.fields.isDeleted) {
-    return versions.map(({ id }) => buildDeleteChange("scheduleVersion", id));
-  }
-  const entries = Object.entries(change.fields).filter(([name]) =>
-    RETROACTIVE_FIELDS.includes(name),
-  );
-  if (entries.length === 0) {
-    return [];
-  }
-  return versions.map((version) => ({
-    recordType: "scheduleVersion",
-    recordId: version.id,
-    fields: { fields: { ...version.fields, ...Object.fromEntries(entries) } },
-  }));
-}
-
-function listVersions({ scheduleVersions }: BudgetData, sourceId: string): ScheduleVersion[] {
-  return scheduleVersions.filter((version) => version.sourceId === sourceId);
 }
 
 function findTerms(

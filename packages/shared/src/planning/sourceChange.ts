@@ -28,6 +28,10 @@ export function buildSourceChange(budgetData: BudgetData, input: SourceFields): 
   };
 }
 
+export function isPauseChange({ fields }: RecordChange): boolean {
+  return "active" in fields && fields.active === false;
+}
+
 function diffBill(bill: BillFields, fields: Partial<BillFields>): Partial<BillFields> {
   const isAnchorChanged = fields.nextDue !== undefined && fields.nextDue !== bill.nextDue;
   // The previous day of the month would overrule the new date.

@@ -5,11 +5,15 @@ import { buildBudgetData, buildIncomeSource, buildRoster, TODAY } from "@test/bu
 
 import { findPrimaryIncomeSource, getCurrentPayCycle } from "../forecast";
 import { applyRecordChanges, type BudgetData, type IncomeSource } from "../model";
-import { planSourceSave } from ".";
+import { planSourceSave, type SourceSaveInput } from ".";
 
 const today = TODAY;
 
-function saveWages(data: BudgetData, fields: Partial<IncomeSource>, options = { today }) {
+function saveWages(
+  data: BudgetData,
+  fields: Partial<IncomeSource>,
+  options: Pick<SourceSaveInput, "today" | "scope"> = { today },
+) {
   return applyRecordChanges(
     data,
     planSourceSave(data, {
@@ -86,6 +90,50 @@ describe("a roster", () => {
     expect(listDatedAmounts(resumedData, "2027-06-30")).toEqual(
       listDatedAmounts(budgetData, "2027-06-30"),
     );
+  });
+
+  it("keeps the shifts worked before its first pay through a pause and a resume", () => {
+    const resumedData = saveWages(saveWages(budgetData, { active: false }), { active: true });
+
+    expect(getIncomeEvent(resumedData, "wages_2027-01-21").amount).toBe(910_000);
+  });
+});
+
+describe("a roster with earlier terms", () => {
+  const fromToday = { today: "2027-01-28" };
+  const correctPast = { ...fromToday, scope: "correctPast" } as const;
+  const nightBlock = { onDays: 7, offDays: 7, ratePerShift: 70_000 };
+  const roster = buildRoster({
+    rosterOnDays: 7,
+    rosterOffDays: 0,
+    extraRosterBlocks: [nightBlock],
+  });
+  const budgetData = saveWages(
+    buildBudgetData({ incomeSources: [roster] }),
+    { ratePerShift: 66_000 },
+    fromToday,
+  );
+
+  it("corrects the rate of a later block in past pays", () => {
+    const extraRosterBlocks = [{ ...nightBlock, ratePerShift: 75_000 }];
+
+    const changedData = saveWages(budgetData, { extraRosterBlocks }, correctPast);
+
+    expect(getIncomeEvent(changedData, "wages_2027-01-21").amount).toBe(980_000);
+  });
+
+  it("corrects the first shift date in past pays", () => {
+    const changedData = saveWages(budgetData, { firstShiftDate: "2027-01-11" }, correctPast);
+
+    expect(getIncomeEvent(changedData, "wages_2027-01-21").amount).toBe(490_000);
+  });
+
+  it("keeps an earlier job's pays when a later job's first shift date is corrected", () => {
+    const newJobData = saveWages(budgetData, { firstShiftDate: "2027-02-15" }, fromToday);
+
+    const changedData = saveWages(newJobData, { firstShiftDate: "2027-02-16" }, correctPast);
+
+    expect(getIncomeEvent(changedData, "wages_2027-01-21").amount).toBe(945_000);
   });
 });
 

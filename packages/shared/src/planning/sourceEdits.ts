@@ -7,14 +7,15 @@ import {
   type RecordChange,
 } from "../model";
 import { listOrphans, type OrphanedOccurrence } from "./orphans";
+import { planPastCorrection } from "./pastCorrection";
 import {
   planOrphanedOverrides,
   planPaymentRelinking,
   planSetAsideRelinking,
   type OrphanedOverrideAction,
 } from "./relinking";
-import { planPastCorrection, planPastPreservation } from "./scheduleVersions";
-import { buildSourceChange, type SourceFields } from "./sourceChange";
+import { planPastPreservation } from "./scheduleVersions";
+import { buildSourceChange, isPauseChange, type SourceFields } from "./sourceChange";
 
 export type EditScope = "fromToday" | "correctPast";
 
@@ -77,8 +78,7 @@ function planTermsChange(
     : planPastPreservation(budgetData, change, today);
   const changes = [...versionChanges, change];
   // A paused source keeps its overrides and set-asides for when it resumes.
-  const isPause = "active" in change.fields && change.fields.active === false;
-  const orphans = isPause
+  const orphans = isPauseChange(change)
     ? []
     : listOrphans(budgetData, { sourceId: change.recordId, changes, canChangePast, today });
   return {

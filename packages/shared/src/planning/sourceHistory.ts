@@ -1,9 +1,9 @@
 import { fromDayNumber, MAX_ADJUSTMENT_DAYS, toDayNumber } from "../calendar";
-import type { Occurrence } from "../forecast";
+import { listNextPays, listShifts, type Occurrence } from "../forecast";
 import { buildLedger, type Ledger, type Source } from "../forecast/ledger";
 import { resolveOccurrence } from "../forecast/occurrences";
 import { listUnadjustedDays } from "../forecast/termsPeriods";
-import { getOccurrenceId, type BudgetData, type IsoDate } from "../model";
+import { getOccurrenceId, type BudgetData, type IsoDate, type ScheduleVersion } from "../model";
 
 /** Returns whether an edit must ask "from today, or correct past ones too?". */
 export function hasPastOccurrences(
@@ -16,10 +16,33 @@ export function hasPastOccurrences(
     (period) =>
       period.terms.frequency !== "once" && listUnadjustedDays(period, earlierDays).length > 0,
   );
+  // Before its first pay, a roster's past can consist of shifts alone.
+  const hasEarlierRoster = listVersions(budgetData, sourceId).some(
+    ({ fields }) => fields.frequency === "roster",
+  );
   return (
     hasEarlierOccurrence ||
+    hasEarlierRoster ||
     listBoundaryOccurrences(ledger, sourceId).some((occurrence) => isSettled(occurrence, today))
   );
+}
+
+/** Returns whether the next pay of the roster `sourceId` covers a shift before `today`. */
+export function hasWorkedShifts(
+  budgetData: BudgetData,
+  { sourceId, today }: { sourceId: string; today: IsoDate },
+): boolean {
+  const nextPay = listNextPays(budgetData, { today }).find((pay) => pay.sourceId === sourceId);
+  const coveredDates = nextPay?.roster?.coveredDates;
+  const shifts = coveredDates ? listShifts(budgetData, coveredDates) : [];
+  return shifts.some((shift) => shift.sourceId === sourceId && shift.date < today);
+}
+
+export function listVersions(
+  { scheduleVersions }: BudgetData,
+  sourceId: string,
+): ScheduleVersion[] {
+  return scheduleVersions.filter((version) => version.sourceId === sourceId);
 }
 
 export function findSource(ledger: Ledger, sourceId: string): Source | undefined {
