@@ -18,7 +18,7 @@ const MIN_ILLUSTRATED_HEIGHT = 700;
 
 export function SignInScreen(): ReactElement {
   const { signIn } = useSessionActions();
-  const { height } = useWindowDimensions();
+  const isTall = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const form = useZodForm(signInFormSchema, { email: "", password: "" });
 
@@ -30,12 +30,12 @@ export function SignInScreen(): ReactElement {
           <TextButton label="Need help?" onPress={() => setIsHelpOpen(true)} />
         </SpacedRow>
         <Column gap="xs">
-          <AppText variant="title" role="heading">
+          <AppText variant={isTall ? "title" : "subtitle"} role="heading">
             Know what's safe to spend
           </AppText>
-          <AppText color="secondary">Today, to payday and years ahead.</AppText>
+          {isTall && <AppText color="secondary">Today, to payday and years ahead.</AppText>}
         </Column>
-        {height >= MIN_ILLUSTRATED_HEIGHT && <TideIllustration />}
+        {isTall && <TideIllustration />}
         <CredentialsForm
           form={form}
           submitLabel="Sign in"

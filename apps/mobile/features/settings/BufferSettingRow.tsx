@@ -5,7 +5,7 @@ import { z } from "zod";
 
 import { AmountField, FormSheet, useZodForm } from "@/components/forms";
 import { optionalAmountTextSchema } from "@/components/forms/formSchemas";
-import { BeforeAfterRow, Card, ChipGroup, MoneyText, useFormatAmount } from "@/components/ui";
+import { BeforeAfterRow, Card, ChipGroup, useFormatAmount } from "@/components/ui";
 import { useBudgetData, useSaveUserSettings, useToday, useUserSettings } from "@/store";
 
 import { SheetRow } from "./SheetRow";
@@ -65,12 +65,12 @@ function BufferSheet({ onClose }: { onClose: () => void }): ReactElement {
 
 export function BufferSettingRow(): ReactElement {
   const { bufferAmount } = useUserSettings();
+  const formatAmount = useFormatAmount();
   return (
     <SheetRow
       icon="shield"
       title="Buffer"
-      caption="Kept back for surprises"
-      trailing={<MoneyText amount={bufferAmount} variant="bodyStrong" hideZeroCents />}
+      caption={`${formatAmount(bufferAmount, { hideZeroCents: true })} kept back for surprises`}
       renderSheet={(closeSheet) => <BufferSheet onClose={closeSheet} />}
     />
   );

@@ -26,7 +26,7 @@ it("shows amounts with the chosen currency symbol", async () => {
   await pressButton(/^Currency display/);
   await pressControl("radio", "A$");
 
-  expect(screen.getByText("A$120")).toBeVisible();
+  expect(screen.getByText("A$120 kept back for surprises")).toBeVisible();
 });
 
 it("saves the budget's name and time zone", async () => {
