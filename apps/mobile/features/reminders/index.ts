@@ -1,0 +1,5 @@
+export { HomeReminders } from "./HomeReminders";
+export { ReminderListScreen } from "./ReminderListScreen";
+export { ReminderPreferences } from "./ReminderPreferences";
+export { ReminderSync } from "./ReminderSync";
+export { ReminderTapObserver } from "./ReminderTapObserver";
