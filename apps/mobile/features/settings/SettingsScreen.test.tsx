@@ -1,6 +1,7 @@
 import { deleteAccountContract, issueTokenContract, sendSignInCodeContract } from "@paytide/shared";
 import { act, screen } from "@testing-library/react-native";
 
+import { createMemoryMediaStore, MemoryRemoteMedia } from "@dev/fakes/createMemoryMediaStore";
 import { buildBalanceSnapshot, buildBill, buildBudgetData } from "@test/builders";
 import { OWNER, TEST_PASSWORD } from "@test/fakes/createSyncServices";
 import { fillField, pressButton, pressControl, renderApp } from "@test/jest/renderApp";
@@ -63,6 +64,18 @@ it("warns before a sign-out that would lose an unsent change", async () => {
   act(() => network.setOnline(false));
   await enterBuffer("120");
   await pressButton("Save");
+
+  await pressButton("Sign out");
+
+  expect(screen.getByText("Lose 1 unsent change?")).toBeVisible();
+});
+
+it("warns before a sign-out that would lose a photo that is not uploaded", async () => {
+  const remoteMedia = new MemoryRemoteMedia();
+  remoteMedia.isReachable = false;
+  const mediaStore = createMemoryMediaStore(remoteMedia);
+  await renderApp("/settings", { services: { mediaStore } });
+  await mediaStore.put("budgets/owner/media/receipt.jpg", Uint8Array.of(1));
 
   await pressButton("Sign out");
 

@@ -2,8 +2,9 @@ import { formatCount } from "@paytide/shared";
 import type { ReactElement } from "react";
 
 import { ItemRow, useConfirmation } from "@/components/ui";
+import { useServices } from "@/services/ServicesProvider";
 import { showToast } from "@/services/toast";
-import { useSessionActions, useSyncStatus } from "@/store";
+import { useBudgetList, useSessionActions, useSyncStatus } from "@/store";
 
 const SYNCED_CONFIRMATION = {
   title: "Sign out?",
@@ -12,16 +13,19 @@ const SYNCED_CONFIRMATION = {
 };
 
 export function SignOutRow(): ReactElement {
+  const { mediaStore } = useServices();
+  const { budgets } = useBudgetList();
   const { signOut } = useSessionActions();
   const { unsentCount, heldCount } = useSyncStatus();
   const requestConfirmation = useConfirmation();
-  const localOnlyCount = unsentCount + heldCount;
 
   async function confirmSignOut(): Promise<void> {
+    const uploadCount = mediaStore.countPendingUploads(budgets.map(({ id }) => id));
+    const localOnlyCount = unsentCount + heldCount + uploadCount;
     const unsentConfirmation = {
       title: `Lose ${formatCount(localOnlyCount, "unsent change")}?`,
       message:
-        "Signing out deletes whatever this phone hasn't sent yet. Stay signed in until it has synced.",
+        "Signing out deletes the edits, receipt photos and reports that this phone hasn't sent yet. Stay signed in until it has synced.",
       confirmLabel: "Sign out anyway",
       cancelLabel: "Stay signed in",
       isDestructive: true,
