@@ -14,6 +14,8 @@ export interface MediaStore {
   remove(path: string): Promise<void>;
   /** Retries the uploads of a budget. A file whose upload fails stays pending. */
   uploadPendingFiles(budgetId: string): Promise<void>;
+  /** Counts the files of these budgets that are waiting for an upload, which a sign-out deletes. */
+  countPendingUploads(budgetIds: readonly string[]): number;
   listLocalBudgetIds(): string[];
   /** Removes a budget's files from this device only, pending uploads included. */
   removeLocalFiles(budgetId: string): void;

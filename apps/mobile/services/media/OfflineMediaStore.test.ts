@@ -59,6 +59,23 @@ it("keeps a file over the size limit on the device", async () => {
   expect(outbox.files.has(PATH)).toBe(true);
 });
 
+it("counts the pending uploads of the given budgets only", async () => {
+  const { store } = createDevice({ isOnline: false });
+
+  await store.put(PATH, BYTES);
+  await store.put("budgets/other/media/receipt.jpg", BYTES);
+
+  expect(store.countPendingUploads(["owner"])).toBe(1);
+});
+
+it("does not count a file that is too large to upload as pending", async () => {
+  const { store } = createDevice({ isOnline: false });
+
+  await store.put(PATH, new Uint8Array(LIMITS.maxStoredFileBytes + 1));
+
+  expect(store.countPendingUploads(["owner"])).toBe(0);
+});
+
 it("serves a downloaded file offline", async () => {
   const { store, remote } = createDevice();
   remote.files.set(PATH, BYTES);

@@ -50,8 +50,11 @@ export class OfflineMediaStore implements MediaStore {
   }
 
   async uploadPendingFiles(budgetId: string): Promise<void> {
-    const directory = getMediaDirectory(budgetId);
-    await this.queueUploads(this.outbox.listNames(directory).map((name) => `${directory}/${name}`));
+    await this.queueUploads(this.listPendingPaths(budgetId));
+  }
+
+  countPendingUploads(budgetIds: readonly string[]): number {
+    return budgetIds.flatMap((budgetId) => this.listPendingPaths(budgetId)).length;
   }
 
   listLocalBudgetIds(): string[] {
@@ -63,6 +66,19 @@ export class OfflineMediaStore implements MediaStore {
     this.localRemovalCount += 1;
     this.outbox.removeDirectory(`${BUDGETS_DIRECTORY}/${budgetId}`);
     this.cache.removeDirectory(`${BUDGETS_DIRECTORY}/${budgetId}`);
+  }
+
+  private listPendingPaths(budgetId: string): string[] {
+    const directory = getMediaDirectory(budgetId);
+    return this.outbox
+      .listNames(directory)
+      .map((name) => `${directory}/${name}`)
+      .filter((path) => this.isUploadPending(path));
+  }
+
+  private isUploadPending(path: string): boolean {
+    const file = this.outbox.findFile(path);
+    return file !== null && file.byteCount <= LIMITS.maxStoredFileBytes;
   }
 
   private findLocalUri(path: string): string | null {
@@ -98,8 +114,7 @@ export class OfflineMediaStore implements MediaStore {
   }
 
   private async uploadFile(path: string): Promise<void> {
-    const file = this.outbox.findFile(path);
-    if (file && file.byteCount <= LIMITS.maxStoredFileBytes) {
+    if (this.isUploadPending(path)) {
       await this.remote.uploadFile(path, await this.outbox.readFile(path));
       this.outbox.removeFile(path);
     }
