@@ -13,6 +13,7 @@ import { createRefreshSubscriptions } from "./billing/refreshSubscriptions";
 import { createVerifyPurchase } from "./billing/verifyPurchase";
 import type { Callable } from "./callable/defineCallable";
 import { createApplyEdits } from "./functions/applyEdits";
+import { createRemoveUnusedMedia } from "./media/removeUnusedMedia";
 import { createReadReceipt } from "./receipts/readReceipt";
 import { createAnswerInvite } from "./sharing/answerInvite";
 import { createCancelInvite } from "./sharing/cancelInvite";
@@ -47,5 +48,6 @@ export function createFunctions(
     assistantReply: createAssistantReply(dependencies),
     getChatThread: createGetChatThread(dependencies),
     clearChatThread: createClearChatThread(dependencies),
+    removeUnusedMedia: createRemoveUnusedMedia(dependencies),
   };
 }

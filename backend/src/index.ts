@@ -68,6 +68,7 @@ export const {
   assistantReply,
   getChatThread,
   clearChatThread,
+  removeUnusedMedia,
 } = createFunctions({
   auth: getAuth(app),
   firestore: getFirestore(app),

@@ -39,6 +39,7 @@ export const {
   assistantReply,
   getChatThread,
   clearChatThread,
+  removeUnusedMedia,
 } = createFunctions({
   auth: getAuth(app),
   firestore: getFirestore(app),

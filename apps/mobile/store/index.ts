@@ -1,5 +1,5 @@
 export { createRecordId } from "./createRecordId";
-export { getBudgetKeyPrefix, getUserKeyPrefix } from "./local/storageKeys";
+export { getBudgetKeyPrefix, getUserKeyPrefix, listStoredBudgetIds } from "./local/storageKeys";
 export * from "./saveHooks";
 export * from "./stateHooks";
 export { StoreProvider } from "./StoreProvider";
