@@ -51,8 +51,8 @@ export async function startModelServer(): Promise<ModelServer> {
   };
 }
 
-export function buildTextResponse(content: string | null): ModelResponse {
-  return buildCompletionResponse({ content }, "stop");
+export function buildTextResponse(content: string | null, finishReason = "stop"): ModelResponse {
+  return buildCompletionResponse({ content }, finishReason);
 }
 
 export function buildToolCallResponse(name: string, argumentsJson: string): ModelResponse {

@@ -1,0 +1,80 @@
+import {
+  assistantReplyContract,
+  getDailyMessageLimit,
+  MESSAGE_LIMIT_REASON,
+} from "@paytide/shared";
+import type { Firestore } from "firebase-admin/firestore";
+
+import { defineCallable, type Callable } from "../callable/defineCallable";
+import { createRefusal } from "../callable/refusal";
+import { requireActiveUser } from "../callable/requireUser";
+import { requireBudgetAccess } from "../database/budgets";
+import { consumeUsage, refundUsage, type UsageCounter } from "../database/usageCounter";
+import type { AssistantDependencies } from "./AssistantDependencies";
+import { listLatestMessages, readExchange, writeExchange } from "./chatMessages";
+import { generateReply, MAX_HISTORY_MESSAGE_COUNT } from "./generateReply";
+import { getMessageCounter, readChatUsage } from "./messageCounter";
+import { loadToolContext } from "./loadToolContext";
+import { runWithMessageLock } from "./runWithMessageLock";
+
+export function createAssistantReply({
+  firestore,
+  getNow,
+  getChatModel,
+}: AssistantDependencies): Callable {
+  return defineCallable(
+    assistantReplyContract,
+    async ({ budgetId, messageId, text }, callContext) => {
+      const { id: userId } = await requireActiveUser(firestore, callContext);
+      const now = getNow();
+      const thread = { userId, budgetId };
+      const { tier } = await requireBudgetAccess(firestore, { ...thread, now });
+      const counter = await getMessageCounter(firestore, thread, now);
+
+      const messages = await runWithMessageLock(
+        firestore,
+        { userId, messageId },
+        async (isRecovery) => {
+          const storedExchange = await readExchange(firestore, thread, messageId);
+          if (storedExchange.length > 0) {
+            return storedExchange;
+          }
+          // A request that crashed has already counted the message.
+          if (!isRecovery) {
+            await countMessage(firestore, counter, getDailyMessageLimit(tier));
+          }
+          try {
+            const [context, history] = await Promise.all([
+              loadToolContext(firestore, thread, now),
+              listLatestMessages(firestore, thread, MAX_HISTORY_MESSAGE_COUNT),
+            ]);
+            const reply = await generateReply(getChatModel(), { question: text, history, context });
+            // The member may have been revoked, or the account deleted, while the model ran.
+            await requireBudgetAccess(firestore, { ...thread, now });
+            const question = { id: messageId, text, createdAt: now.toISOString() };
+            return await writeExchange(firestore, thread, question, reply);
+          } catch (error) {
+            await refundUsage(firestore, counter);
+            throw error;
+          }
+        },
+      );
+
+      return { messages, usage: await readChatUsage(firestore, counter) };
+    },
+    // A request holds a whole budget in memory.
+    { memory: "1GiB", concurrency: 20, timeoutSeconds: 80 },
+  );
+}
+
+async function countMessage(
+  firestore: Firestore,
+  counter: UsageCounter,
+  limit: number,
+): Promise<void> {
+  const { isAllowed } = await consumeUsage(firestore, counter, limit);
+  if (!isAllowed) {
+    const userMessage = `You've used today's ${limit} messages. You'll have more tomorrow.`;
+    throw createRefusal({ reason: MESSAGE_LIMIT_REASON, userMessage }, "resource-exhausted");
+  }
+}
