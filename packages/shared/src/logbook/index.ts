@@ -1,1 +1,12 @@
-export {};
+export * from "./flagTrips";
+export * from "./formatMeasures";
+export * from "./fuelEconomy";
+export * from "./incomeYears";
+export * from "./logbookReport";
+export * from "./logbookRules";
+export * from "./logbooks";
+export * from "./logbookSummary";
+export * from "./renderLogbookCsv";
+export * from "./renderLogbookHtml";
+export * from "./tripRules";
+export * from "./vehicleEntries";

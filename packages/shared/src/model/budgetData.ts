@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { getCategoryCapId } from "./category";
+import { getOdometerYearId } from "./garage";
 import { idSchema } from "./primitives";
 import { RECORD_SCHEMAS } from "./recordTypes";
 import { getOccurrenceId } from "./schedule";
@@ -57,6 +58,11 @@ export const budgetDataSchema = z.object({
   simulations: createListSchema(RECORD_SCHEMAS.simulation.extend(idShape)),
   reports: createListSchema(RECORD_SCHEMAS.report.extend(idShape)),
   vehicles: createListSchema(RECORD_SCHEMAS.vehicle.extend(idShape)),
+  odometerYears: createListSchema(
+    addDefaultId(RECORD_SCHEMAS.odometerYear, (year) =>
+      getOdometerYearId(year.vehicleId, year.incomeYear),
+    ),
+  ),
   fuelEntries: createListSchema(RECORD_SCHEMAS.fuelEntry.extend(idShape)),
   serviceEntries: createListSchema(RECORD_SCHEMAS.serviceEntry.extend(idShape)),
   logbooks: createListSchema(RECORD_SCHEMAS.logbook.extend(idShape)),

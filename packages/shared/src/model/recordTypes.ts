@@ -6,6 +6,7 @@ import { categoryCapSchema } from "./category";
 import {
   fuelEntrySchema,
   logbookSchema,
+  odometerYearSchema,
   serviceEntrySchema,
   tripSchema,
   vehicleSchema,
@@ -35,6 +36,7 @@ export const RECORD_SCHEMAS = {
   simulation: simulationSchema,
   report: savedReportSchema,
   vehicle: vehicleSchema,
+  odometerYear: odometerYearSchema,
   fuelEntry: fuelEntrySchema,
   serviceEntry: serviceEntrySchema,
   logbook: logbookSchema,
@@ -60,6 +62,7 @@ export const COLLECTION_NAMES = {
   simulation: "simulations",
   report: "reports",
   vehicle: "vehicles",
+  odometerYear: "odometerYears",
   fuelEntry: "fuelEntries",
   serviceEntry: "serviceEntries",
   logbook: "logbooks",

@@ -13,6 +13,8 @@ export const editSchema = z.object({
   recordId: idSchema,
   fields: z.record(z.string(), z.unknown()),
   timestamp: timestampSchema,
+  /** The budget revision that the device had downloaded. Without it, no record is concurrent. */
+  baseRevision: z.int().min(0).optional(),
 });
 export type Edit = z.infer<typeof editSchema>;
 

@@ -12,8 +12,7 @@ export interface EditClock {
   deviceId: string;
 }
 
-interface EditContext {
-  budgetId: string;
+interface EditContext extends Pick<Edit, "budgetId" | "baseRevision"> {
   records: RecordSource;
   clock: EditClock;
   createId: () => string;
@@ -35,7 +34,7 @@ export function createEditTimestamp(
  */
 export function buildEdits(
   changes: readonly RecordChange[],
-  { budgetId, records, clock, createId }: EditContext,
+  { records, clock, createId, ...budgetFields }: EditContext,
 ): { edits: Edit[]; undoChanges: RecordChange[] } {
   const overlay = new RecordOverlay(records);
   const edits: Edit[] = [];
@@ -48,7 +47,7 @@ export function buildEdits(
       continue;
     }
     const timestamp = createEditTimestamp(fields, record, clock);
-    const edit = { id: createId(), budgetId, recordType, recordId, fields, timestamp };
+    const edit = { id: createId(), ...budgetFields, recordType, recordId, fields, timestamp };
     overlay.setRecord(mergeEdit(record ?? createEmptyRecord(recordType, recordId), edit));
     edits.push(edit);
     undoChanges.push({ recordType, recordId, fields: undoFields });

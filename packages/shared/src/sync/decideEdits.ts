@@ -55,7 +55,8 @@ export function decideEdits(request: ApplyEditsRequest, state: ServerState): Edi
       results.push({ actionId, status: "needsRestamp" });
       continue;
     }
-    const evaluation = evaluateAction(edits, { access, records, counts: header });
+    const baseRevision = edits[0]?.baseRevision;
+    const evaluation = evaluateAction(edits, { access, records, counts: header, baseRevision });
     if (evaluation.ok) {
       header = assignRevisions(
         evaluation.changedRecords,

@@ -1,18 +1,12 @@
 import type { RefusalDetails } from "../api";
 import { hasPaidFeature, LIMITS } from "../model";
 import type { Edit } from "./applyEditsContract";
+import { applyRecordRules } from "./applyRecordRules";
 import type { BudgetAccess } from "./budgetAccess";
-import {
-  createEmptyRecord,
-  isLiveRecord,
-  isRecordType,
-  type BudgetHeader,
-  type SyncRecord,
-} from "./documents";
+import { createEmptyRecord, isLiveRecord, type BudgetHeader, type SyncRecord } from "./documents";
 import { mergeEdit } from "./mergeRecord";
 import { RecordOverlay, type RecordSource } from "./RecordOverlay";
 import { LOGBOOK_TYPES } from "./recordPolicies";
-import { RECORD_RULES, type RecordLister, type RecordRule } from "./recordRules";
 import { EDIT_REFUSALS } from "./refusals";
 import { findSchemaRefusal } from "./validateEdit";
 
@@ -22,6 +16,8 @@ interface ActionContext {
   access: BudgetAccess;
   records: RecordSource;
   counts: RecordCounts;
+  /** Set by the server, whose `records` can be newer than those that the device had. */
+  baseRevision?: number;
 }
 
 type ActionEvaluation =
@@ -51,10 +47,12 @@ export function evaluateAction(edits: readonly Edit[], context: ActionContext): 
     overlay.setRecord(mergedRecord);
   }
 
-  const changedRecords = overlay.listChangedRecords();
-  const counts = computeCounts(changedRecords, context);
-  const refusal = findLimitRefusal(context.counts, counts) ?? findRuleRefusal(overlay);
-  return refusal ? { ok: false, refusal } : { ok: true, changedRecords, counts };
+  const counts = computeCounts(overlay.listChangedRecords(), context);
+  const refusal =
+    findLimitRefusal(context.counts, counts) ?? applyRecordRules(overlay, context.baseRevision);
+  return refusal
+    ? { ok: false, refusal }
+    : { ok: true, changedRecords: overlay.listChangedRecords(), counts };
 }
 
 function findAccessRefusal(edit: Edit, access: BudgetAccess): RefusalDetails | null {
@@ -85,20 +83,6 @@ function findLimitRefusal(previous: RecordCounts, next: RecordCounts): RefusalDe
   }
   if (next.recordCount > Math.max(previous.recordCount, LIMITS.maxRecordsPerBudget)) {
     return EDIT_REFUSALS.recordLimitReached;
-  }
-  return null;
-}
-
-function findRuleRefusal(overlay: RecordOverlay): RefusalDetails | null {
-  const listRecords = overlay.listRecords.bind(overlay) as RecordLister;
-  for (const type of Object.keys(RECORD_RULES).filter(isRecordType)) {
-    const rule = RECORD_RULES[type] as RecordRule;
-    for (const record of overlay.listChangedLiveRecords(type)) {
-      const refusal = rule.findRefusal(record, listRecords);
-      if (refusal) {
-        return refusal;
-      }
-    }
   }
   return null;
 }

@@ -44,6 +44,7 @@ export const FIELD_GROUPS: { [Type in RecordType]?: FieldName<Type>[][] } = {
   trip: [
     ["date", "endDate"],
     ["startOdo", "endOdo"],
+    ["business", "purpose"],
   ],
 };
 

@@ -15,6 +15,10 @@ export const EDIT_REFUSALS = {
     reason: SUBSCRIPTION_REQUIRED_REASON,
     userMessage: "Changing a logbook needs Paytide Plus or Pro.",
   },
+  logbookAlreadyActive: {
+    reason: "logbookAlreadyActive",
+    userMessage: "This vehicle already has a logbook in progress. Complete or abandon it first.",
+  },
   invalidRecord: {
     reason: "invalidRecord",
     userMessage: "That change couldn't be saved because some of its details aren't valid.",
