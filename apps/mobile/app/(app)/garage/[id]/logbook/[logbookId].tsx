@@ -1,0 +1,1 @@
+export { LogbookSummaryScreen as default } from "@/features/garage";

@@ -1,0 +1,4 @@
+export { GarageScreen } from "./GarageScreen";
+export { LogbookSummaryScreen } from "./logbook/LogbookSummaryScreen";
+export { EditVehicleScreen, NewVehicleScreen } from "./vehicles/VehicleFormScreens";
+export { VehicleScreen } from "./VehicleScreen";
