@@ -14,7 +14,7 @@ import { spacing } from "@/theme";
 import { Column, Row, useFormatAmount } from "../ui";
 import { BalancePlot, type ChartPoint } from "./BalancePlot";
 import { AmountAxis, DateAxis } from "./ChartAxes";
-import { BufferLabel, LowestBalanceLabel } from "./PlotLabels";
+import { BufferLegend, LOWEST_LABEL_CLEARANCE, LowestBalanceLabel } from "./PlotLabels";
 import { useDaySelectionGesture } from "./useDaySelectionGesture";
 
 type ChartDays = readonly { date: IsoDate; balance: Cents }[];
@@ -92,48 +92,47 @@ export function BalanceChart({
   const lastIndex = days.length - 1;
   const lowestBalance = getDay(lowestIndex).balance;
   const lowestPoint = { ...getPoint(lowestIndex), isNegative: lowestBalance < 0 };
+  const labelBottom = hasLowestMarker ? Math.ceil(lowestPoint.y) + LOWEST_LABEL_CLEARANCE : 0;
 
   return (
-    <Row align="flex-start" style={styles.chart}>
-      <AmountAxis ticks={geometry.ticks} height={height} />
-      <Column fill>
-        <GestureDetector gesture={gesture} touchAction="pan-y">
-          <View
-            accessible
-            role={onSelectIndex ? "slider" : "img"}
-            aria-label={`Balance chart, from ${describeDay(0)} to ${describeDay(lastIndex)}. Lowest: ${describeDay(lowestIndex)}.`}
-            aria-valuetext={selectedIndex === undefined ? undefined : describeDay(selectedIndex)}
-            accessibilityActions={onSelectIndex && ADJUST_ACTIONS}
-            onAccessibilityAction={({ nativeEvent }) =>
-              selectIndex((selectedIndex ?? 0) + (nativeEvent.actionName === "increment" ? 1 : -1))
-            }
-            onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-            style={{ height }}
-          >
-            <BalancePlot
-              geometry={geometry}
-              width={width}
-              height={height}
-              bufferAmount={bufferAmount}
-              lowestPoint={hasLowestMarker ? lowestPoint : undefined}
-              selectedPoint={selectedIndex === undefined ? undefined : getPoint(selectedIndex)}
-            />
-            {bufferAmount > 0 && (
-              <BufferLabel y={geometry.getY(bufferAmount)} isOnLeft={lowestPoint.x > width / 2} />
-            )}
-            {hasLowestMarker && (
-              <LowestBalanceLabel
-                balance={lowestBalance}
-                point={lowestPoint}
-                plotWidth={width}
-                plotHeight={height}
+    <Column>
+      {bufferAmount > 0 && <BufferLegend amount={bufferAmount} />}
+      <Row align="flex-start" style={styles.chart}>
+        <AmountAxis ticks={geometry.ticks} height={height} />
+        <Column fill>
+          <GestureDetector gesture={gesture} touchAction="pan-y">
+            <View
+              accessible
+              // iOS offers the adjust actions for this role only, not for role="slider".
+              accessibilityRole={onSelectIndex ? "adjustable" : "image"}
+              aria-label={`Balance chart, from ${describeDay(0)} to ${describeDay(lastIndex)}. Lowest: ${describeDay(lowestIndex)}.`}
+              aria-valuetext={selectedIndex === undefined ? undefined : describeDay(selectedIndex)}
+              accessibilityActions={onSelectIndex && ADJUST_ACTIONS}
+              onAccessibilityAction={({ nativeEvent }) =>
+                selectIndex(
+                  (selectedIndex ?? 0) + (nativeEvent.actionName === "increment" ? 1 : -1),
+                )
+              }
+              onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+              style={{ height: Math.max(height, labelBottom) }}
+            >
+              <BalancePlot
+                geometry={geometry}
+                width={width}
+                height={height}
+                bufferAmount={bufferAmount}
+                lowestPoint={hasLowestMarker ? lowestPoint : undefined}
+                selectedPoint={selectedIndex === undefined ? undefined : getPoint(selectedIndex)}
               />
-            )}
-          </View>
-        </GestureDetector>
-        <DateAxis startDate={getDay(0).date} endDate={getDay(lastIndex).date} today={today} />
-      </Column>
-    </Row>
+              {hasLowestMarker && (
+                <LowestBalanceLabel balance={lowestBalance} point={lowestPoint} plotWidth={width} />
+              )}
+            </View>
+          </GestureDetector>
+          <DateAxis startDate={getDay(0).date} endDate={getDay(lastIndex).date} today={today} />
+        </Column>
+      </Row>
+    </Column>
   );
 }
 

@@ -8,6 +8,8 @@ import { colors } from "@/theme";
 /** Lets markers on the edge of the plot area draw in full. */
 const OVERFLOW = 8;
 
+export const BUFFER_STROKE = { stroke: colors.amber, strokeDasharray: "3 4" };
+
 export interface ChartPoint {
   x: number;
   y: number;
@@ -46,11 +48,7 @@ export function BalancePlot(props: BalancePlotProps): ReactElement {
       <Path d={gridPath} stroke={colors.border} />
       <Path d={geometry.areaPath} fill={`url(#${gradientId})`} />
       {bufferAmount > 0 && (
-        <Path
-          d={`M0 ${geometry.getY(bufferAmount)}H${width}`}
-          stroke={colors.amber}
-          strokeDasharray="3 4"
-        />
+        <Path d={`M0 ${geometry.getY(bufferAmount)}H${width}`} {...BUFFER_STROKE} />
       )}
       {geometry.comparisonPath !== "" && (
         <Path

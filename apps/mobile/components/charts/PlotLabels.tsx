@@ -1,23 +1,30 @@
 import type { Cents } from "@paytide/shared";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import Svg, { Path } from "react-native-svg";
 
 import { spacing } from "@/theme";
 
-import { AppText, Badge, useFormatAmount } from "../ui";
-import type { ChartPoint } from "./BalancePlot";
+import { AppText, Badge, Row, useFormatAmount } from "../ui";
+import { BUFFER_STROKE, type ChartPoint } from "./BalancePlot";
 
-const BADGE_HEIGHT = 22;
-const MARKER_GAP = 10;
+const MARKER_GAP = 7;
 
-export function BufferLabel({ y, isOnLeft }: { y: number; isOnLeft: boolean }): ReactElement {
-  const side = isOnLeft ? { left: spacing.xs } : { right: spacing.xs };
+/** The height that `LowestBalanceLabel` needs under the lowest point. */
+export const LOWEST_LABEL_CLEARANCE = 28;
+
+/** Names the dashed line from outside the plot, where the balance line cannot cross the text. */
+export function BufferLegend({ amount }: { amount: Cents }): ReactElement {
+  const formatAmount = useFormatAmount();
   return (
-    <View style={[styles.label, side, { top: y - spacing.lg }]}>
+    <Row gap="xs" justify="flex-end" style={styles.legend}>
+      <Svg width={17} height={2}>
+        <Path d="M0 1H17" {...BUFFER_STROKE} />
+      </Svg>
       <AppText variant="small" color="amber">
-        Buffer
+        Buffer {formatAmount(amount, { hideZeroCents: true })}
       </AppText>
-    </View>
+    </Row>
   );
 }
 
@@ -25,29 +32,34 @@ interface LowestBalanceLabelProps {
   balance: Cents;
   point: ChartPoint;
   plotWidth: number;
-  plotHeight: number;
 }
 
-/** Sits on the wider side of the marker and, where it fits, below it, where the line never is. */
-export function LowestBalanceLabel(props: LowestBalanceLabelProps): ReactElement {
-  const { balance, point, plotWidth, plotHeight } = props;
+/** Sits under the lowest point, where the line never is, and stays within the plot's width. */
+export function LowestBalanceLabel({
+  balance,
+  point,
+  plotWidth,
+}: LowestBalanceLabelProps): ReactElement {
   const formatAmount = useFormatAmount();
-  const side =
-    point.x > plotWidth / 2
-      ? { right: plotWidth - point.x + MARKER_GAP }
-      : { left: point.x + MARKER_GAP };
-  const top = Math.min(point.y + spacing.xs, plotHeight - BADGE_HEIGHT + spacing.xs);
-
   return (
-    <View style={[styles.label, side, { top }]}>
+    <View style={[styles.lowestLabel, { top: point.y + MARKER_GAP }]}>
+      <View style={{ flexGrow: point.x }} />
       <Badge
         label={`Lowest ${formatAmount(balance, { hideZeroCents: true })}`}
         tone={balance < 0 ? "red" : "amber"}
       />
+      <View style={{ flexGrow: plotWidth - point.x }} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  label: { position: "absolute", pointerEvents: "none" },
+  legend: { marginTop: -spacing.sm },
+  lowestLabel: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    flexDirection: "row",
+    pointerEvents: "none",
+  },
 });

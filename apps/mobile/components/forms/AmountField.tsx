@@ -1,5 +1,5 @@
 import { use, type ReactElement } from "react";
-import type { FieldValues } from "react-hook-form";
+import { useWatch, type FieldValues } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
 import { fontFamilies, spacing, textVariants } from "@/theme";
@@ -21,6 +21,7 @@ export function AmountField<Values extends FieldValues>({
   ...fieldProps
 }: AmountFieldProps<Values>): ReactElement {
   const currencySymbol = use(CurrencySymbolContext);
+  const amountText: string = useWatch({ control: fieldProps.control, name: fieldProps.name }) ?? "";
   return (
     <TextField
       inputMode="decimal"
@@ -28,14 +29,17 @@ export function AmountField<Values extends FieldValues>({
       selectTextOnFocus
       style={isLarge && styles.largeInput}
       leading={
-        <AppText
-          variant={isLarge ? "figure" : "body"}
-          color="muted"
-          style={styles.symbol}
-          aria-hidden
-        >
-          {currencySymbol}
-        </AppText>
+        // Pasted text may bring its own symbol.
+        !amountText.includes("$") && (
+          <AppText
+            variant={isLarge ? "figure" : "body"}
+            color={amountText ? "text" : "muted"}
+            style={[styles.symbol, currencySymbol.endsWith("$") && styles.adjoiningSymbol]}
+            aria-hidden
+          >
+            {currencySymbol}
+          </AppText>
+        )
       }
       {...fieldProps}
     />
@@ -44,9 +48,11 @@ export function AmountField<Values extends FieldValues>({
 
 const styles = StyleSheet.create({
   symbol: { flexShrink: 0, marginRight: -spacing.xs },
+  adjoiningSymbol: { marginRight: 1 - spacing.sm },
   largeInput: {
     paddingVertical: spacing.sm + 2,
     fontFamily: fontFamilies.bold,
     fontSize: textVariants.figure.fontSize,
+    letterSpacing: textVariants.figure.letterSpacing,
   },
 });

@@ -12,6 +12,8 @@ interface PickerButtonProps {
   placeholder: string;
   leadingIcon?: IconName;
   trailingIcon: IconName;
+  /** Lets a long name wrap. Otherwise the text shrinks to fit one line. */
+  isMultiline?: boolean;
   isOpen: boolean;
   isInvalid: boolean;
   onPress: () => void;
@@ -30,12 +32,18 @@ export function PickerButton(props: PickerButtonProps): ReactElement {
       }}
       style={[
         inputBoxStyles.box,
+        styles.button,
         props.isOpen && inputBoxStyles.focused,
         props.isInvalid && inputBoxStyles.invalid,
       ]}
     >
       {props.leadingIcon && <Icon name={props.leadingIcon} />}
-      <AppText color={props.valueText === undefined ? "muted" : "text"} style={styles.text}>
+      <AppText
+        color={props.valueText === undefined ? "muted" : "text"}
+        numberOfLines={props.isMultiline ? undefined : 1}
+        adjustsFontSizeToFit={!props.isMultiline}
+        style={styles.text}
+      >
         {text}
       </AppText>
       <Icon name={props.trailingIcon} size={13} color="muted" />
@@ -44,5 +52,7 @@ export function PickerButton(props: PickerButtonProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1, paddingVertical: spacing.sm },
+  // Tight around the trailing icon, so that a date fits half of a 320-point screen.
+  button: { paddingRight: spacing.sm + 2 },
+  text: { flex: 1, marginRight: -spacing.sm, paddingVertical: spacing.sm, letterSpacing: -0.2 },
 });

@@ -34,6 +34,7 @@ export function SelectInput<Value>({
   return (
     <FieldFrame {...labels}>
       <PickerButton
+        isMultiline
         label={labels.label}
         valueText={selectedOption?.label}
         placeholder={placeholder}
@@ -52,6 +53,7 @@ export function SelectInput<Value>({
                 title={option.label}
                 caption={option.caption}
                 icon={option.icon}
+                isSelected={option === selectedOption}
                 titleColor={option === selectedOption ? "accent" : "text"}
                 trailing={option === selectedOption && <Icon name="check" />}
                 onPress={() => selectOption(option)}

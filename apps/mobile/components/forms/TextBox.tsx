@@ -23,6 +23,7 @@ export function TextBox({
   leading,
   trailing,
   style,
+  onFocus,
   onBlur,
   ...inputProps
 }: TextBoxProps): ReactElement {
@@ -46,7 +47,10 @@ export function TextBox({
         cursorColor={colors.accent}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
-        onFocus={() => setIsFocused(true)}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);

@@ -12,5 +12,6 @@ export { SelectField, SelectInput } from "./SelectField";
 export { SwitchField, SwitchInput } from "./SwitchField";
 export { TextBox } from "./TextBox";
 export { TextField } from "./TextField";
+export { useDiscardConfirmation } from "./useDiscardConfirmation";
 export { useFormSubmit } from "./useFormSubmit";
 export { useZodForm } from "./useZodForm";

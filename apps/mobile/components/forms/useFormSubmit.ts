@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import type { FieldValues, UseFormReturn } from "react-hook-form";
+import { get, type FieldErrors, type FieldValues, type UseFormReturn } from "react-hook-form";
+import { AccessibilityInfo } from "react-native";
 
 import { showToast } from "@/services/toast";
 
@@ -17,9 +18,17 @@ interface FormSubmission {
   hasUnsavedInput: boolean;
 }
 
-/** A picker cannot take focus, so its error may be scrolled out of view. */
-function showInvalidFormToast(): void {
-  showToast({ type: "error", message: "Check the fields marked in red." });
+/**
+ * An invalid text field takes focus and scrolls into view, where a toast could cover its error. A
+ * picker cannot take focus, so its error may be out of view.
+ */
+function reportInvalidForm(errors: FieldErrors): void {
+  const textFieldError = Object.values(errors).find((error) => get(error, "ref.focus"));
+  if (typeof textFieldError?.message === "string") {
+    AccessibilityInfo.announceForAccessibility(textFieldError.message);
+  } else {
+    showToast({ type: "error", message: "Check the fields marked in red." });
+  }
 }
 
 /** Validates and submits `form` until one submission succeeds, so a double tap saves once. */
@@ -49,7 +58,7 @@ export function useFormSubmit<Input extends FieldValues, Output>({
     try {
       await form.handleSubmit(async (values) => {
         wasSaved = await onSubmit(values);
-      }, showInvalidFormToast)();
+      }, reportInvalidForm)();
     } finally {
       isLockedRef.current = wasSaved;
       setIsSaved(wasSaved);

@@ -44,8 +44,7 @@ export function GroupedList<Item>(props: GroupedListProps<Item>): ReactElement {
   return (
     <FlashList
       data={entries}
-      // A first row is one point taller, a change that FlashList ignores in a recycled cell.
-      getItemType={(entry) => (entry.type === "item" && entry.isFirst ? "firstItem" : entry.type)}
+      getItemType={(entry) => entry.type}
       keyExtractor={(entry) =>
         entry.type === "heading" ? `heading:${entry.key}` : props.getItemKey(entry.item)
       }

@@ -6,7 +6,6 @@ import { spacing, type ColorName } from "@/theme";
 import { AppText } from "./AppText";
 import { Badge, type BadgeProps } from "./Badge";
 import { Icon, IconCircle, type IconName } from "./Icon";
-import { Column, Row } from "./layout";
 import { Touchable } from "./Touchable";
 
 interface ItemRowProps {
@@ -21,6 +20,8 @@ interface ItemRowProps {
   /** Usually a `MoneyText`. It must not be a control when the row has `onPress`. */
   trailing?: ReactNode;
   hasChevron?: boolean;
+  /** Tells screen readers which row of a list of options is the current one. */
+  isSelected?: boolean;
   onPress?: () => void;
 }
 
@@ -28,26 +29,28 @@ export function ItemRow(props: ItemRowProps): ReactElement {
   const content = (
     <>
       {props.leading ?? (props.icon && <IconCircle name={props.icon} color={props.iconColor} />)}
-      <Column fill>
-        <Row style={styles.titleRow}>
-          <AppText variant="bodyStrong" color={props.titleColor}>
-            {props.title}
-          </AppText>
-          {props.badge && <Badge {...props.badge} />}
-        </Row>
-        {Boolean(props.caption) && (
-          <AppText variant="caption" color="muted">
-            {props.caption}
-          </AppText>
-        )}
-      </Column>
-      {props.trailing}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <View style={styles.titleRow}>
+            <AppText variant="bodyStrong" color={props.titleColor}>
+              {props.title}
+            </AppText>
+            {props.badge && <Badge {...props.badge} />}
+          </View>
+          {Boolean(props.caption) && (
+            <AppText variant="caption" color="muted">
+              {props.caption}
+            </AppText>
+          )}
+        </View>
+        {props.trailing}
+      </View>
       {props.hasChevron && <Icon name="chevron-right" size={12} color="muted" />}
     </>
   );
 
   return props.onPress ? (
-    <Touchable onPress={props.onPress} style={styles.row}>
+    <Touchable aria-selected={props.isSelected} onPress={props.onPress} style={styles.row}>
       {content}
     </Touchable>
   ) : (
@@ -63,5 +66,15 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm + 2,
   },
-  titleRow: { flexWrap: "wrap", rowGap: 0 },
+  // Trailing content that needs more than half of the width wraps under the text.
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: spacing.sm,
+  },
+  text: { flexGrow: 1, flexBasis: "50%" },
+  titleRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
 });

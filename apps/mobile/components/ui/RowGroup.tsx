@@ -14,9 +14,9 @@ interface RowGroupItemProps {
 /** One row's slice of a card. Virtualised lists use it directly. */
 export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps): ReactElement {
   return (
-    <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>
+    <View style={[styles.item, isFirst && styles.first, isLast ? styles.last : styles.overlapping]}>
+      {!isFirst && <Divider />}
       {children}
-      {!isLast && <Divider />}
     </View>
   );
 }
@@ -44,6 +44,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
+  // FlashList can misplace a row by a pixel, so each one extends under the next.
+  overlapping: { paddingBottom: 2, marginBottom: -1 },
   last: {
     borderBottomWidth: 1,
     borderBottomLeftRadius: radius.lg,

@@ -17,6 +17,9 @@ export function navigateBack(): void {
   }
 }
 
+/** The header does not scroll, so a longer title, such as a bill's name, is set smaller. */
+const MAX_LARGE_TITLE_LENGTH = 32;
+
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -31,6 +34,7 @@ export function ScreenHeader({
   onBack,
   actions,
 }: ScreenHeaderProps): ReactElement {
+  const largeVariant = onBack ? "subtitle" : "title";
   return (
     <Row gap="xs" style={styles.header}>
       {onBack && (
@@ -39,7 +43,10 @@ export function ScreenHeader({
         </View>
       )}
       <Column fill>
-        <AppText variant={onBack ? "subtitle" : "title"} role="heading">
+        <AppText
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? "bodyStrong" : largeVariant}
+          role="heading"
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (

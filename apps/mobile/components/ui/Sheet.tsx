@@ -7,7 +7,7 @@ import {
 import {
   createContext,
   useCallback,
-  useEffect,
+  useLayoutEffect,
   useRef,
   useState,
   type ReactElement,
@@ -23,6 +23,7 @@ import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./layout";
 import { useCloseRequest } from "./useCloseRequest";
+import { useFocusedFieldScroll } from "./useFocusedFieldScroll";
 
 export const IsInSheetContext = createContext(false);
 
@@ -54,12 +55,20 @@ export function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const requestClose = useCloseRequest(onClose);
   const [footerHeight, setFooterHeight] = useState(0);
+  const { scrollViewRef, contentRef, scrollToFocusedField } = useFocusedFieldScroll();
 
-  useEffect(() => {
+  // A layout effect is also cleaned up when a link opens another tab and this one is frozen.
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
     hideToast();
-    modalRef.current?.present();
-    return Keyboard.dismiss;
+    modal?.present();
+    return () => {
+      Keyboard.dismiss();
+      // Unmounting alone leaves the sheet on screen if it has not started to open yet, or if the
+      // backdrop is tapped while it closes.
+      modal?.dismiss();
+    };
   }, []);
 
   const renderBackdrop = useCallback(
@@ -92,9 +101,20 @@ export function Sheet({
       onDismiss={requestClose}
     >
       <IsInSheetContext value>
-        <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <Column gap="lg" style={[styles.content, { paddingBottom: footerHeight }]}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={requestClose}
+          onLayout={(event) => scrollToFocusedField(event.nativeEvent.layout.height - footerHeight)}
+          style={styles.dialog}
+        >
+          <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+            <View
+              ref={contentRef}
+              collapsable={false}
+              style={[styles.content, { paddingBottom: footerHeight }]}
+            >
               <Row align="flex-start">
                 <Column fill gap="xs" style={styles.heading}>
                   <AppText variant="subtitle" role="heading">
@@ -109,7 +129,7 @@ export function Sheet({
                 <IconButton icon="close" label="Close" color="muted" onPress={requestClose} />
               </Row>
               {children}
-            </Column>
+            </View>
           </BottomSheetScrollView>
           {/* The sheet sizes itself to the scroll content, so the footer overlays its padding. */}
           <View
@@ -132,7 +152,7 @@ const styles = StyleSheet.create({
   handle: { width: 40, backgroundColor: colors.border },
   dialog: { flex: 1 },
   heading: { paddingTop: spacing.sm },
-  content: { paddingHorizontal: spacing.lg },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

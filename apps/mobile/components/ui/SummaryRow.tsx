@@ -2,7 +2,7 @@ import type { Cents } from "@paytide/shared";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { spacing } from "@/theme";
+import { spacing, type ColorName } from "@/theme";
 
 import { AppText } from "./AppText";
 import { Badge, type BadgeProps } from "./Badge";
@@ -36,10 +36,19 @@ interface BeforeAfterRowProps {
   after: Cents;
 }
 
+function getChangeColor(before: Cents, after: Cents): ColorName {
+  if (after < 0) {
+    return "red";
+  }
+  if (after === before) {
+    return "text";
+  }
+  return after > before ? "green" : "amber";
+}
+
 /** Previews a change to a figure where more is better: "Lowest balance $632.10 → $1,452.10". */
 export function BeforeAfterRow({ label, before, after }: BeforeAfterRowProps): ReactElement {
   const formatAmount = useFormatAmount();
-  const changeColor = after > before ? "green" : "amber";
   return (
     <SpacedRow accessible>
       <AppText>{label}</AppText>
@@ -49,7 +58,7 @@ export function BeforeAfterRow({ label, before, after }: BeforeAfterRowProps): R
             {formatAmount(before)} →
           </AppText>
         )}
-        <MoneyText amount={after} color={after === before ? "text" : changeColor} />
+        <MoneyText amount={after} color={getChangeColor(before, after)} />
       </Row>
     </SpacedRow>
   );

@@ -4,12 +4,9 @@ export { Button, type ButtonAction } from "./Button";
 export { Card } from "./Card";
 export { getCategoryIcon } from "./categoryIcons";
 export { Chip, ChipGroup, ChipLayout, type SelectOption } from "./ChipGroup";
-export {
-  ConfirmationProvider,
-  useChoiceDialog,
-  useConfirmation,
-  type ChoiceRequest,
-} from "./ConfirmationProvider";
+export type { ChoiceRequest } from "./ChoiceDialog";
+export { ConfirmationProvider, useChoiceDialog, useConfirmation } from "./ConfirmationProvider";
+export { DeletedRecordScreen } from "./DeletedRecordScreen";
 export { EmptyState } from "./EmptyState";
 export { GroupedList, type ListGroup } from "./GroupedList";
 export { Icon, IconCircle, type IconName } from "./Icon";
@@ -29,7 +26,8 @@ export { Screen, type ScreenProps } from "./Screen";
 export { navigateBack } from "./ScreenHeader";
 export { Section, SectionTitle } from "./Section";
 export { IsInSheetContext, Sheet, type SheetProps } from "./Sheet";
-export { StatCard } from "./StatCard";
+export { StatCard, StatRow } from "./StatCard";
 export { BeforeAfterRow, SummaryRow } from "./SummaryRow";
 export { TextButton } from "./TextButton";
 export { Touchable } from "./Touchable";
+export { useCloseRequest } from "./useCloseRequest";

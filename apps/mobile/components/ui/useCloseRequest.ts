@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from "react";
+import { useCallback, useEffect, useLayoutEffect, useRef } from "react";
 
 import { useServices } from "@/services/ServicesProvider";
 
@@ -19,7 +19,8 @@ export function useCloseRequest(onClose: () => void): () => void {
 
   const requestClose = useCallback(() => onCloseRef.current?.(), []);
 
-  useEffect(() => {
+  // A layout effect, so that a frozen tab releases the back button.
+  useLayoutEffect(() => {
     const subscription = backHandler.addEventListener("hardwareBackPress", () => {
       requestClose();
       return true;

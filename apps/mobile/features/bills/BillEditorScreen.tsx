@@ -4,7 +4,8 @@ import { useState, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { FormScreen, useZodForm } from "@/components/forms";
-import { MissingSourceScreen, useSaveSource } from "@/features/schedules";
+import { DeletedRecordScreen } from "@/components/ui";
+import { useSaveSource } from "@/features/schedules";
 import { createRecordId, useBudgetData, useToday } from "@/store";
 import { spacing } from "@/theme";
 
@@ -18,7 +19,7 @@ export function BillEditorScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const bill = useBudgetData().bills.find((record) => record.id === id);
   return id !== undefined && !bill ? (
-    <MissingSourceScreen title="Bill" />
+    <DeletedRecordScreen title="Bill" />
   ) : (
     <BillEditor bill={bill} />
   );

@@ -1,9 +1,8 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 
-import { Button, IconButton, Notice, Row, Screen } from "@/components/ui";
+import { Button, DeletedRecordScreen, IconButton, Notice, Row, Screen } from "@/components/ui";
 import {
-  MissingSourceScreen,
   NextOccurrenceCard,
   OccurrenceSection,
   SourceActions,
@@ -20,7 +19,7 @@ export function BillScreen(): ReactElement {
   const { next, upcoming, recent } = useSourceOccurrences(id);
   const [selection, setSelection] = useState<BillOccurrenceSelection | null>(null);
   if (!bill) {
-    return <MissingSourceScreen title="Bill" />;
+    return <DeletedRecordScreen title="Bill" />;
   }
 
   function openOccurrence(

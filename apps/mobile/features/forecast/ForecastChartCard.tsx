@@ -47,7 +47,7 @@ export function ForecastChartCard({ overview, onOpenEvent }: ForecastChartCardPr
       <Column accessible testID="selected-day">
         <AppText variant="caption" color="muted">
           {date === today ? "End of today" : formatDateFromToday(date, today)}
-          {events.some(isRecurringPay) && " · payday"}
+          {events.some(isPaydayEvent) && " · payday"}
         </AppText>
         <MoneyText variant="figure" amount={balance} color={balance < 0 ? "red" : "text"} />
       </Column>
@@ -64,6 +64,6 @@ export function ForecastChartCard({ overview, onOpenEvent }: ForecastChartCardPr
   );
 }
 
-function isRecurringPay(event: CashflowEvent): boolean {
-  return event.eventType === "income" && event.frequency !== "once";
+function isPaydayEvent(event: CashflowEvent): boolean {
+  return event.eventType === "income" && event.frequency !== "once" && event.amount > 0;
 }

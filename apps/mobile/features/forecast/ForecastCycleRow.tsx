@@ -1,4 +1,9 @@
-import { formatDateFromToday, formatDateRange, type IncomeEvent } from "@paytide/shared";
+import {
+  formatDateFromToday,
+  formatDateRange,
+  roundToDollars,
+  type IncomeEvent,
+} from "@paytide/shared";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -35,7 +40,7 @@ export function ForecastCycleRow({
   const formatAmount = useFormatAmount();
   const { mainPay, closingBalance } = cycle;
   const [incomeText, billsText] = [cycle.income, cycle.bills].map((amount) =>
-    formatAmount(Math.round(amount / 100) * 100, { hideZeroCents: true }),
+    formatAmount(roundToDollars(amount), { hideZeroCents: true }),
   );
 
   function openCycle(): void {

@@ -27,7 +27,7 @@ function getSelectedDay() {
 }
 
 function selectPreviousDay() {
-  fireEvent(screen.getByRole("slider"), "accessibilityAction", {
+  fireEvent(screen.getByRole("adjustable"), "accessibilityAction", {
     nativeEvent: { actionName: "decrement" },
   });
 }
@@ -67,7 +67,7 @@ describe("Forecast tab", () => {
     await pressControl("radio", "5 years");
 
     expect(
-      screen.getByRole("slider", { name: /to \$131,500\.00 on Sun 11 Jan 2032/ }),
+      screen.getByRole("adjustable", { name: /to \$131,500\.00 on Sun 11 Jan 2032/ }),
     ).toBeOnTheScreen();
   });
 });
@@ -109,6 +109,16 @@ describe("override sheet", () => {
 
     await pressButton("Move date");
     await pickDate("Pay date", "2027-01-18");
+    await pressButton("Save");
+
+    expect(getSelectedDay()).toHaveTextContent("Fri 15 Jan$700.00");
+  });
+
+  it("stops calling a day a payday when its pay is $0", async () => {
+    await renderForecast();
+    await pressButton("Override pay on Fri 15 Jan");
+
+    await pressButton("No pay");
     await pressButton("Save");
 
     expect(getSelectedDay()).toHaveTextContent("Fri 15 Jan$700.00");

@@ -13,7 +13,7 @@ import { buildForecastOverview } from "./forecastOverview";
 const query = { today, endDate: "2027-02-08" };
 const balanceSnapshots = [buildBalanceSnapshot()];
 
-it("states the balance at the next payday, in a month and at the end of the range", () => {
+it("states the balance at the next payday, in a month and in 3 months", () => {
   const budgetData = buildBudgetData({
     balanceSnapshots,
     incomeSources: [buildIncomeSource()],
@@ -25,14 +25,26 @@ it("states the balance at the next payday, in a month and at the end of the rang
   expect(keyBalances).toEqual([
     { label: "Next payday", date: "2027-01-15", balance: 150_000 },
     { label: "In a month", date: "2027-02-11", balance: 270_000 },
-    { label: "End of range", date: "2027-02-08", balance: 300_000 },
+    { label: "In 3 months", date: "2027-04-11", balance: 750_000 },
   ]);
+});
+
+it("states the balance at the end of a range that is longer than a month", () => {
+  const budgetData = buildBudgetData({ balanceSnapshots, incomeSources: [buildIncomeSource()] });
+
+  const { keyBalances } = buildForecastOverview(budgetData, { today, endDate: "2028-01-11" });
+
+  expect(keyBalances.at(-1)).toEqual({
+    label: "End of chart",
+    date: "2028-01-11",
+    balance: 4_260_000,
+  });
 });
 
 it("states no payday without recurring pay", () => {
   const { keyBalances } = buildForecastOverview(buildBudgetData({ balanceSnapshots }), query);
 
-  expect(keyBalances.map(({ label }) => label)).toEqual(["In a month", "End of range"]);
+  expect(keyBalances.map(({ label }) => label)).toEqual(["In a month", "In 3 months"]);
 });
 
 it("ignores a low after the end of the range", () => {

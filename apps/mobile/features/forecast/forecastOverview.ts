@@ -33,12 +33,15 @@ export function buildForecastOverview(
   { today, endDate }: { today: IsoDate; endDate: IsoDate },
 ): ForecastOverview {
   const nextPayday = findNextPayday(budgetData, today);
+  const monthAheadDate = addMonths(today, 1);
   const keyDates = [
     ...(nextPayday ? [{ label: "Next payday", date: nextPayday }] : []),
-    { label: "In a month", date: addMonths(today, 1) },
-    { label: "End of range", date: endDate },
+    { label: "In a month", date: monthAheadDate },
+    endDate > monthAheadDate
+      ? { label: "End of chart", date: endDate }
+      : { label: "In 3 months", date: addMonths(today, 3) },
   ];
-  // The next payday and the day in a month can both be after `endDate`.
+  // A key date can be after `endDate`.
   const lastDate = keyDates.reduce((latest, { date }) => (date > latest ? date : latest), endDate);
   const allDays = computeForecast(budgetData, { today, endDate: lastDate }).days;
   const days = allDays.slice(0, countDaysBetween(today, endDate) + 1);

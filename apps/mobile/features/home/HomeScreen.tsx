@@ -1,6 +1,7 @@
 import { computeSafeToSpend, formatDate, getLatestBalance } from "@paytide/shared";
 import { router } from "expo-router";
 import { useMemo, useState, type ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { IconButton, Notice, Screen, TextButton, useFormatAmount } from "@/components/ui";
 import { describeBalanceAge, isBalanceStale, UpdateBalanceSheet } from "@/features/balance";
@@ -17,10 +18,15 @@ import { listHomeEvents } from "./listHomeEvents";
 import { PayCycleTrack } from "./PayCycleTrack";
 import { SafeToSpendMeter } from "./SafeToSpendMeter";
 
+/** The screen width at which "Wednesday 30 Sep" fits beside the header's buttons. */
+const MIN_LONG_DATE_WIDTH = 375;
+
 export function HomeScreen(): ReactElement {
   const budgetData = useBudgetData();
   const today = useToday();
   const { bufferAmount } = useUserSettings();
+  const { width, fontScale } = useWindowDimensions();
+  const hasLongDate = width / fontScale >= MIN_LONG_DATE_WIDTH;
   const formatAmount = useFormatAmount();
   const { openEvent, eventSheet } = useEventSheet();
   const [openSheet, setOpenSheet] = useState<"balance" | "explanation" | null>(null);
@@ -41,7 +47,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen
       isTab
-      title={formatDate(today, "longWeekdayDayMonth")}
+      title={hasLongDate ? formatDate(today, "longWeekdayDayMonth") : formatDate(today)}
       subtitle={`Balance ${formatAmount(safeToSpend.accountBalance)} · ${ageText}`}
       actions={
         <>

@@ -1,4 +1,4 @@
-import type { SafeToSpend } from "@paytide/shared";
+import { roundToDollars, type SafeToSpend } from "@paytide/shared";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -8,7 +8,7 @@ import { colors, radius } from "@/theme";
 
 import { listDeductionSegments } from "./meterDisplay";
 
-/** Divides the balance into what is safe to spend and what is spoken for. */
+/** Divides the balance into what is safe to spend and what is reserved. */
 export function MeterBar({ safeToSpend }: { safeToSpend: SafeToSpend }): ReactElement {
   const formatAmount = useFormatAmount();
   const segments = listDeductionSegments(safeToSpend);
@@ -39,7 +39,7 @@ export function MeterBar({ safeToSpend }: { safeToSpend: SafeToSpend }): ReactEl
           <Row key={label} gap="xs">
             <View style={[styles.dot, { backgroundColor: colors[color] }]} />
             <AppText variant="caption" color="muted">
-              {label} {formatAmount(Math.round(amount / 100) * 100, { hideZeroCents: true })}
+              {label} {formatAmount(roundToDollars(amount), { hideZeroCents: true })}
             </AppText>
           </Row>
         ))}

@@ -1,5 +1,5 @@
 export { AverageWeekCard } from "./AverageWeekCard";
-export { MissingSourceScreen } from "./MissingSourceScreen";
+export { DeletedRecordScreen as MissingSourceScreen } from "@/components/ui";
 export { NextOccurrenceCard } from "./NextOccurrenceCard";
 export { getOccurrenceBadge } from "./occurrenceDisplay";
 export { OccurrenceAmount } from "./OccurrenceRow";

@@ -19,6 +19,7 @@ describe("schedule text", () => {
 
   it.each([
     ["Weekly on Thursday", buildBill()],
+    ["Yearly on 14 Jan", buildBill({ frequency: "yearly" })],
     ["Quarterly on the 14th", buildBill({ frequency: "quarterly" })],
     [
       "Monthly on the last business day",

@@ -10,6 +10,7 @@ import {
   isMonthBased,
   LAST_DAY_OF_MONTH,
   listRosterBlocks,
+  roundToDollars,
   type Cents,
   type IsoDate,
   type PaymentFrequency,
@@ -80,7 +81,7 @@ export function describeRelativeDate(date: IsoDate, today: IsoDate): string {
 
 /** Returns "$32,240 a year". The amount is an estimate, so it shows no cents. */
 export function describeAnnualAmount(amount: Cents, formatAmount: AmountFormatter): string {
-  return `${formatAmount(Math.round(amount / 100) * 100, { hideZeroCents: true })} a year`;
+  return `${formatAmount(roundToDollars(amount), { hideZeroCents: true })} a year`;
 }
 
 function describeRosterPattern(blocks: readonly RosterBlock[]): string {
@@ -108,5 +109,8 @@ function describeDays(terms: SourceTerms): string {
   if (terms.frequency === "twiceMonthly" && terms.secondDayOfMonth !== null) {
     return `${dayText} and ${formatDayOfMonth(terms.secondDayOfMonth)}`;
   }
-  return getMonthDayRule(terms) === "lastBusinessDay" ? "the last business day" : dayText;
+  if (getMonthDayRule(terms) === "lastBusinessDay") {
+    return "the last business day";
+  }
+  return frequency === "yearly" ? formatDate(getAnchorDate(terms), "dayMonth") : dayText;
 }

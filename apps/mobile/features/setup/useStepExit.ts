@@ -1,7 +1,7 @@
 import { useNavigation } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
-import { useDiscardConfirmation } from "@/components/forms/useDiscardConfirmation";
+import { useDiscardConfirmation } from "@/components/forms";
 import { useServices } from "@/services/ServicesProvider";
 
 import type { SetupFlow } from "./useSetupFlow";

@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
 
-import { EmptyState, navigateBack, Screen } from "@/components/ui";
+import { EmptyState } from "./EmptyState";
+import { Screen } from "./Screen";
+import { navigateBack } from "./ScreenHeader";
 
-/** For a link, such as a reminder's, to a bill or income source that has been deleted. */
-export function MissingSourceScreen({ title }: { title: string }): ReactElement {
+/** For a route whose record is gone: another phone deleted it, or an old reminder links to it. */
+export function DeletedRecordScreen({ title }: { title: string }): ReactElement {
   return (
     <Screen title={title}>
       <EmptyState
