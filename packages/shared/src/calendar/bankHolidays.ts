@@ -1,7 +1,7 @@
 import { gregorianEaster } from "date-easter";
 
 import type { DateRange, IsoDate } from "../model";
-import { getWeekdayIndex, getYearOfDay, listDates, toDayNumber } from "./dayNumbers";
+import { getWeekdayIndex, listDates, toDayNumber } from "./dayNumbers";
 
 export interface BankHoliday {
   /** The day on which the holiday is observed. */
@@ -19,32 +19,34 @@ const SUBSTITUTED_HOLIDAYS = [
   { monthAndDay: "12-26", name: "Boxing Day" },
 ];
 
-const holidayNamesByYear = new Map<number, Map<number, string>>();
+/** These years enclose `LIMITS.minDate` to `LIMITS.maxDate`. */
+const FIRST_YEAR = 1999;
+const LAST_YEAR = 2100;
+
+const HOLIDAY_NAMES_BY_DAY = buildHolidayTable();
 
 /** Lists the holidays on which Australian banks do not settle payments. */
 export function listBankHolidays(range: DateRange): BankHoliday[] {
   return listDates(range).flatMap((date) => {
-    const name = findHolidayName(toDayNumber(date));
+    const name = HOLIDAY_NAMES_BY_DAY.get(toDayNumber(date));
     return name ? [{ date, name }] : [];
   });
 }
 
 export function isBusinessDay(day: number): boolean {
-  return !isWeekend(day) && findHolidayName(day) === undefined;
+  return !isWeekend(day) && !HOLIDAY_NAMES_BY_DAY.has(day);
 }
 
 function isWeekend(day: number): boolean {
   return getWeekdayIndex(day) >= SATURDAY_INDEX;
 }
 
-function findHolidayName(day: number): string | undefined {
-  const year = getYearOfDay(day);
-  let namesByDay = holidayNamesByYear.get(year);
-  if (!namesByDay) {
-    namesByDay = buildHolidayNames(year);
-    holidayNamesByYear.set(year, namesByDay);
+function buildHolidayTable(): Map<number, string> {
+  const namesByDay = new Map<number, string>();
+  for (let year = FIRST_YEAR; year <= LAST_YEAR; year++) {
+    buildHolidayNames(year).forEach((name, day) => namesByDay.set(day, name));
   }
-  return namesByDay.get(day);
+  return namesByDay;
 }
 
 function buildHolidayNames(year: number): Map<number, string> {

@@ -23,6 +23,10 @@ export function isDateInRange(date: IsoDate, range: DateRange): boolean {
   return date >= range.startDate && date <= range.endDate;
 }
 
+export function toDayOfMonth(date: IsoDate): number {
+  return Number(date.slice(8));
+}
+
 /** Returns the calendar month that contains `date`. */
 export function getMonthRange(date: IsoDate): DateRange {
   const monthNumber = toMonthNumber(toDayNumber(date));

@@ -1,6 +1,7 @@
 import type { DateRange, IsoDate } from "../model";
 
 const MILLISECONDS_PER_DAY = 86_400_000;
+const AVERAGE_MONTH_DAYS = 365.2425 / 12;
 const EPOCH_YEAR = 1970;
 /** 1970-01-01 was a Thursday. */
 const EPOCH_WEEKDAY_INDEX = 3;
@@ -8,8 +9,9 @@ const EPOCH_WEEKDAY_INDEX = 3;
 /** "00" to "31". */
 const TWO_DIGIT_TEXTS = Array.from({ length: 32 }, (_, value) => String(value).padStart(2, "0"));
 
-/** A calendar table indexed by month number, filled on demand. */
+/** Calendar tables indexed by month number, filled on demand. */
 const monthStartDays: number[] = [];
+const monthPrefixes: string[] = [];
 
 /** A range of day numbers, inclusive at both ends. */
 export interface DayRange {
@@ -24,8 +26,9 @@ export function toDayNumber(date: IsoDate): number {
 }
 
 export function fromDayNumber(dayNumber: number): IsoDate {
-  const date = new Date(dayNumber * MILLISECONDS_PER_DAY);
-  return `${date.getUTCFullYear()}-${TWO_DIGIT_TEXTS[date.getUTCMonth() + 1]}-${TWO_DIGIT_TEXTS[date.getUTCDate()]}`;
+  const monthNumber = toMonthNumber(dayNumber);
+  const dayOfMonth = dayNumber - getMonthStartDay(monthNumber) + 1;
+  return getMonthPrefix(monthNumber) + TWO_DIGIT_TEXTS[dayOfMonth];
 }
 
 /** Throws a `RangeError` when a date is invalid or `endDate` is before `startDate`. */
@@ -45,10 +48,14 @@ export function fromDayRange({ startDay, endDay }: DayRange): DateRange {
   return { startDate: fromDayNumber(startDay), endDate: fromDayNumber(endDay) };
 }
 
+export function isDayInRange(day: number, { startDay, endDay }: DayRange): boolean {
+  return day >= startDay && day <= endDay;
+}
+
 /** Returns the number of months from January 1970 to the month of `dayNumber`. */
 export function toMonthNumber(dayNumber: number): number {
-  const date = new Date(dayNumber * MILLISECONDS_PER_DAY);
-  return (date.getUTCFullYear() - EPOCH_YEAR) * 12 + date.getUTCMonth();
+  const nearestMonth = Math.round(dayNumber / AVERAGE_MONTH_DAYS);
+  return dayNumber < getMonthStartDay(nearestMonth) ? nearestMonth - 1 : nearestMonth;
 }
 
 export function getMonthStartDay(monthNumber: number): number {
@@ -57,16 +64,12 @@ export function getMonthStartDay(monthNumber: number): number {
   ));
 }
 
-export function getYearOfDay(dayNumber: number): number {
-  return new Date(dayNumber * MILLISECONDS_PER_DAY).getUTCFullYear();
-}
-
 /** Returns 0 for Monday to 6 for Sunday. */
 export function getWeekdayIndex(dayNumber: number): number {
   return (((dayNumber + EPOCH_WEEKDAY_INDEX) % 7) + 7) % 7;
 }
 
-/** Formats each month once, which is several times as fast as formatting each day. */
+/** Looks each month up once, which is several times as fast as `fromDayNumber` for each day. */
 export function listDates({ startDate, endDate }: DateRange): IsoDate[] {
   const dates: IsoDate[] = [];
   const endDay = toDayNumber(endDate);
@@ -74,10 +77,20 @@ export function listDates({ startDate, endDate }: DateRange): IsoDate[] {
   for (let monthNumber = toMonthNumber(day); day <= endDay; monthNumber++) {
     const monthStartDay = getMonthStartDay(monthNumber);
     const lastDay = Math.min(endDay, getMonthStartDay(monthNumber + 1) - 1);
-    const monthPrefix = fromDayNumber(monthStartDay).slice(0, 8);
+    const monthPrefix = getMonthPrefix(monthNumber);
     for (; day <= lastDay; day++) {
       dates.push(monthPrefix + TWO_DIGIT_TEXTS[day - monthStartDay + 1]);
     }
   }
   return dates;
+}
+
+/** Returns "2027-01-" for January 2027. */
+function getMonthPrefix(monthNumber: number): string {
+  return (monthPrefixes[monthNumber] ??= formatMonthPrefix(monthNumber));
+}
+
+function formatMonthPrefix(monthNumber: number): string {
+  const date = new Date(Date.UTC(EPOCH_YEAR, monthNumber));
+  return `${date.getUTCFullYear()}-${TWO_DIGIT_TEXTS[date.getUTCMonth() + 1]}-`;
 }

@@ -1,9 +1,9 @@
 import moment from "moment";
 
 import type { DateRange, IsoDate } from "../model";
-import { countDaysBetween } from "./dates";
+import { countDaysBetween, toDayOfMonth } from "./dates";
 
-const SHORT_RANGE_DAYS = 62;
+const MAX_DAYS_WITHOUT_START_YEAR = 62;
 
 const DATE_FORMATS = {
   /** Thu 21 Jan */
@@ -43,7 +43,7 @@ export function formatDateFromToday(date: IsoDate, today: IsoDate): string {
  */
 export function formatDateRange({ startDate, endDate }: DateRange, today?: IsoDate): string {
   const isShortRange =
-    today !== undefined && countDaysBetween(startDate, endDate) <= SHORT_RANGE_DAYS;
+    today !== undefined && countDaysBetween(startDate, endDate) <= MAX_DAYS_WITHOUT_START_YEAR;
   if (!isSameYear(startDate, endDate) && !isShortRange) {
     return `${formatDate(startDate, "dayMonthYear")} – ${formatDate(endDate, "dayMonthYear")}`;
   }
@@ -53,7 +53,7 @@ export function formatDateRange({ startDate, endDate }: DateRange, today?: IsoDa
     return endText;
   }
   const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
-  const startText = isSameMonth ? Number(startDate.slice(8)) : formatDate(startDate, "dayMonth");
+  const startText = isSameMonth ? toDayOfMonth(startDate) : formatDate(startDate, "dayMonth");
   return `${startText} – ${endText}`;
 }
 

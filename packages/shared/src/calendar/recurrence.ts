@@ -40,7 +40,9 @@ export function getMaxIntervalDays({ unit, interval }: Recurrence): number {
 
 /** Returns the first day of `recurrence` on or after `day`. */
 export function getNextRecurrenceDay(recurrence: Recurrence, day: number): number {
-  return Math.min(...listRecurrenceDays(recurrence, day, day + getMaxIntervalDays(recurrence)));
+  return recurrence.unit === "day"
+    ? alignToInterval(day, recurrence.anchorDay, recurrence.interval)
+    : Math.min(...listRecurrenceDays(recurrence, day, day + getMaxIntervalDays(recurrence)));
 }
 
 /** Returns the last day of `recurrence` before `day`. */
@@ -50,11 +52,9 @@ export function getPreviousRecurrenceDay(recurrence: Recurrence, day: number): n
 
 function listDailyDays(recurrence: DailyRecurrence, startDay: number, endDay: number): number[] {
   const { anchorDay, interval } = recurrence;
-  const firstDay = alignToInterval(startDay, anchorDay, interval);
-  const count = Math.floor((endDay - firstDay) / interval) + 1;
-  const days = new Array<number>(count);
-  for (let index = 0; index < count; index++) {
-    days[index] = firstDay + index * interval;
+  const days: number[] = [];
+  for (let day = alignToInterval(startDay, anchorDay, interval); day <= endDay; day += interval) {
+    days.push(day);
   }
   return days;
 }
@@ -67,18 +67,21 @@ function listMonthlyDays(
   const days: number[] = [];
   const startMonth = alignToInterval(toMonthNumber(startDay), anchorMonth, interval);
   const endMonth = toMonthNumber(endDay);
-  daysOfMonth.forEach((dayOfMonth, index) => {
+  // Each entry leaves room for the later ones, so the 30th and the 31st stay distinct in February.
+  let remainingCount = daysOfMonth.length;
+  for (const dayOfMonth of daysOfMonth) {
+    const canOverflow = dayOfMonth >= MIN_MONTH_DAY_COUNT;
     for (let month = startMonth; month <= endMonth; month += interval) {
       let day = getMonthStartDay(month) + dayOfMonth - 1;
-      if (dayOfMonth >= MIN_MONTH_DAY_COUNT) {
-        // Each entry has its own limit, so the 30th and the 31st stay distinct in February.
-        day = Math.min(day, getMonthStartDay(month + 1) - daysOfMonth.length + index);
+      if (canOverflow) {
+        day = Math.min(day, getMonthStartDay(month + 1) - remainingCount);
       }
       if (day >= startDay && day <= endDay) {
         days.push(day);
       }
     }
-  });
+    remainingCount--;
+  }
   return daysOfMonth.length > 1 ? days.sort((first, second) => first - second) : days;
 }
 

@@ -7,7 +7,8 @@ import {
   type RecordFields,
 } from "../model";
 import { applyPercent, negateCents } from "../money";
-import { isInRecordedBalance, type BillSource, type Ledger } from "./ledger";
+import { isInRecordedBalance, type Ledger } from "./ledger";
+import type { BillSource } from "./sources";
 import type { TermsPeriod } from "./termsPeriods";
 import type { BillEvent, BillStatus } from "./types";
 
@@ -32,8 +33,9 @@ export function buildBillEvent(
   { terms }: TermsPeriod<BillTerms>,
   unadjustedDay: number,
 ): BillEvent {
-  const override = source.overrides.get(unadjustedDay);
-  const linkedTransaction = source.linkedTransactions.get(unadjustedDay) ?? null;
+  const exception = source.exceptions.get(unadjustedDay);
+  const override = exception?.override;
+  const linkedTransaction = exception?.linkedTransaction ?? null;
   const unadjustedDate = fromDayNumber(unadjustedDay);
   const id = getOccurrenceId(source.id, unadjustedDate);
   const scheduledDay = adjustToBusinessDay(unadjustedDay, terms.businessDayAdjustment);

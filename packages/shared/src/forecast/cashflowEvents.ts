@@ -3,7 +3,7 @@ import type { BudgetData, DateRange, IsoDate } from "../model";
 import { isBillCounted } from "./billEvents";
 import { groupBy } from "./groupBy";
 import { buildLedger, type Ledger } from "./ledger";
-import { collectBills, collectPays, resolveOccurrence } from "./occurrences";
+import { collectBills, collectPays, findLedgerOccurrence } from "./occurrences";
 import { collectTransactions } from "./transactionEvents";
 import type { BillEvent, CashflowEvent, IncomeEvent, Occurrence, RangeQuery } from "./types";
 
@@ -26,7 +26,7 @@ export function findOccurrence(
   budgetData: BudgetData,
   { today, occurrenceId }: { today: IsoDate; occurrenceId: string },
 ): Occurrence | null {
-  return resolveOccurrence(buildLedger(budgetData, today), occurrenceId);
+  return findLedgerOccurrence(buildLedger(budgetData, today), occurrenceId);
 }
 
 export function listLedgerEvents(ledger: Ledger, dateRange: DateRange): CashflowEvent[] {

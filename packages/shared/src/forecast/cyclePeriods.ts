@@ -1,7 +1,7 @@
 import { adjustToBusinessDay, getNextRecurrenceDay, toDayNumber } from "../calendar";
 import type { BudgetData, IncomeSource, IsoDate } from "../model";
 import type { PayPeriod } from "./earnings";
-import { indexPaySources } from "./ledger";
+import { indexPaySources } from "./sources";
 
 /** Active, recurring terms of an income source, which can define pay cycles up to `lastStartDay`. */
 export interface CyclePeriod extends PayPeriod {

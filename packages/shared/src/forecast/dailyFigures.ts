@@ -4,7 +4,7 @@ import { sumCents } from "../money";
 import { sumBillsByDay, sumEventsByDay } from "./dailyTotals";
 import { groupBy } from "./groupBy";
 import type { Ledger } from "./ledger";
-import { collectPays, resolveOccurrence } from "./occurrences";
+import { collectPays, findLedgerOccurrence } from "./occurrences";
 import { isEventIncluded, selectBaseBalance, type RecordedBalance } from "./recordedBalances";
 import { collectTransactions } from "./transactionEvents";
 import type { BalancePoint, TransactionEvent } from "./types";
@@ -73,7 +73,7 @@ function getDayOpeningBalance(
   transactions: readonly TransactionEvent[],
 ): Cents {
   const occurrences = [...new Set(recordedBalance.includedEventIds)].flatMap(
-    (eventId) => resolveOccurrence(ledger, eventId) ?? [],
+    (eventId) => findLedgerOccurrence(ledger, eventId) ?? [],
   );
   const includedEvents = [...occurrences, ...transactions].filter((event) =>
     isEventIncluded(recordedBalance, event),

@@ -4,11 +4,11 @@ import {
   getPreviousRecurrenceDay,
   type DayRange,
 } from "../calendar";
-import type { Cents, LeavePeriod, RecordFields } from "../model";
+import type { Cents, RecordFields } from "../model";
 import { applyPercent, applyRatio } from "../money";
-import { findPaidPercent, listLeaveRanges } from "./leave";
-import type { PaySource } from "./ledger";
+import { findPaidPercent } from "./leave";
 import { listSourceShifts } from "./shifts";
+import type { PaySource } from "./sources";
 import { listUnadjustedDays, type TermsPeriod } from "./termsPeriods";
 import type { RosterPay } from "./types";
 
@@ -23,15 +23,12 @@ interface Earnings {
 }
 
 export function computeFixedEarnings(
-  leavePeriods: readonly LeavePeriod[],
   source: PaySource,
   { terms }: PayPeriod,
   scheduledDay: number,
 ): Earnings {
-  const range = fromDayRange({ startDay: scheduledDay, endDay: scheduledDay });
-  const leaveRanges =
-    terms.frequency === "once" ? [] : listLeaveRanges(leavePeriods, source.id, range);
-  const paidPercent = findPaidPercent(leaveRanges, scheduledDay) ?? 100;
+  const paidPercent =
+    terms.frequency === "once" ? 100 : (findPaidPercent(source.leaveRanges, scheduledDay) ?? 100);
   return {
     baseAmount: terms.amount,
     applyLeave: (amount) => applyPercent(amount, paidPercent),
@@ -40,14 +37,14 @@ export function computeFixedEarnings(
 }
 
 export function computeRosterEarnings(
-  leavePeriods: readonly LeavePeriod[],
   source: PaySource,
   period: PayPeriod,
   unadjustedDay: number,
 ): Earnings {
   const coveredDays = getCoveredDays(source, period, unadjustedDay);
-  const coveredDates = fromDayRange(coveredDays);
-  const leaveRanges = listLeaveRanges(leavePeriods, source.id, coveredDates);
+  const leaveRanges = source.leaveRanges.filter(
+    ({ startDay, endDay }) => startDay <= coveredDays.endDay && endDay >= coveredDays.startDay,
+  );
   const shifts = listSourceShifts(listShiftPeriods(source, period), coveredDays);
 
   const shiftCountsByRate = new Map<Cents, number>();
@@ -66,9 +63,11 @@ export function computeRosterEarnings(
   return {
     baseAmount,
     applyLeave: (amount) =>
-      baseAmount === 0 ? amount : applyRatio(amount, paidHundredths, baseAmount * 100),
+      paidHundredths === baseAmount * 100
+        ? amount
+        : applyRatio(amount, paidHundredths, baseAmount * 100),
     roster: {
-      coveredDates: coveredDays.startDay <= coveredDays.endDay ? coveredDates : null,
+      coveredDates: coveredDays.startDay <= coveredDays.endDay ? fromDayRange(coveredDays) : null,
       shiftCount: shifts.length,
       leaveShiftCount,
       shiftsByRate: [...shiftCountsByRate].map(([ratePerShift, shiftCount]) => ({

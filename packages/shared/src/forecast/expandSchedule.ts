@@ -1,43 +1,38 @@
-import { toDayNumber, toUnadjustedRange, type DayRange } from "../calendar";
-import type { Source } from "./ledger";
+import { isDayInRange, toUnadjustedRange, type DayRange } from "../calendar";
 import type { SourceTerms } from "./schedules";
+import type { Source } from "./sources";
 import { listUnadjustedDays, type TermsPeriod } from "./termsPeriods";
 
-/** The unadjusted days of the occurrences that one period contributes to a range. */
+/** The occurrences that one period contributes to a range, in unadjusted days. */
 interface Expansion {
-  /** These follow their terms exactly, and their adjusted days are all in the range. */
-  regularDays: number[];
-  /** Overridden, replaced or one-off. The caller resolves each one and checks its date. */
-  irregularDays: number[];
+  /** Each day of the period's recurrence in these follows the terms and is adjusted into the range. */
+  regularRanges: DayRange[];
+  /** Exceptions and one-offs. The caller resolves each one and checks its date. */
+  irregularDays: readonly number[];
 }
+
+const NO_DAYS: readonly number[] = [];
 
 /** The one expansion behind both the event lists and the day-indexed totals. */
 export function expandSchedule(source: Source, period: TermsPeriod, range: DayRange): Expansion {
-  const { overrides, linkedTransactions } = source;
-  const { firstDay, adjustment } = period.schedule;
+  const { firstDay, lastDay, adjustment } = period.schedule;
   if (period.terms.frequency === "once") {
-    return { regularDays: [], irregularDays: hasOccurrence(period, firstDay) ? [firstDay] : [] };
+    return { regularRanges: [], irregularDays: hasOccurrence(period, firstDay) ? [firstDay] : [] };
   }
 
-  const regularDays = listUnadjustedDays(period, toUnadjustedRange(range, adjustment));
-  if (overrides.size === 0 && linkedTransactions.size === 0) {
-    return { regularDays, irregularDays: [] };
+  const unadjustedRange = toUnadjustedRange(range, adjustment);
+  const periodRange = {
+    startDay: Math.max(unadjustedRange.startDay, period.startDay, firstDay),
+    endDay: Math.min(unadjustedRange.endDay, period.endDay, lastDay),
+  };
+  if (source.exceptions.size === 0) {
+    return { regularRanges: [periodRange], irregularDays: NO_DAYS };
   }
-
-  const irregularDays = new Set<number>();
-  for (const day of [...overrides.keys(), ...linkedTransactions.keys()]) {
-    const index = regularDays.indexOf(day);
-    if (index >= 0) {
-      regularDays.splice(index, 1);
-      irregularDays.add(day);
-    }
-  }
-  overrides.forEach(({ actualDate }, day) => {
-    if (actualDate && isDayInRange(toDayNumber(actualDate), range) && hasOccurrence(period, day)) {
-      irregularDays.add(day);
-    }
-  });
-  return { regularDays, irregularDays: [...irregularDays] };
+  const exceptionDays = listExceptionDays(source, range, unadjustedRange);
+  return {
+    regularRanges: excludeDays(periodRange, exceptionDays),
+    irregularDays: exceptionDays.filter((day) => hasOccurrence(period, day)),
+  };
 }
 
 /** Returns the period that schedules an occurrence on `unadjustedDay`. */
@@ -52,6 +47,28 @@ function hasOccurrence(period: TermsPeriod, unadjustedDay: number): boolean {
   return listUnadjustedDays(period, { startDay: unadjustedDay, endDay: unadjustedDay }).length > 0;
 }
 
-function isDayInRange(day: number, range: DayRange): boolean {
-  return day >= range.startDay && day <= range.endDay;
+/** Lists, in ascending order, the exceptions that are scheduled in `range` or moved into it. */
+function listExceptionDays(source: Source, range: DayRange, unadjustedRange: DayRange): number[] {
+  const days: number[] = [];
+  source.exceptions.forEach(({ actualDay }, day) => {
+    const isMovedIntoRange = actualDay !== undefined && isDayInRange(actualDay, range);
+    if (isMovedIntoRange || isDayInRange(day, unadjustedRange)) {
+      days.push(day);
+    }
+  });
+  return days.sort((first, second) => first - second);
+}
+
+/** Splits `range` around the ascending `days`. A resulting range can be empty. */
+function excludeDays({ startDay, endDay }: DayRange, days: readonly number[]): DayRange[] {
+  const ranges: DayRange[] = [];
+  let nextDay = startDay;
+  for (const day of days) {
+    if (day >= startDay && day <= endDay) {
+      ranges.push({ startDay: nextDay, endDay: day - 1 });
+      nextDay = day + 1;
+    }
+  }
+  ranges.push({ startDay: nextDay, endDay });
+  return ranges;
 }

@@ -1,7 +1,8 @@
 import { adjustToBusinessDay, fromDayNumber } from "../calendar";
 import { getOccurrenceId, type IncomeFrequency, type IsoDate, type PayOverride } from "../model";
 import { computeFixedEarnings, computeRosterEarnings, type PayPeriod } from "./earnings";
-import { isInRecordedBalance, type Ledger, type PaySource } from "./ledger";
+import { isInRecordedBalance, type Ledger } from "./ledger";
+import type { PaySource } from "./sources";
 import type { IncomeEvent, IncomeStatus } from "./types";
 
 export function buildIncomeEvent(
@@ -11,8 +12,7 @@ export function buildIncomeEvent(
   unadjustedDay: number,
 ): IncomeEvent {
   const { name, frequency, businessDayAdjustment } = period.terms;
-  const { leavePeriods } = ledger.budgetData;
-  const override = source.overrides.get(unadjustedDay);
+  const override = source.exceptions.get(unadjustedDay)?.override;
   const unadjustedDate = fromDayNumber(unadjustedDay);
   const id = getOccurrenceId(source.id, unadjustedDate);
   const scheduledDay = adjustToBusinessDay(unadjustedDay, businessDayAdjustment);
@@ -22,8 +22,8 @@ export function buildIncomeEvent(
 
   const { baseAmount, applyLeave, roster } =
     frequency === "roster"
-      ? computeRosterEarnings(leavePeriods, source, period, unadjustedDay)
-      : computeFixedEarnings(leavePeriods, source, period, scheduledDay);
+      ? computeRosterEarnings(source, period, unadjustedDay)
+      : computeFixedEarnings(source, period, scheduledDay);
   const overrideAmount = override?.override ?? null;
   const amountBeforeLeave = overrideAmount ?? baseAmount;
   const isBankAmount = status === "received" && overrideAmount !== null;

@@ -1,7 +1,7 @@
 import { toDayNumber, type DayRange } from "../calendar";
-import type { DateRange, LeavePeriod } from "../model";
+import type { LeavePeriod } from "../model";
 
-interface LeaveRange extends DayRange {
+export interface LeaveRange extends DayRange {
   paidPercent: number;
 }
 
@@ -12,14 +12,12 @@ export function getLeavePaidPercent({
   return { paid: 100, unpaid: 0, partial: paidPct }[kind];
 }
 
-/** Lists the leave that applies to the income source `sourceId` and overlaps `range`. */
+/** Lists the leave that applies to the income source `sourceId`. */
 export function listLeaveRanges(
   leavePeriods: readonly LeavePeriod[],
   sourceId: string,
-  range: DateRange,
 ): LeaveRange[] {
   return leavePeriods
-    .filter((leave) => leave.start <= range.endDate && leave.end >= range.startDate)
     .filter((leave) => leave.incomeSourceIds?.includes(sourceId) ?? true)
     .map((leave) => ({
       startDay: toDayNumber(leave.start),

@@ -1,8 +1,9 @@
 import { compareDates, toDayRange, type DayRange } from "../calendar";
 import { LIMITS, type BudgetData, type IsoDate } from "../model";
 import { isBillUnpaid } from "./billEvents";
-import { buildLedger, type Source } from "./ledger";
+import { buildLedger } from "./ledger";
 import { collectBills, collectPays, splitSearchRange } from "./occurrences";
+import type { Source } from "./sources";
 import type { BillEvent, IncomeEvent, Occurrence } from "./types";
 
 /** Lists each bill's first unpaid occurrence in date order. A finished bill has none. */

@@ -1,9 +1,10 @@
-import { fromDayRange, isDateInRange, toDayNumber, type DayRange } from "../calendar";
+import { isDayInRange, listRecurrenceDays, toDayNumber, type DayRange } from "../calendar";
 import { parseOccurrenceId } from "../model";
 import { buildBillEvent } from "./billEvents";
 import { expandSchedule, findPeriod } from "./expandSchedule";
 import { buildIncomeEvent } from "./incomeEvents";
-import type { BillSource, Ledger, PaySource, Source } from "./ledger";
+import type { Ledger } from "./ledger";
+import type { BillSource, PaySource, Source } from "./sources";
 import type { BillEvent, IncomeEvent, Occurrence } from "./types";
 
 /** Returns the bill occurrences dated in `range`, unsorted, skipped and replaced ones included. */
@@ -25,7 +26,7 @@ export function collectPays(
 }
 
 /** Returns null when no schedule has an occurrence with the id `occurrenceId`. */
-export function resolveOccurrence(ledger: Ledger, occurrenceId: string): Occurrence | null {
+export function findLedgerOccurrence(ledger: Ledger, occurrenceId: string): Occurrence | null {
   const { sourceId, unadjustedDate } = parseOccurrenceId(occurrenceId);
   const billSource = ledger.billSources.get(sourceId);
   if (billSource) {
@@ -64,15 +65,21 @@ function collectOccurrences<SourceType extends Source, Event extends Occurrence>
     day: number,
   ) => Event,
 ): Event[] {
-  const dateRange = fromDayRange(range);
   const events: Event[] = [];
   for (const source of sources) {
-    for (const period of source.periods) {
-      const { regularDays, irregularDays } = expandSchedule(source, period, range);
-      for (const day of regularDays.concat(irregularDays)) {
-        events.push(buildEvent(ledger, source, period, day));
-      }
-    }
+    source.periods.forEach((period) => {
+      const { regularRanges, irregularDays } = expandSchedule(source, period, range);
+      regularRanges.forEach(({ startDay, endDay }) => {
+        const days = listRecurrenceDays(period.schedule.recurrence, startDay, endDay);
+        days.forEach((day) => events.push(buildEvent(ledger, source, period, day)));
+      });
+      irregularDays.forEach((day) => {
+        const event = buildEvent(ledger, source, period, day);
+        if (isDayInRange(toDayNumber(event.date), range)) {
+          events.push(event);
+        }
+      });
+    });
   }
-  return events.filter((event) => isDateInRange(event.date, dateRange));
+  return events;
 }

@@ -3,6 +3,7 @@ import {
   fromDayNumber,
   getNextRecurrenceDay,
   toDayNumber,
+  toDayOfMonth,
   toMonthNumber,
   toUnadjustedRange,
   type Recurrence,
@@ -80,7 +81,7 @@ function getInterval(terms: SourceTerms): Pick<Recurrence, "unit" | "interval"> 
 }
 
 function listDaysOfMonth(terms: SourceTerms, anchorDate: IsoDate): number[] {
-  const first = terms.dayOfMonth ?? Number(anchorDate.slice(8));
+  const first = terms.dayOfMonth ?? toDayOfMonth(anchorDate);
   if (terms.frequency !== "twiceMonthly") {
     return [first];
   }

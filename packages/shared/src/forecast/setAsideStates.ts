@@ -7,7 +7,7 @@ import {
 } from "../model";
 import { isBillUnpaid } from "./billEvents";
 import { buildLedger, type Ledger } from "./ledger";
-import { resolveOccurrence } from "./occurrences";
+import { findLedgerOccurrence } from "./occurrences";
 import type { BillEvent } from "./types";
 
 export interface SetAsideState {
@@ -55,7 +55,7 @@ function findLinkedBill(ledger: Ledger, setAside: SetAside): BillEvent | null {
   const billId =
     setAside.billId ?? ledger.budgetData.bills.find((bill) => bill.setAsideId === setAside.id)?.id;
   const occurrence = billId
-    ? resolveOccurrence(ledger, getOccurrenceId(billId, setAside.dueDate))
+    ? findLedgerOccurrence(ledger, getOccurrenceId(billId, setAside.dueDate))
     : null;
   return occurrence?.eventType === "bill" ? occurrence : null;
 }

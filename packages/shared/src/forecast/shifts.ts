@@ -1,8 +1,8 @@
 import { compareDates, fromDayNumber, toDayRange, type DayRange } from "../calendar";
 import type { BudgetData, Cents, DateRange, IsoDate } from "../model";
-import { findPaidPercent, listLeaveRanges } from "./leave";
-import { indexPaySources, type PaySource } from "./ledger";
+import { findPaidPercent } from "./leave";
 import { listPatternShifts, type PatternShift } from "./rosterPattern";
+import { indexPaySources, type PaySource } from "./sources";
 
 export interface Shift {
   date: IsoDate;
@@ -17,18 +17,15 @@ export interface Shift {
 /** Lists the shifts of every roster in date order. */
 export function listShifts(budgetData: BudgetData, range: DateRange): Shift[] {
   return [...indexPaySources(budgetData).values()]
-    .flatMap((source) => {
-      const leaveRanges = listLeaveRanges(budgetData.leavePeriods, source.id, range);
-      return listSourceShifts(source.periods, toDayRange(range)).map(
-        ({ day, ratePerShift, blockIndex }) => ({
-          date: fromDayNumber(day),
-          sourceId: source.id,
-          ratePerShift,
-          blockIndex,
-          leavePaidPercent: findPaidPercent(leaveRanges, day),
-        }),
-      );
-    })
+    .flatMap(({ id, periods, leaveRanges }) =>
+      listSourceShifts(periods, toDayRange(range)).map(({ day, ratePerShift, blockIndex }) => ({
+        date: fromDayNumber(day),
+        sourceId: id,
+        ratePerShift,
+        blockIndex,
+        leavePaidPercent: findPaidPercent(leaveRanges, day),
+      })),
+    )
     .sort((first, second) => compareDates(first.date, second.date));
 }
 

@@ -12,8 +12,10 @@ export interface TermsPeriod<Terms extends SourceTerms = SourceTerms> extends Da
   /** The position among the source's versions. The live record comes last. */
   versionIndex: number;
   /** The `versionIndex` that governs each retained or released day, whatever the day ranges say. */
-  reassignedDays: Map<number, number>;
+  reassignedDays: ReadonlyMap<number, number>;
 }
+
+const NO_REASSIGNED_DAYS: ReadonlyMap<number, number> = new Map();
 
 /** Returns undefined unless `fields` are a whole, valid record. */
 export type TermsParser<Terms> = (fields: object) => Terms | undefined;
@@ -35,6 +37,9 @@ export function listTermsPeriods<Terms extends SourceTerms>(
   unsortedVersions: readonly ScheduleVersion[],
   parseTerms: TermsParser<Terms>,
 ): TermsPeriod<Terms>[] {
+  if (currentTerms && unsortedVersions.length === 0) {
+    return [buildPeriod(currentTerms, unsortedVersions, 0, NO_REASSIGNED_DAYS)];
+  }
   const versions = [...unsortedVersions].sort(
     (first, second) =>
       compareDates(first.endDate, second.endDate) || first.sequence - second.sequence,
@@ -44,20 +49,11 @@ export function listTermsPeriods<Terms extends SourceTerms>(
   let terms = currentTerms;
   for (let versionIndex = versions.length; versionIndex >= 0; versionIndex--) {
     const version = versions[versionIndex];
-    const previousVersion = versionIndex > 0 ? versions[versionIndex - 1] : undefined;
     if (version) {
       terms = parseTerms(version.fields) ?? parseTerms({ ...terms, ...version.fields }) ?? terms;
     }
     if (terms) {
-      periods.push({
-        terms,
-        schedule: buildSchedule(terms),
-        startDay: previousVersion ? toDayNumber(previousVersion.endDate) + 1 : -Infinity,
-        endDay: version ? toDayNumber(version.endDate) : Infinity,
-        lastShiftDay: version ? toDayNumber(version.lastShiftDate ?? version.endDate) : Infinity,
-        versionIndex,
-        reassignedDays,
-      });
+      periods.push(buildPeriod(terms, versions, versionIndex, reassignedDays));
     }
   }
   return periods.reverse();
@@ -79,7 +75,29 @@ export function listUnadjustedDays(period: TermsPeriod, range: DayRange): number
   const assignedDays = [...reassignedDays]
     .filter(([day, index]) => index === period.versionIndex && day >= startDay && day <= endDay)
     .flatMap(([day]) => listRecurrenceDays(schedule.recurrence, day, day));
-  return [...days.filter((day) => !reassignedDays.has(day)), ...assignedDays].sort((a, b) => a - b);
+  return [...days.filter((day) => !reassignedDays.has(day)), ...assignedDays].sort(
+    (first, second) => first - second,
+  );
+}
+
+function buildPeriod<Terms extends SourceTerms>(
+  terms: Terms,
+  versions: readonly ScheduleVersion[],
+  versionIndex: number,
+  reassignedDays: TermsPeriod["reassignedDays"],
+): TermsPeriod<Terms> {
+  const version = versions[versionIndex];
+  const previousVersion = versionIndex > 0 ? versions[versionIndex - 1] : undefined;
+  const endDay = version ? toDayNumber(version.endDate) : Infinity;
+  return {
+    terms,
+    schedule: buildSchedule(terms),
+    startDay: previousVersion ? toDayNumber(previousVersion.endDate) + 1 : -Infinity,
+    endDay,
+    lastShiftDay: version?.lastShiftDate ? toDayNumber(version.lastShiftDate) : endDay,
+    versionIndex,
+    reassignedDays,
+  };
 }
 
 /** A day belongs to the first version that covers it after the last version that released it. */

@@ -1,9 +1,9 @@
-import { isDateInRange } from "../calendar";
+import { isDateInRange, toDayNumber } from "../calendar";
 import type { DateRange, Transaction } from "../model";
 import { negateCents } from "../money";
 import { isInRecordedBalance, type Ledger } from "./ledger";
-import { resolveOccurrence } from "./occurrences";
-import type { TransactionEvent } from "./types";
+import { findLedgerOccurrence } from "./occurrences";
+import type { BillEvent, TransactionEvent } from "./types";
 
 /** Returns the transactions that count in `range`, unsorted. */
 export function collectTransactions(ledger: Ledger, range: DateRange): TransactionEvent[] {
@@ -18,9 +18,8 @@ export function collectTransactions(ledger: Ledger, range: DateRange): Transacti
 
 function buildTransactionEvent(ledger: Ledger, transaction: Transaction): TransactionEvent {
   const { id, date, vendor, category, amount, billOccurrenceId } = transaction;
-  const bill = billOccurrenceId === null ? null : resolveOccurrence(ledger, billOccurrenceId);
-  // A receipt can be dated after the balance that already reflects its bill.
-  const isAlreadyPaid = bill && bill.date < date && isInRecordedBalance(ledger, bill.id, bill.date);
+  const bill = billOccurrenceId === null ? null : findLedgerOccurrence(ledger, billOccurrenceId);
+  const isAlreadyPaid = bill?.eventType === "bill" && isPaidInBalance(ledger, bill, transaction);
   return {
     eventType: "transaction",
     id,
@@ -30,4 +29,27 @@ function buildTransactionEvent(ledger: Ledger, transaction: Transaction): Transa
     category,
     transaction,
   };
+}
+
+/** Returns whether an entered balance reflects `bill`, although its `transaction` has a later date. */
+function isPaidInBalance(ledger: Ledger, bill: BillEvent, transaction: Transaction): boolean {
+  if (bill.date >= transaction.date) {
+    return false;
+  }
+  if (isInRecordedBalance(ledger, bill.id, bill.date)) {
+    return true;
+  }
+  const exceptions = ledger.billSources.get(bill.sourceId)?.exceptions;
+  const isMarkedPaid =
+    exceptions?.get(toDayNumber(bill.unadjustedDate))?.override?.status === "paid";
+  return (
+    isMarkedPaid &&
+    ledger.recordedBalances.some(
+      ({ snapshotId, date, includedEventIds }) =>
+        date > bill.date &&
+        date <= transaction.date &&
+        snapshotId !== null &&
+        !includedEventIds.includes(transaction.id),
+    )
+  );
 }

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { LIMITS } from "./limits";
 import {
   centsSchema,
   idSchema,
@@ -59,7 +60,10 @@ export const incomeSourceSchema = z.object({
   rosterOnDays: rosterBlockSchema.shape.onDays.nullable().default(null),
   rosterOffDays: rosterBlockSchema.shape.offDays.nullable().default(null),
   ratePerShift: centsSchema.nullable().default(null),
-  extraRosterBlocks: z.array(rosterBlockSchema).max(11).default([]),
+  extraRosterBlocks: z
+    .array(rosterBlockSchema)
+    .max(LIMITS.maxRosterBlockCount - 1)
+    .default([]),
   /** The first day on. Null selects `anchorDate`. */
   rosterStartDate: isoDateSchema.nullable().default(null),
   /** The day on which the job began: no shift falls before it. Null sets no limit. */

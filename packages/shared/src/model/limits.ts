@@ -4,6 +4,7 @@ export const LIMITS = {
   maxNameLength: 100,
   maxNoteLength: 2_000,
   maxOdometerKm: 9_999_999,
+  maxRosterBlockCount: 12,
   minDate: "2000-01-01",
   maxDate: "2099-12-31",
   maxBillsPerBudget: 2_000,

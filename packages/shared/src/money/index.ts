@@ -1,4 +1,5 @@
 export * from "./formatCents";
 export * from "./parseCents";
 export * from "./percent";
+export * from "./roundToDollars";
 export * from "./sumCents";

@@ -1,7 +1,7 @@
 import { compareDates, fromDayNumber, getMaxIntervalDays, toDayNumber } from "../calendar";
 import type { Occurrence } from "../forecast";
 import { buildLedger, type Ledger } from "../forecast/ledger";
-import { resolveOccurrence } from "../forecast/occurrences";
+import { findLedgerOccurrence } from "../forecast/occurrences";
 import { resolveSetAsides } from "../forecast/setAsideStates";
 import { listUnadjustedDays } from "../forecast/termsPeriods";
 import {
@@ -42,7 +42,7 @@ export function listOrphans(budgetData: BudgetData, query: OrphanQuery): Orphane
     ...setAsideBills,
   ];
   const occurrences = [...new Map(referencedOccurrences.map((item) => [item.id, item])).values()]
-    .filter(({ id }) => resolveOccurrence(newLedger, id) === null)
+    .filter(({ id }) => findLedgerOccurrence(newLedger, id) === null)
     .sort((first, second) => compareDates(first.unadjustedDate, second.unadjustedDate));
 
   const orphans: OrphanedOccurrence[] = [];
@@ -79,6 +79,6 @@ function listNearestOccurrences(
     )
     .sort((first, second) => Math.abs(first - originDay) - Math.abs(second - originDay))
     .flatMap(
-      (day) => resolveOccurrence(ledger, getOccurrenceId(sourceId, fromDayNumber(day))) ?? [],
+      (day) => findLedgerOccurrence(ledger, getOccurrenceId(sourceId, fromDayNumber(day))) ?? [],
     );
 }

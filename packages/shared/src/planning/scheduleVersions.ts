@@ -1,6 +1,6 @@
 import { addDays } from "../calendar";
 import { buildLedger } from "../forecast/ledger";
-import { resolveOccurrence } from "../forecast/occurrences";
+import { findLedgerOccurrence } from "../forecast/occurrences";
 import type { SourceTerms } from "../forecast/schedules";
 import { applyRecordChanges, type BudgetData, type IsoDate, type RecordChange } from "../model";
 import { isPauseChange } from "./sourceChange";
@@ -44,8 +44,8 @@ export function planPastPreservation(
     today,
     oldTerms,
     newTerms: findTerms(changedData, sourceId),
-    oldOccurrences: uniqueIds.flatMap((id) => resolveOccurrence(oldLedger, id) ?? []),
-    newOccurrences: uniqueIds.flatMap((id) => resolveOccurrence(newLedger, id) ?? []),
+    oldOccurrences: uniqueIds.flatMap((id) => findLedgerOccurrence(oldLedger, id) ?? []),
+    newOccurrences: uniqueIds.flatMap((id) => findLedgerOccurrence(newLedger, id) ?? []),
     earlierVersions,
   });
   const endDate = addDays(today, -1);

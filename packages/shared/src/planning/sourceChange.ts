@@ -1,3 +1,4 @@
+import { toDayOfMonth } from "../calendar";
 import type { BudgetData, RecordChange, RecordFields } from "../model";
 import { pickChangedFields } from "./changedFields";
 
@@ -54,7 +55,7 @@ function diffIncomeSource(
     (fields.frequency ?? source.frequency) === "twiceMonthly" &&
     fields.dayOfMonth === undefined
   ) {
-    completedFields.dayOfMonth = source.dayOfMonth ?? Number(source.anchorDate.slice(8));
+    completedFields.dayOfMonth = source.dayOfMonth ?? toDayOfMonth(source.anchorDate);
   }
   return pickChangedFields(source, completedFields);
 }

@@ -1,7 +1,8 @@
 import { fromDayNumber, MAX_ADJUSTMENT_DAYS, toDayNumber } from "../calendar";
 import { listNextPays, listShifts, type Occurrence } from "../forecast";
-import { buildLedger, type Ledger, type Source } from "../forecast/ledger";
-import { resolveOccurrence } from "../forecast/occurrences";
+import { buildLedger, type Ledger } from "../forecast/ledger";
+import { findLedgerOccurrence } from "../forecast/occurrences";
+import type { Source } from "../forecast/sources";
 import { listUnadjustedDays } from "../forecast/termsPeriods";
 import { getOccurrenceId, type BudgetData, type IsoDate, type ScheduleVersion } from "../model";
 
@@ -74,8 +75,7 @@ export function listBoundaryOccurrences(ledger: Ledger, sourceId: string): Occur
   const today = toDayNumber(ledger.today);
   const nearbyDays = { startDay: today - MAX_ADJUSTMENT_DAYS, endDay: today + MAX_ADJUSTMENT_DAYS };
   const days = new Set([
-    ...source.overrides.keys(),
-    ...source.linkedTransactions.keys(),
+    ...source.exceptions.keys(),
     ...source.periods.flatMap((period) => [
       period.schedule.firstDay,
       ...period.reassignedDays.keys(),
@@ -83,6 +83,6 @@ export function listBoundaryOccurrences(ledger: Ledger, sourceId: string): Occur
     ]),
   ]);
   return [...days].flatMap(
-    (day) => resolveOccurrence(ledger, getOccurrenceId(sourceId, fromDayNumber(day))) ?? [],
+    (day) => findLedgerOccurrence(ledger, getOccurrenceId(sourceId, fromDayNumber(day))) ?? [],
   );
 }

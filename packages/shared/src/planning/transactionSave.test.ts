@@ -4,6 +4,7 @@ import { getBalance, getBillEvent, listDatedAmounts } from "@test/budgetQueries"
 import {
   buildBalanceSnapshot,
   buildBill,
+  buildBillOverride,
   buildBudgetData,
   buildTransaction,
   TODAY,
@@ -72,6 +73,32 @@ describe("planTransactionSave", () => {
       expect(getBalance(linkedData, "2027-01-31")).toBe(110_000);
     },
   );
+
+  it.each(["2027-01-12", "2027-01-13"])(
+    "keeps a balance entered the day after the bill was marked paid when its receipt is dated %s",
+    (date) => {
+      const updatedData = {
+        ...budgetData,
+        billOverrides: [buildBillOverride({ billId: "power", status: "paid", actualDate: today })],
+        balanceSnapshots: [buildBalanceSnapshot({ date: "2027-01-12", balance: 110_000 })],
+      };
+
+      const linkedData = saveReceipt(updatedData, { date, amount: 90_000 });
+
+      expect(getBalance(linkedData, "2027-01-31")).toBe(110_000);
+    },
+  );
+
+  it("counts a late payment of a bill that was only assumed paid before the balance", () => {
+    const balanceSnapshots = [buildBalanceSnapshot({ date: "2027-01-15", balance: 200_000 })];
+
+    const linkedData = saveReceipt(
+      { ...budgetData, balanceSnapshots },
+      { date: "2027-01-16", amount: 90_000 },
+    );
+
+    expect(getBalance(linkedData, "2027-01-31")).toBe(110_000);
+  });
 
   it("keeps a remainder due on the bill's date", () => {
     const linkedData = saveReceipt(budgetData, { date: today, amount: 50_000 }, "remainder");
