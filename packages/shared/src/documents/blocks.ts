@@ -27,7 +27,7 @@ export function renderDetailList(items: readonly LabelledValue[]): SafeHtml {
   return html`<dl>${lines}</dl>`;
 }
 
-/** Renders up to four headline figures side by side. */
+/** Renders up to five headline figures side by side. */
 export function renderKeyFigures(items: readonly LabelledValue[]): SafeHtml {
   const figures = items.map(({ label, value }) => html`<div>${label}<b>${value}</b></div>`);
   return html`<div class="figures">${figures}</div>`;

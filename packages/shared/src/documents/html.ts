@@ -18,7 +18,11 @@ export function toMarkup(content: HtmlContent): string {
   if (content instanceof SafeHtml) {
     return content.markup;
   }
-  return typeof content === "number" ? String(content) : content.map(toMarkup).join("");
+  if (typeof content === "number") {
+    return String(content);
+  }
+  // `join` would copy the megabytes of a long table again at each level of nesting.
+  return content.reduce<string>((markup, child) => markup + toMarkup(child), "");
 }
 
 /** A template tag that escapes each interpolated value, in text and in quoted attributes. */

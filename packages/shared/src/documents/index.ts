@@ -1,5 +1,5 @@
 export * from "./blocks";
-export { html, type HtmlContent, type SafeHtml } from "./html";
+export { html, toMarkup, type HtmlContent, type SafeHtml } from "./html";
 export { PAGE_LAYOUT, PRINT_COLORS } from "./printStyles";
 export * from "./renderCsv";
 export * from "./renderDocument";

@@ -46,7 +46,7 @@ header { display: flex; justify-content: space-between; align-items: center; pad
 .document-type { font-size: 11pt; font-weight: 600; }
 .title { display: flex; justify-content: space-between; align-items: flex-start; gap: 24pt; margin: 14pt 0; }
 .title p { font-size: 11pt; color: ${muted}; }
-.title dl { flex: 0 0 180pt; }
+.title dl { flex: 0 0 210pt; }
 .title dl div { padding: 1pt 0; border: 0; }
 b { font-weight: 600; }
 h1 { font-size: 19pt; line-height: 1.2; margin-bottom: 3pt; }
@@ -61,11 +61,12 @@ dd { font-weight: 600; text-align: right; }
 .description { color: ${muted}; margin-bottom: 6pt; }
 .legend { margin-top: 6pt; font-size: 7.5pt; color: ${muted}; }
 .muted { color: ${muted}; }
+.note { display: block; font-weight: 400; color: ${muted}; }
 .columns { display: flex; gap: 24pt; }
 .columns > * { flex: 1; }
-.callout { margin: 10pt 0; padding: 6pt 9pt; border: 0.75pt solid ${muted}; border-radius: 4pt; }
-.figures { display: flex; padding: 10pt 0; border-radius: 5pt; background: ${fill}; }
-.figures div { flex: 1 1 auto; padding: 0 12pt; color: ${muted}; }
+.callout { margin: 10pt 0; padding: 2pt 0 2pt 8pt; border-left: 2pt solid ${text}; }
+.figures { display: flex; flex-wrap: wrap; row-gap: 8pt; padding: 10pt 0; border-radius: 5pt; background: ${fill}; }
+.figures div { flex: 1 1 auto; padding: 0 10pt; color: ${muted}; }
 .figures div + div { border-left: 0.75pt solid ${border}; }
 .figures b { display: block; font-size: 13pt; color: ${text}; white-space: nowrap; }
 footer { margin-top: 18pt; padding-top: 6pt; border-top: 0.5pt solid ${border}; font-size: 7.5pt; color: ${muted}; }
@@ -95,4 +96,17 @@ const IOS_TABLE_STYLES = `
 }
 `;
 
-export const PRINT_STYLES = PAGE_STYLES + TABLE_STYLES + IOS_TABLE_STYLES;
+/** Returns the style sheet of a document that has `runningHeader` above each page after the first. */
+export function buildPrintStyles(runningHeader: string): string {
+  const headerStyles = `
+@page { @top-left { content: ${toCssString(runningHeader)}; font-size: 7pt; color: ${muted}; } }
+@page :first { @top-left { content: none; } }
+`;
+  return PAGE_STYLES + headerStyles + TABLE_STYLES + IOS_TABLE_STYLES;
+}
+
+/** Writes every character as an escape, so that `value` can end neither the string nor `<style>`. */
+function toCssString(value: string): string {
+  const escapes = [...value].map((character) => `\\${character.codePointAt(0)?.toString(16)}`);
+  return `"${escapes.join("")}"`;
+}

@@ -8,7 +8,7 @@ const ROW_COUNT = 80;
 const rows = Array.from({ length: ROW_COUNT }, () => `START ${"wrapped text ".repeat(25)} END`);
 const documentHtml = renderDocument({
   documentType: "Test",
-  title: "Long table",
+  title: 'Zoë"}</style>',
   subtitle: "Three lines to a row",
   details: [],
   body: renderTable(rows, [{ heading: "HEADING", renderCell: (row) => row }]),
@@ -30,6 +30,12 @@ describe.each([
 
   it("is on A4 pages", () => {
     expect(pdf.pageSize).toEqual({ width: 595, height: 842 });
+  });
+
+  it("has the title, as text, above each page after the first", () => {
+    const hasTitleByPage = pdf.pageTexts.map((text) => text.includes('Test: Zoë"}</style>,'));
+
+    expect(hasTitleByPage.lastIndexOf(false)).toBe(0);
   });
 
   it("has every row", () => {

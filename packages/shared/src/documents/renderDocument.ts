@@ -1,7 +1,7 @@
 import { GENERAL_INFORMATION_NOTICE } from "../text";
 import { renderDetailList, type LabelledValue } from "./blocks";
 import { html, SafeHtml, type HtmlContent } from "./html";
-import { PRINT_COLORS, PRINT_STYLES } from "./printStyles";
+import { buildPrintStyles, PRINT_COLORS } from "./printStyles";
 import { WAVE_MARK } from "./waveMark";
 
 interface DocumentContent {
@@ -19,6 +19,7 @@ interface DocumentContent {
 /** Returns a self-contained A4 document. Its content security policy forbids scripts and requests. */
 export function renderDocument(content: DocumentContent): string {
   const { documentType, title, subtitle, details, body, footnote = "" } = content;
+  const fullTitle = `${documentType}: ${title}, ${subtitle}`;
   return html`<!doctype html>
     <html lang="en-AU">
       <head>
@@ -28,8 +29,8 @@ export function renderDocument(content: DocumentContent): string {
           http-equiv="Content-Security-Policy"
           content="default-src 'none'; style-src 'unsafe-inline'"
         />
-        <title>${documentType}: ${title}, ${subtitle}</title>
-        ${new SafeHtml(`<style>${PRINT_STYLES}</style>`)}
+        <title>${fullTitle}</title>
+        ${new SafeHtml(`<style>${buildPrintStyles(fullTitle)}</style>`)}
       </head>
       <body>
         <header>${renderWordmark()}<span class="document-type">${documentType}</span></header>
@@ -51,6 +52,13 @@ function renderWordmark(): SafeHtml {
   return html`<span class="wordmark">
     <svg width="30" height="30" viewBox="0 0 ${size} ${size}">
       <circle cx="${coin.cx}" cy="${coin.cy}" r="${coin.r}" fill="${PRINT_COLORS.text}" />
+      <path
+        d="${WAVE_MARK.dollarSignPath}"
+        fill="none"
+        stroke="white"
+        stroke-width="${WAVE_MARK.dollarSignStrokeWidth}"
+        stroke-linecap="round"
+      />
       <path
         d="${upperWavePath}${lowerWavePath}"
         fill="none"

@@ -1,13 +1,16 @@
 import { SafeHtml, toMarkup, type HtmlContent } from "./html";
 
-export interface TableColumn<Row> {
+export interface ColumnLayout {
   heading: string;
   /** Columns without a width share the remainder equally. */
   widthPercent?: number;
   isNumeric?: boolean;
-  renderCell: (row: Row) => HtmlContent;
   /** This column's cell in the bold last row. */
   total?: HtmlContent;
+}
+
+export interface TableColumn<Row> extends ColumnLayout {
+  renderCell: (row: Row) => HtmlContent;
 }
 
 /** The rows of one `<tbody>`, which iOS prints as an unbreakable block under its own header. */
@@ -18,15 +21,23 @@ export function renderTable<Row>(
   rows: readonly Row[],
   columns: readonly TableColumn<Row>[],
 ): SafeHtml {
-  const headerCells = columns.map(renderHeaderCell).join("");
   const rowMarkups = rows.map(
     (row) => `<tr>${renderCells(columns, (column) => column.renderCell(row))}</tr>`,
   );
+  return renderTableFromMarkup(rowMarkups, columns);
+}
+
+/** Inserts each `<tr>` of `rowMarkups` as it is, so the caller must escape its text with `toMarkup`. */
+export function renderTableFromMarkup(
+  rowMarkups: readonly string[],
+  columns: readonly ColumnLayout[],
+): SafeHtml {
+  const headerCells = columns.map(renderHeaderCell).join("");
   const totalRow = columns.some((column) => column.total !== undefined)
     ? `<tr class="total">${renderCells(columns, (column) => column.total ?? null)}</tr>`
     : "";
 
-  const blockCount = Math.max(Math.ceil(rows.length / BLOCK_ROW_COUNT), 1);
+  const blockCount = Math.max(Math.ceil(rowMarkups.length / BLOCK_ROW_COUNT), 1);
   const blocks = Array.from({ length: blockCount }, (_block, index) => {
     const blockRows = rowMarkups.slice(index * BLOCK_ROW_COUNT, (index + 1) * BLOCK_ROW_COUNT);
     const lastRow = index === blockCount - 1 ? totalRow : "";
@@ -35,18 +46,19 @@ export function renderTable<Row>(
   return new SafeHtml(`<table><thead><tr>${headerCells}</tr></thead>${blocks.join("")}</table>`);
 }
 
-function renderHeaderCell<Row>({ heading, widthPercent, isNumeric }: TableColumn<Row>): string {
+function renderHeaderCell({ heading, widthPercent, isNumeric }: ColumnLayout): string {
   const classAttribute = isNumeric ? ' class="numeric"' : "";
   const styleAttribute = widthPercent ? ` style="width: ${widthPercent}%"` : "";
   return `<th${classAttribute}${styleAttribute}>${toMarkup(heading)}</th>`;
 }
 
-function renderCells<Row>(
-  columns: readonly TableColumn<Row>[],
-  getContent: (column: TableColumn<Row>) => HtmlContent,
+function renderCells<Column extends ColumnLayout>(
+  columns: readonly Column[],
+  getContent: (column: Column) => HtmlContent,
 ): string {
-  return columns.reduce((markup, column) => {
+  const cells = columns.map((column) => {
     const startTag = column.isNumeric ? '<td class="numeric">' : "<td>";
-    return `${markup}${startTag}${toMarkup(getContent(column))}</td>`;
-  }, "");
+    return `${startTag}${toMarkup(getContent(column))}</td>`;
+  });
+  return cells.join("");
 }

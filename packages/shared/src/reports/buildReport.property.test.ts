@@ -4,7 +4,7 @@ import fc from "fast-check";
 import { expect, it } from "vitest";
 
 import { addDays } from "../calendar";
-import { computeForecast } from "../forecast";
+import { computeForecast, listDailyBalances } from "../forecast";
 import type { BudgetData } from "../model";
 import { sumCents } from "../money";
 import { buildReport } from "./buildReport";
@@ -70,6 +70,12 @@ it("closes a future range on the forecast's balance", () => {
     },
     createDateArbitrary(0, 400),
   );
+});
+
+it("charts the same daily balances as the forecast", () => {
+  assertForEveryReport((report, budgetData) => {
+    expect(report.days).toEqual(listDailyBalances(budgetData, report));
+  });
 });
 
 it("has pay, bill and category tables that add up to the summary", () => {

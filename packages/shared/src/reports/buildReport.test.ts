@@ -13,7 +13,7 @@ import { describe, expect, it } from "vitest";
 import { buildReport } from "./buildReport";
 import { sumByBasis } from "./figureBasis";
 import { renderReportCsv } from "./renderReportCsv";
-import { getEstimateNotice } from "./reportText";
+import { getCapStatus, getEstimateNotice, getForecastNotice } from "./reportText";
 
 const JANUARY = { today, startDate: "2027-01-01", endDate: "2027-01-31" };
 
@@ -129,6 +129,26 @@ describe("getEstimateNotice", () => {
   });
 });
 
+describe("getForecastNotice", () => {
+  it("is null for a range that ends today", () => {
+    const report = buildReport(buildBudgetData(), { ...JANUARY, endDate: today });
+
+    expect(getForecastNotice(report)).toBeNull();
+  });
+});
+
+describe("getCapStatus", () => {
+  it.each([
+    [500, "2027-01-10", "under"],
+    [500, "2027-01-31", "left"],
+    [-500, "2027-01-31", "over"],
+  ])("of %i remaining cents in a range to %s is %s", (remainingAmount, endDate, expectedStatus) => {
+    const report = buildReport(buildBudgetData(), { ...JANUARY, endDate });
+
+    expect(getCapStatus(remainingAmount, report)).toBe(expectedStatus);
+  });
+});
+
 describe("renderReportCsv", () => {
   it("lists each event as text between the opening and closing balances", () => {
     const budgetData = buildBudgetData({
@@ -144,7 +164,7 @@ describe("renderReportCsv", () => {
       "2027-01-01,Balance,Opening balance,,,,100.00,",
       `2027-01-11,Spending,"'=1+1",Groceries,Recorded,-50.00,50.00,`,
       "2027-01-14,Bill,Crèche,Other,Forecast,-150.00,-100.00,50% share",
-      "2027-01-31,Balance,Closing balance,,,,-100.00,",
+      `2027-01-31,Balance,Closing balance,,,,-100.00,"Figures after 11 Jan 2027 are a forecast of pay, bills and planned expenses. They leave out everyday spending."`,
     ]);
   });
 });

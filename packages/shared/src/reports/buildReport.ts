@@ -1,16 +1,17 @@
-import { compareDates, isDateInRange } from "../calendar";
+import { compareDates, isDateInRange, listDates } from "../calendar";
 import {
-  listDailyBalances,
   listSetAsideStates,
   listTimelineEntries,
+  type BalancePoint,
   type BillEvent,
+  type TimelineEntry,
 } from "../forecast";
 import { REPORT_SECTIONS, type BudgetData } from "../model";
 import { summarizeReport } from "./summarizeReport";
-import type { Report, ReportBill, ReportOptions } from "./types";
+import type { Report, ReportBill, ReportOptions, ReportSummary } from "./types";
 
 export function buildReport(budgetData: BudgetData, options: ReportOptions): Report {
-  const { today, sections = REPORT_SECTIONS, currencySymbol = "$" } = options;
+  const { today, sections = REPORT_SECTIONS, currencySymbol = "$", authorEmail = null } = options;
   const summary = summarizeReport(budgetData, options);
   const timeline = listTimelineEntries(budgetData, summary);
   const events = timeline.map((entry) => entry.event);
@@ -18,8 +19,9 @@ export function buildReport(budgetData: BudgetData, options: ReportOptions): Rep
     ...summary,
     sections,
     currencySymbol,
+    authorEmail,
     budgetName: budgetData.budget.name,
-    days: listDailyBalances(budgetData, summary),
+    days: selectClosingBalances(summary, timeline),
     pays: events.filter((event) => event.eventType === "income"),
     leavePeriods: budgetData.leavePeriods
       .filter(({ start, end }) => start <= summary.endDate && end >= summary.startDate)
@@ -30,6 +32,19 @@ export function buildReport(budgetData: BudgetData, options: ReportOptions): Rep
       .sort((first, second) => compareDates(first.dueDate, second.dueDate)),
     timeline,
   };
+}
+
+/** Returns each day's last running balance, which a day without entries carries forward. */
+function selectClosingBalances(
+  summary: ReportSummary,
+  timeline: readonly TimelineEntry[],
+): BalancePoint[] {
+  const balancesByDate = new Map(timeline.map(({ event, balance }) => [event.date, balance]));
+  let balance = summary.openingBalance;
+  return listDates(summary).map((date) => {
+    balance = balancesByDate.get(date) ?? balance;
+    return { date, balance };
+  });
 }
 
 /** Returns the largest first. A bill whose share changed has a total for each share. */

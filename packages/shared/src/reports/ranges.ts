@@ -9,14 +9,8 @@ import {
 import { getPayCycle, listPayCycles, type RangeQuery } from "../forecast";
 import type { BudgetData, DateRange, IsoDate } from "../model";
 
-export const REPORT_PRESETS = [
-  "thisCycle",
-  "lastThreeCycles",
-  "quarter",
-  "thisFinancialYear",
-  "lastFinancialYear",
-] as const;
-export type ReportPreset = (typeof REPORT_PRESETS)[number];
+export type ReportPreset =
+  "thisCycle" | "lastThreeCycles" | "quarter" | "thisFinancialYear" | "lastFinancialYear";
 
 const JULY = 7;
 

@@ -3,7 +3,12 @@ import type { TimelineEntry } from "../forecast";
 import type { Cents, IsoDate } from "../model";
 import { formatCentsForInput } from "../money";
 import { BASIS_LABELS, getFigureBasis } from "./figureBasis";
-import { EVENT_TYPE_LABELS, getEstimateNotice, getEventRemark } from "./reportText";
+import {
+  EVENT_TYPE_LABELS,
+  getEstimateNotice,
+  getEventRemark,
+  getForecastNotice,
+} from "./reportText";
 import type { Report } from "./types";
 
 const HEADINGS = ["Date", "Type", "Description", "Category", "Basis", "Amount", "Balance", "Note"];
@@ -19,7 +24,12 @@ export function renderReportCsv(report: Report): string {
       getEstimateNotice(report),
     ),
     ...report.timeline.map((entry) => buildEntryRow(entry, report.today)),
-    buildBalanceRow(report.endDate, "Closing balance", report.closingBalance, null),
+    buildBalanceRow(
+      report.endDate,
+      "Closing balance",
+      report.closingBalance,
+      getForecastNotice(report),
+    ),
   ]);
 }
 

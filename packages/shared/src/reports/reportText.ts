@@ -1,6 +1,6 @@
 import { formatDate } from "../calendar";
 import type { TimelineEntry } from "../forecast";
-import type { DateRange } from "../model";
+import type { Cents, DateRange } from "../model";
 import { formatCount } from "../text";
 import type { ReportCycle, ReportSummary } from "./types";
 
@@ -37,7 +37,27 @@ export function getEstimateNotice({ startDate, firstBalanceDate }: ReportSummary
     return null;
   }
   const dateText = formatDate(firstBalanceDate, "dayMonthYear");
-  return `This range starts before the first recorded balance, on ${dateText}. Earlier balances are estimates.`;
+  return `This range starts before the first recorded balance, on ${dateText}. Earlier figures are estimates and may be incomplete.`;
+}
+
+/** Returns a warning when the range has future days, whose everyday spending is not yet known. */
+export function getForecastNotice({ endDate, today }: ReportSummary): string | null {
+  if (endDate <= today) {
+    return null;
+  }
+  const dateText = formatDate(today, "dayMonthYear");
+  return `Figures after ${dateText} are a forecast of pay, bills and planned expenses. They leave out everyday spending.`;
+}
+
+/** An unspent amount is only "left" until the range ends, since the cap covers its future days too. */
+export function getCapStatus(
+  remainingAmount: Cents,
+  { isClosingForecast }: ReportSummary,
+): "over" | "left" | "under" {
+  if (remainingAmount < 0) {
+    return "over";
+  }
+  return isClosingForecast ? "left" : "under";
 }
 
 /** Returns what a reader needs to know about `event` beyond its name, or "". */

@@ -13,6 +13,8 @@ export interface ReportOptions extends RangeQuery {
   /** Defaults to every section. */
   sections?: readonly ReportSection[];
   currencySymbol?: CurrencySymbol;
+  /** Tells a reader with no account whose report this is. */
+  authorEmail?: string | null;
 }
 
 /** The part of one pay cycle that lies in the report's range. */

@@ -8,8 +8,8 @@ export const EMPTY_CELL = "–";
 
 /** Each basis has its own type style, so that it shows without colour. */
 export const BASIS_MARKUP: Record<FigureBasis, SafeHtml> = {
-  recorded: html`<b>${BASIS_LABELS.recorded}</b>`,
-  scheduled: html`${BASIS_LABELS.scheduled}`,
+  recorded: html`${BASIS_LABELS.recorded}`,
+  scheduled: renderMutedText(BASIS_LABELS.scheduled),
   forecast: html`<i class="muted">${BASIS_LABELS.forecast}</i>`,
 };
 

@@ -1,10 +1,12 @@
 import { html, renderSection, renderTable, type HtmlContent } from "../../documents";
 import { formatInteger } from "../../money";
+import { getCapStatus } from "../reportText";
 import type { Report, ReportCategory } from "../types";
 import { buildSumColumn } from "./buildSumColumn";
 import { EMPTY_CELL, type Formatters } from "./formatters";
 
-export function renderCategories({ categories }: Report, formatters: Formatters): HtmlContent {
+export function renderCategories(report: Report, formatters: Formatters): HtmlContent {
+  const { categories } = report;
   const { formatAmount } = formatters;
   const title = "Spending by category";
   if (categories.length === 0) {
@@ -22,6 +24,7 @@ export function renderCategories({ categories }: Report, formatters: Formatters)
         isNumeric: true,
         renderCell: (row) => formatInteger(row.transactionCount),
       },
+      buildSumColumn("Spent", categories, (row) => row.spentAmount, formatAmount),
       {
         heading: "Cap",
         isNumeric: true,
@@ -30,17 +33,21 @@ export function renderCategories({ categories }: Report, formatters: Formatters)
       {
         heading: "Against cap",
         isNumeric: true,
-        renderCell: (row) => renderCapResult(row, formatters),
+        renderCell: (row) => renderCapResult(row, report, formatters),
       },
-      buildSumColumn("Spent", categories, (row) => row.spentAmount, formatAmount),
     ]),
   );
 }
 
-function renderCapResult({ rangeCap }: ReportCategory, { formatAmount }: Formatters): HtmlContent {
+function renderCapResult(
+  { rangeCap }: ReportCategory,
+  report: Report,
+  { formatAmount }: Formatters,
+): HtmlContent {
   if (rangeCap === null) {
     return EMPTY_CELL;
   }
-  const amountText = formatAmount(Math.abs(rangeCap.remainingAmount));
-  return rangeCap.remainingAmount < 0 ? html`<b>${amountText} over</b>` : `${amountText} under`;
+  const status = getCapStatus(rangeCap.remainingAmount, report);
+  const text = `${formatAmount(Math.abs(rangeCap.remainingAmount))} ${status}`;
+  return status === "over" ? html`<b>${text}</b>` : text;
 }

@@ -5,7 +5,7 @@ import { formatCompactCents } from "../../money";
 import type { Report } from "../types";
 import type { Formatters } from "./formatters";
 
-const PLOT = { width: 622, height: 170 };
+const PLOT = { width: 622, height: 130 };
 /** The plot plus room for the labels around it. */
 const VIEW_BOX = `-56 -26 ${PLOT.width + 64} ${PLOT.height + 48}`;
 const DATE_LABEL_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
@@ -20,10 +20,10 @@ export function renderChart(report: Report, formatters: Formatters): HtmlContent
     ...PLOT,
   });
   const { date, balance } = report.minBalancePoint;
-  const lowestText = `Lowest: ${formatters.formatAmount(balance)} on ${formatters.formatDay(date)}.`;
+  const lowestText = `Lowest end-of-day balance: ${formatters.formatAmount(balance)} on ${formatters.formatDay(date)}.`;
   const forecastText = report.isClosingForecast ? " The dashed line is forecast." : "";
   return renderSection(
-    { title: "Balance at the end of each day", description: lowestText + forecastText },
+    { title: "Daily balance", description: lowestText + forecastText },
     html`<svg
       viewBox="${VIEW_BOX}"
       width="100%"

@@ -38,9 +38,11 @@ export function renderCycles(
 }
 
 export function renderCycleName(cycle: ReportCycle, today: IsoDate): HtmlContent {
-  const remarks = [
-    cycle.isPartial && `part cycle, ${cycle.dayCount} of ${cycle.wholeCycleDayCount} days`,
-    cycle.endDate >= today && (cycle.startDate > today ? "forecast" : "current"),
+  const { startDate, endDate, isPartial, dayCount, wholeCycleDayCount } = cycle;
+  const openRemark = startDate > today ? "forecast" : "current";
+  return [
+    renderWithRemark(formatDateRange(cycle), endDate < today ? "" : openRemark),
+    isPartial &&
+      html`<span class="note">Part cycle, ${dayCount} of ${wholeCycleDayCount} days</span>`,
   ];
-  return renderWithRemark(formatDateRange(cycle), remarks.filter(Boolean).join(" · "));
 }

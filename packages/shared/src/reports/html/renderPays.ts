@@ -1,7 +1,8 @@
 import { formatDateRange } from "../../calendar";
 import { html, renderSection, renderTable, type HtmlContent } from "../../documents";
-import type { IncomeEvent } from "../../forecast";
+import { groupBy, type IncomeEvent } from "../../forecast";
 import type { Cents, LeavePeriod } from "../../model";
+import { sumCents } from "../../money";
 import { formatCount } from "../../text";
 import { getFigureBasis } from "../figureBasis";
 import { countRangeDays } from "../ranges";
@@ -13,11 +14,34 @@ import { BASIS_MARKUP, renderWithRemark, type Formatters } from "./formatters";
 export function renderPays(report: Report, formatters: Formatters): HtmlContent {
   const hasPays = report.pays.length > 0;
   const description = hasPays
-    ? "Expected pay follows the pay schedule. For a forecast pay, Actual is the amount now planned."
+    ? "Expected pay follows the pay schedule. Unless a pay is recorded, Actual is the amount planned for it."
     : "No pay falls in this range.";
+  const paysBySource = [...groupBy(report.pays, (pay) => pay.name)];
   return renderSection({ title: "Expected and actual pay", description }, [
+    paysBySource.length > 1 && [
+      renderSourceTable(paysBySource, formatters),
+      html`<h3>Each pay</h3>`,
+    ],
     hasPays && renderPayTable(report, formatters),
     report.leavePeriods.length > 0 && [html`<h3>Leave</h3>`, renderLeaveTable(report.leavePeriods)],
+  ]);
+}
+
+function renderSourceTable(
+  paysBySource: readonly [name: string, pays: IncomeEvent[]][],
+  { formatAmount }: Formatters,
+): HtmlContent {
+  const rows = paysBySource.map(([name, pays]) => ({
+    name,
+    payCount: pays.length,
+    expectedAmount: sumCents(pays, (pay) => pay.baseAmount),
+    actualAmount: sumCents(pays, (pay) => pay.amount),
+  }));
+  return renderTable(rows, [
+    { heading: "Source", widthPercent: 45, renderCell: (row) => row.name, total: "Total" },
+    { heading: "Pays", isNumeric: true, renderCell: (row) => row.payCount },
+    buildSumColumn("Expected", rows, (row) => row.expectedAmount, formatAmount),
+    buildSumColumn("Actual", rows, (row) => row.actualAmount, formatAmount),
   ]);
 }
 
@@ -54,7 +78,7 @@ function renderSource(pay: IncomeEvent): HtmlContent {
   const remark = pay.roster ? formatCount(pay.roster.shiftCount, "shift") : getEventRemark(pay);
   return [
     renderWithRemark(pay.name, remark),
-    pay.note !== null && html`<p class="muted">“${pay.note}”</p>`,
+    pay.note !== null && html`<span class="note">“${pay.note}”</span>`,
   ];
 }
 

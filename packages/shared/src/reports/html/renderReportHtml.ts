@@ -34,6 +34,7 @@ export function renderReportHtml(report: Report): string {
     title: report.budgetName,
     subtitle: formatDateRange(report),
     details: [
+      ...(report.authorEmail ? [{ label: "Made by", value: report.authorEmail }] : []),
       { label: "Date made", value: formatters.formatDay(report.today) },
       { label: "Covers", value: formatCycleCount(report.cycles) },
       { label: "Currency", value: "Australian dollars" },
@@ -42,6 +43,5 @@ export function renderReportHtml(report: Report): string {
       renderSummary(report, createFormatters(report.currencySymbol)),
       sections.map((section) => SECTION_RENDERERS[section](report, formatters)),
     ],
-    footnote: "These figures come from the account holder's own entries, not from a bank.",
   });
 }

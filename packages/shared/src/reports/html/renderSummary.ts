@@ -9,7 +9,7 @@ import {
 import type { Cents } from "../../model";
 import { getOutgoingAmount } from "../comparison";
 import { BASIS_LABELS, FIGURE_BASES, sumByBasis, type BasisTotals } from "../figureBasis";
-import { getEstimateNotice } from "../reportText";
+import { getEstimateNotice, getForecastNotice } from "../reportText";
 import type { Report } from "../types";
 import type { Formatters } from "./formatters";
 
@@ -27,18 +27,21 @@ const LEGEND = html`<p class="legend">
 </p>`;
 
 export function renderSummary(report: Report, formatters: Formatters): HtmlContent {
-  const { formatAmount } = formatters;
+  const { formatAmount, formatChange } = formatters;
   const closingLabel = report.isClosingForecast ? "Closing balance (forecast)" : "Closing balance";
-  const notice = getEstimateNotice(report);
+  const updatesFigure = { label: "Balance updates", value: formatChange(report.balanceUpdates) };
+  const notices = [getEstimateNotice(report), getForecastNotice(report)];
+  const description = "These figures come from the account holder's own entries, not from a bank.";
   return [
     renderKeyFigures([
       { label: "Opening balance", value: formatAmount(report.openingBalance) },
       { label: "Money in", value: formatAmount(report.income) },
       { label: "Money out", value: formatAmount(getOutgoingAmount(report)) },
+      ...(report.balanceUpdates === 0 ? [] : [updatesFigure]),
       { label: closingLabel, value: formatAmount(report.closingBalance) },
     ]),
-    notice !== null && renderCallout(notice),
-    renderSection({ title: "Summary" }, [
+    notices.map((notice) => notice !== null && renderCallout(notice)),
+    renderSection({ title: "Summary", description }, [
       renderReconciliation(report, closingLabel, formatters),
       LEGEND,
     ]),

@@ -2,9 +2,10 @@ import { listDates } from "../../calendar";
 import {
   html,
   renderSection,
-  renderTable,
+  renderTableFromMarkup,
+  toMarkup,
+  type ColumnLayout,
   type HtmlContent,
-  type TableColumn,
 } from "../../documents";
 import { groupBy, type TimelineEntry } from "../../forecast";
 import type { IsoDate } from "../../model";
@@ -25,56 +26,49 @@ export function renderTimeline(
   const entriesByDate = groupBy(timeline, (entry) => entry.event.date);
   const cycleTables = cycles.map((cycle) => {
     const entries = listDates(cycle).flatMap((date) => entriesByDate.get(date) ?? []);
+    const rowMarkups = entries.map((entry) => renderRowMarkup(entry, today, formatters));
     return (
       entries.length > 0 && [
         html`<h3>${renderCycleName(cycle, today)}</h3>`,
-        renderTable(entries, listColumns(cycle, today, formatters)),
+        renderTableFromMarkup(rowMarkups, listColumns(cycle, formatters)),
       ]
     );
   });
-  const description = `From an opening balance of ${formatters.formatAmount(openingBalance)}.`;
-  return renderSection({ title, description }, cycleTables);
+  const description = `From an opening balance of ${formatters.formatAmount(openingBalance)}. Money in is bold.`;
+  return renderSection({ title, description }, html`<div class="compact">${cycleTables}</div>`);
 }
 
-function listColumns(
-  cycle: ReportCycle,
-  today: IsoDate,
-  { formatAmount, formatChange, formatDay }: Formatters,
-): TableColumn<TimelineEntry>[] {
+function listColumns(cycle: ReportCycle, { formatAmount, formatDay }: Formatters): ColumnLayout[] {
   return [
-    {
-      heading: "Date",
-      widthPercent: 12,
-      renderCell: ({ event }) => formatDay(event.date),
-      total: formatDay(cycle.endDate),
-    },
-    {
-      heading: "Description",
-      renderCell: ({ event }) => renderWithRemark(event.name, getEventRemark(event)),
-      total: "Closing balance",
-    },
-    {
-      heading: "Type",
-      widthPercent: 10,
-      renderCell: ({ event }) => EVENT_TYPE_LABELS[event.eventType],
-    },
-    {
-      heading: "Basis",
-      widthPercent: 11,
-      renderCell: ({ event }) => BASIS_MARKUP[getFigureBasis(event, today)],
-    },
-    {
-      heading: "Amount",
-      widthPercent: 16,
-      isNumeric: true,
-      renderCell: ({ event }) => formatChange(event.amount),
-    },
+    { heading: "Date", widthPercent: 11, total: formatDay(cycle.endDate) },
+    { heading: "Description", total: "Closing balance" },
+    { heading: "Category", widthPercent: 15 },
+    { heading: "Type", widthPercent: 9 },
+    { heading: "Basis", widthPercent: 10 },
+    { heading: "Amount", widthPercent: 13, isNumeric: true },
     {
       heading: "Balance",
-      widthPercent: 16,
+      widthPercent: 14,
       isNumeric: true,
-      renderCell: ({ balance }) => formatAmount(balance),
       total: formatAmount(cycle.closingBalance),
     },
   ];
+}
+
+/** A timeline has thousands of rows, for which `renderTable`'s call per cell is too slow. */
+function renderRowMarkup(
+  { event, balance }: TimelineEntry,
+  today: IsoDate,
+  { formatAmount, formatChange, formatDay }: Formatters,
+): string {
+  const amountText = formatChange(event.amount);
+  return (
+    `<tr><td>${formatDay(event.date)}</td>` +
+    `<td>${toMarkup(renderWithRemark(event.name, getEventRemark(event)))}</td>` +
+    `<td>${"category" in event ? toMarkup(event.category) : ""}</td>` +
+    `<td>${EVENT_TYPE_LABELS[event.eventType]}</td>` +
+    `<td>${BASIS_MARKUP[getFigureBasis(event, today)].markup}</td>` +
+    `<td class="numeric">${event.amount > 0 ? `<b>${amountText}</b>` : amountText}</td>` +
+    `<td class="numeric">${formatAmount(balance)}</td></tr>`
+  );
 }
