@@ -1,6 +1,6 @@
 import type { MediaStore } from "@/services/media/MediaStore";
 import type { KeyValueStorage } from "@/services/storage/KeyValueStorage";
-import { listStoredBudgetIds } from "@/store/local/storageKeys";
+import { listStoredBudgetIds } from "@/store";
 
 /**
  * Removes the device files of each budget whose records have left the device, as after a sign-out

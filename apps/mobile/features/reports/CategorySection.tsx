@@ -1,4 +1,11 @@
-import { formatCount, sumCents, type Cents, type ReportCategory } from "@paytide/shared";
+import {
+  formatCount,
+  getCapStatus,
+  sumCents,
+  type Cents,
+  type ReportCategory,
+  type ReportSummary,
+} from "@paytide/shared";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -16,11 +23,13 @@ import {
   Section,
   SpacedRow,
   useFormatAmount,
-  type AmountFormatter,
 } from "@/components/ui";
 import { spacing } from "@/theme";
 
-export function CategorySection({ categories }: { categories: ReportCategory[] }): ReactElement {
+const CAP_PHRASES = { over: "over", left: "left of", under: "under" };
+
+export function CategorySection({ summary }: { summary: ReportSummary }): ReactElement {
+  const { categories } = summary;
   // A category of net refunds has no share of the spending.
   const totalAmount = sumCents(categories, ({ spentAmount }) => Math.max(spentAmount, 0));
   return (
@@ -33,7 +42,12 @@ export function CategorySection({ categories }: { categories: ReportCategory[] }
       ) : (
         <RowGroup>
           {categories.map((spending) => (
-            <CategoryRow key={spending.category} spending={spending} totalAmount={totalAmount} />
+            <CategoryRow
+              key={spending.category}
+              spending={spending}
+              summary={summary}
+              totalAmount={totalAmount}
+            />
           ))}
         </RowGroup>
       )}
@@ -41,15 +55,14 @@ export function CategorySection({ categories }: { categories: ReportCategory[] }
   );
 }
 
-function CategoryRow({
-  spending,
-  totalAmount,
-}: {
+interface CategoryRowProps {
   spending: ReportCategory;
+  summary: ReportSummary;
   totalAmount: Cents;
-}): ReactElement {
-  const formatAmount = useFormatAmount();
-  const { category, spentAmount, rangeCap } = spending;
+}
+
+function CategoryRow({ spending, summary, totalAmount }: CategoryRowProps): ReactElement {
+  const { category, spentAmount, transactionCount, rangeCap } = spending;
   const fraction = spentAmount > 0 ? spentAmount / totalAmount : 0;
   const isOverCap = rangeCap !== null && rangeCap.remainingAmount < 0;
   return (
@@ -65,25 +78,30 @@ function CategoryRow({
           fraction={fraction}
           color={isOverCap ? "amber" : "accent"}
         />
-        <AppText variant="caption" color={isOverCap ? "amber" : "muted"}>
-          {Math.round(fraction * 100)}% · {formatCaption(spending, formatAmount)}
+        <AppText variant="caption" color="muted">
+          {Math.round(fraction * 100)}% of spending · {formatCount(transactionCount, "item")}
         </AppText>
+        {rangeCap !== null && <CapCaption rangeCap={rangeCap} summary={summary} />}
       </Column>
     </Row>
   );
 }
 
-function formatCaption(
-  { rangeCap, transactionCount }: ReportCategory,
-  formatAmount: AmountFormatter,
-): string {
-  if (rangeCap === null) {
-    return formatCount(transactionCount, "transaction");
-  }
-  const { amount, remainingAmount } = rangeCap;
-  const direction = remainingAmount < 0 ? "over" : "under";
-  const capText = formatAmount(amount, { hideZeroCents: true });
-  return `${formatAmount(Math.abs(remainingAmount))} ${direction} its ${capText} cap`;
+interface CapCaptionProps {
+  rangeCap: NonNullable<ReportCategory["rangeCap"]>;
+  summary: ReportSummary;
+}
+
+function CapCaption({ rangeCap, summary }: CapCaptionProps): ReactElement {
+  const formatAmount = useFormatAmount();
+  const status = getCapStatus(rangeCap.remainingAmount, summary);
+  const differenceText = formatAmount(Math.abs(rangeCap.remainingAmount));
+  const capText = formatAmount(rangeCap.amount, { hideZeroCents: true });
+  return (
+    <AppText variant="caption" color={status === "over" ? "amber" : "secondary"}>
+      {differenceText} {CAP_PHRASES[status]} its {capText} cap
+    </AppText>
+  );
 }
 
 const styles = StyleSheet.create({

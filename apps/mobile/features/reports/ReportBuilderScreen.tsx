@@ -1,6 +1,7 @@
 import {
   formatDateRange,
   getEstimateNotice,
+  getForecastNotice,
   hasCashflow,
   REPORT_SECTIONS,
   summarizeReport,
@@ -38,6 +39,7 @@ export function ReportBuilderScreen(): ReactElement {
   );
   const { exportPdf, exportCsv, progress } = useReportExport(range, sections);
   const estimateNotice = getEstimateNotice(summary);
+  const forecastNotice = getForecastNotice(summary);
 
   return (
     <Screen
@@ -70,8 +72,13 @@ export function ReportBuilderScreen(): ReactElement {
         />
       )}
       <ReportTotals summary={summary} />
+      {forecastNotice !== null && (
+        <AppText variant="caption" color="muted">
+          {forecastNotice}
+        </AppText>
+      )}
       <ComparisonSection summary={summary} />
-      <CategorySection categories={summary.categories} />
+      <CategorySection summary={summary} />
       <SectionSwitches sections={sections} onChange={setSections} />
       <Section title="For a spreadsheet">
         <AppText variant="caption" color="muted">

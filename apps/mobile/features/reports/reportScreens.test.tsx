@@ -6,6 +6,7 @@ import {
   buildBudgetData,
   buildIncomeSource,
 } from "@test/builders";
+import { OWNER } from "@test/fakes/createSyncServices";
 import { FakeDocumentExporter } from "@test/fakes/FakeDocumentExporter";
 import { advanceTime, pressButton, pressControl, renderApp } from "@test/jest/renderApp";
 import { screen } from "@testing-library/react-native";
@@ -49,6 +50,14 @@ describe("a new report", () => {
     ]);
   });
 
+  it("names the user who made it", async () => {
+    const { documentExporter } = await renderReports();
+
+    await pressButton("Share");
+
+    expect(documentExporter.exportedFiles[0].text).toContain(OWNER.email);
+  });
+
   it("omits a section that is switched off", async () => {
     const { documentExporter } = await renderReports();
 
@@ -75,6 +84,20 @@ describe("a new report", () => {
     await pressButton("Past reports");
 
     expect(await screen.findAllByText("Made 11 Jan 2027")).toHaveLength(1);
+  });
+
+  it("is listed again when it is shared after its deletion", async () => {
+    await renderReports();
+    await pressButton("Share");
+    await pressButton("Past reports");
+    await pressButton(/Made 11 Jan 2027/);
+    await pressButton(/Delete report/);
+    await pressButton("Make a report");
+
+    await pressButton("Share");
+    await pressButton("Past reports");
+
+    expect(await screen.findByText("Made 11 Jan 2027")).toBeOnTheScreen();
   });
 
   it("stays on the phone when its upload fails", async () => {

@@ -5,12 +5,11 @@ import {
   type DateRange,
   type ReportSection,
 } from "@paytide/shared";
-import { use, useRef } from "react";
+import { useRef } from "react";
 
-import { CurrencySymbolContext } from "@/components/ui";
 import { buildMediaPath } from "@/services/media/mediaPaths";
 import { useServices } from "@/services/ServicesProvider";
-import { createRecordId, useBudgetAccess, useBudgetData, useSaveChanges, useToday } from "@/store";
+import { createRecordId, useBudgetAccess, useBudgetData, useSaveChanges } from "@/store";
 
 import { renderPrintableReport } from "./renderPrintableReport";
 import {
@@ -18,6 +17,7 @@ import {
   type ExportDestination,
   type ExportProgress,
 } from "./useDocumentExport";
+import { useReportOptions } from "./useReportOptions";
 
 interface ReportExport {
   /** Also adds the PDF to the past reports, unless it equals the one exported just before. */
@@ -32,17 +32,18 @@ export function useReportExport(range: DateRange, sections: ReportSection[]): Re
   const { budgetId, isReadOnly } = useBudgetAccess();
   const saveChanges = useSaveChanges();
   const { exportDocument, progress } = useDocumentExport();
-  const storedHtmlRef = useRef("");
-  const options = {
-    ...range,
-    sections,
-    today: useToday(),
-    currencySymbol: use(CurrencySymbolContext),
-  };
+  const lastStoredRef = useRef({ html: "", recordId: "" });
+  const options = useReportOptions(range, sections);
   const baseName = getReportBaseName(range);
 
-  async function storeReport(bytes: Uint8Array): Promise<void> {
+  function isAlreadyStored(html: string): boolean {
+    const { html: storedHtml, recordId } = lastStoredRef.current;
+    return html === storedHtml && budgetData.reports.some(({ id }) => id === recordId);
+  }
+
+  async function storeReport(html: string, bytes: Uint8Array): Promise<void> {
     const recordId = createRecordId();
+    lastStoredRef.current = { html, recordId };
     const pdfPath = buildMediaPath(budgetId, recordId, "pdf");
     // A record without its file is still useful: opening it rebuilds the PDF.
     await mediaStore.put(pdfPath, bytes).catch((error: unknown) => {
@@ -70,9 +71,8 @@ export function useReportExport(range: DateRange, sections: ReportSection[]): Re
         return html;
       },
     });
-    if (file && typeof file.content !== "string" && !isReadOnly && html !== storedHtmlRef.current) {
-      storedHtmlRef.current = html;
-      await storeReport(file.content);
+    if (file && typeof file.content !== "string" && !isReadOnly && !isAlreadyStored(html)) {
+      await storeReport(html, file.content);
     }
   }
 

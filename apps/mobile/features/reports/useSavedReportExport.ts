@@ -1,10 +1,8 @@
 import { getReportBaseName, type SavedReport } from "@paytide/shared";
-import { use } from "react";
 
-import { CurrencySymbolContext } from "@/components/ui";
 import { useServices } from "@/services/ServicesProvider";
 import { showToast } from "@/services/toast";
-import { useBudgetData, useToday } from "@/store";
+import { useBudgetData } from "@/store";
 
 import { renderPrintableReport } from "./renderPrintableReport";
 import { getSavedRange } from "./savedReports";
@@ -13,6 +11,7 @@ import {
   type ExportDestination,
   type ExportProgress,
 } from "./useDocumentExport";
+import { useReportOptions } from "./useReportOptions";
 
 const REBUILT_MESSAGE = "The original isn't on this phone, so this copy uses your current records.";
 
@@ -24,10 +23,8 @@ interface SavedReportExport {
 export function useSavedReportExport(report: SavedReport): SavedReportExport {
   const { mediaStore, documentExporter } = useServices();
   const budgetData = useBudgetData();
-  const today = useToday();
-  const currencySymbol = use(CurrencySymbolContext);
   const { exportDocument, progress } = useDocumentExport();
-  const range = getSavedRange(report);
+  const options = useReportOptions(getSavedRange(report), report.sections);
 
   async function loadOrRebuildPdf(): Promise<Uint8Array | string> {
     // A download fails while offline, where a report must still open.
@@ -36,16 +33,11 @@ export function useSavedReportExport(report: SavedReport): SavedReportExport {
       return documentExporter.readFile(url);
     }
     showToast({ type: "info", message: REBUILT_MESSAGE });
-    return renderPrintableReport(budgetData, {
-      ...range,
-      today,
-      currencySymbol,
-      sections: report.sections,
-    });
+    return renderPrintableReport(budgetData, options);
   }
 
   async function exportPdf(destination: ExportDestination): Promise<void> {
-    const baseName = getReportBaseName(range);
+    const baseName = getReportBaseName(options);
     await exportDocument({ destination, baseName, format: "pdf", buildContent: loadOrRebuildPdf });
   }
 
