@@ -20,7 +20,7 @@ const JOURNEY_HEADINGS = [
   "Began",
   "Ended",
   "Start odometer",
-  "Finish odometer",
+  "End odometer",
   "Kilometres",
   "Use",
   "Reason",

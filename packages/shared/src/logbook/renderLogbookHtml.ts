@@ -97,7 +97,7 @@ function renderJourneys({ logbook, trips, summary }: LogbookReport): SafeHtml {
       heading: "Start odometer",
       renderCell: (trip) => formatInteger(trip.startOdo),
     },
-    { ...numeric, heading: "Finish odometer", renderCell: (trip) => formatInteger(trip.endOdo) },
+    { ...numeric, heading: "End odometer", renderCell: (trip) => formatInteger(trip.endOdo) },
     {
       ...numeric,
       heading: "Business km",

@@ -1,5 +1,4 @@
 import {
-  formatIncomeYear,
   formatKm,
   getIncomeYear,
   getKmSinceService,
@@ -31,11 +30,8 @@ function ServiceFigures({ vehicleId }: { vehicleId: string }): ReactElement {
 
   return (
     <StatRow>
-      <StatCard label={`Spent in ${formatIncomeYear(incomeYear)}`} value={formatAmount(yearCost)} />
-      <StatCard
-        label="Since last service"
-        value={formatKm(getKmSinceService(budgetData, vehicleId))}
-      />
+      <StatCard label="Spent this FY" value={formatAmount(yearCost)} />
+      <StatCard label="Since serviced" value={formatKm(getKmSinceService(budgetData, vehicleId))} />
     </StatRow>
   );
 }

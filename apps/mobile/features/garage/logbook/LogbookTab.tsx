@@ -64,7 +64,7 @@ export function LogbookTab({ vehicle }: { vehicle: Vehicle }): ReactElement {
         <ScrollView contentContainerStyle={styles.introduction}>
           <EmptyState
             icon="book"
-            title="12 weeks can cover five tax returns"
+            title="A logbook for tax time"
             message="Log your work trips to find the share of car costs you can claim. It's for cars that carry under one tonne and fewer than nine passengers."
             action={{
               label: isUnlocked ? "Start a logbook" : "Start a logbook with Plus",
