@@ -4,6 +4,15 @@ import { configure } from "@testing-library/react-native";
 
 configure({ asyncUtilTimeout: 10_000 });
 
+// react-native-switch omits this option from its animations.
+const SWITCH_WARNING_PREFIX = "Animated: `useNativeDriver` was not specified.";
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith(SWITCH_WARNING_PREFIX)) {
+    logWarning(message, ...details);
+  }
+};
+
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/mock"));
 jest.mock("react-native-keyboard-controller", () =>
