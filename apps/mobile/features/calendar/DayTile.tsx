@@ -1,4 +1,4 @@
-import { formatCompactCents } from "@paytide/shared";
+import { formatCompactCents, toDayOfMonth } from "@paytide/shared";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -44,7 +44,7 @@ export function DayTile({ day, isSelected, onPress }: DayTileProps): ReactElemen
       <View style={[styles.tile, isOnLeave(day) && styles.leaveTile]}>
         <View style={[styles.number, isToday && styles.todayNumber]}>
           <AppText variant="label" color={isToday ? "background" : numberColor} align="center">
-            {Number(day.date.slice(8))}
+            {toDayOfMonth(day.date)}
           </AppText>
         </View>
         <View style={styles.markers}>

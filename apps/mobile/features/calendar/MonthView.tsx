@@ -1,18 +1,25 @@
-import type { IsoDate } from "@paytide/shared";
+import { formatDate, getMonthRange, type IsoDate } from "@paytide/shared";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AppText, Column, Icon, Row } from "@/components/ui";
+import { useToday } from "@/store";
 import { MIN_TOUCH_SIZE, spacing } from "@/theme";
 
+import { DAYS_PER_WEEK } from "./calendarWeeks";
 import { DAY_MARKERS } from "./dayMarkers";
 import { DayTile } from "./DayTile";
-import { DAYS_PER_WEEK, splitIntoWeeks, type MonthDay } from "./monthDays";
-import { MonthStepper, type MonthStepperProps } from "./MonthStepper";
+import type { MonthDay } from "./monthDays";
+import { PeriodStepper } from "./PeriodStepper";
+import { WeekGrid } from "./WeekGrid";
 
-const WEEKDAY_INITIALS = ["M", "T", "W", "T", "F", "S", "S"];
+export interface MonthSelectionProps {
+  /** Any date in the month to show. */
+  monthDate: IsoDate;
+  onChangeMonth: (monthDate: IsoDate) => void;
+}
 
-interface MonthViewProps extends MonthStepperProps {
+interface MonthViewProps extends MonthSelectionProps {
   days: readonly MonthDay[];
   selectedDate?: IsoDate | null;
   onPressDay: (day: MonthDay) => void;
@@ -21,33 +28,28 @@ interface MonthViewProps extends MonthStepperProps {
 /** One month of days, with its stepper and a legend of the markers that it shows. */
 export function MonthView({
   days,
+  monthDate,
   selectedDate,
+  onChangeMonth,
   onPressDay,
-  ...stepperProps
 }: MonthViewProps): ReactElement {
+  const today = useToday();
   return (
     <Column gap="xs">
-      <MonthStepper {...stepperProps} />
-      <View style={styles.grid}>
-        <View aria-hidden style={styles.week}>
-          {WEEKDAY_INITIALS.map((initial, index) => (
-            <AppText key={index} variant="caption" color="muted" align="center" style={styles.slot}>
-              {initial}
-            </AppText>
-          ))}
-        </View>
-        {splitIntoWeeks(days).map((week, weekIndex) => (
-          <View key={weekIndex} style={styles.week}>
-            {week.map((day, weekdayIndex) => (
-              <View key={weekdayIndex} style={styles.slot}>
-                {day && (
-                  <DayTile day={day} isSelected={day.date === selectedDate} onPress={onPressDay} />
-                )}
-              </View>
-            ))}
-          </View>
-        ))}
-      </View>
+      <PeriodStepper
+        period={getMonthRange(monthDate)}
+        periodName="month"
+        title={formatDate(monthDate, "longMonthYear")}
+        showTodayButton={monthDate !== today}
+        onChangeDate={onChangeMonth}
+      />
+      <WeekGrid
+        days={days}
+        renderDay={(day) => (
+          <DayTile day={day} isSelected={day.date === selectedDate} onPress={onPressDay} />
+        )}
+        style={styles.grid}
+      />
       <Row aria-hidden gap="md" justify="center" style={styles.legend}>
         {DAY_MARKERS.filter(({ isOnDay }) => days.some(isOnDay)).map(({ label, icon, color }) => (
           <Row key={label} gap="xs">
@@ -65,7 +67,5 @@ export function MonthView({
 const styles = StyleSheet.create({
   // On a narrow phone the grid extends into the screen's margins to keep its touch targets.
   grid: { width: "101%", minWidth: DAYS_PER_WEEK * MIN_TOUCH_SIZE, alignSelf: "center" },
-  week: { flexDirection: "row" },
-  slot: { flex: 1 },
   legend: { flexWrap: "wrap", rowGap: 0, marginTop: spacing.xs },
 });

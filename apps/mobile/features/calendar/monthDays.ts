@@ -2,14 +2,12 @@ import {
   getFirstBalance,
   getHorizonDate,
   getMonthRange,
-  getWeekdayIndex,
   groupBy,
   isDateInRange,
   listBankHolidays,
   listCashflowEvents,
   listDailyBalances,
   listShifts,
-  toDayNumber,
   type BudgetData,
   type CashflowEvent,
   type Cents,
@@ -17,8 +15,6 @@ import {
   type LeavePeriod,
   type Shift,
 } from "@paytide/shared";
-
-export const DAYS_PER_WEEK = 7;
 
 export interface MonthDay {
   date: IsoDate;
@@ -52,16 +48,4 @@ export function listMonthDays(
     leavePeriods: budgetData.leavePeriods.filter(({ start, end }) => start <= date && date <= end),
     holidayName: holidays.find((holiday) => holiday.date === date)?.name ?? null,
   }));
-}
-
-/** Splits consecutive `days` into weeks from Monday. A slot outside `days` is undefined. */
-export function splitIntoWeeks(days: readonly MonthDay[]): (MonthDay | undefined)[][] {
-  const offset = days[0] ? getWeekdayIndex(toDayNumber(days[0].date)) : 0;
-  const weekCount = Math.ceil((offset + days.length) / DAYS_PER_WEEK);
-  return Array.from({ length: weekCount }, (_week, weekIndex) =>
-    Array.from(
-      { length: DAYS_PER_WEEK },
-      (_day, weekdayIndex) => days[weekIndex * DAYS_PER_WEEK + weekdayIndex - offset],
-    ),
-  );
 }

@@ -38,7 +38,7 @@ export function ChangedPayRows({ preview }: { preview: LeavePreview }): ReactEle
         />
       )}
       <BeforeAfterRow
-        label={isSameDay ? "Balance that day" : `Balance ${formatDay(balance.after.date)}`}
+        label={isSameDay ? "Balance that day" : `Balance on ${formatDay(balance.after.date)}`}
         before={balance.before.balance}
         after={balance.after.balance}
       />

@@ -2,10 +2,9 @@ import { buildDeleteChange, type IsoDate, type LeavePeriod } from "@paytide/shar
 import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 
-import { FormScreen, useZodForm } from "@/components/forms";
-import { useDiscardConfirmation } from "@/components/forms/useDiscardConfirmation";
-import { AppText, Button, Card, TextButton } from "@/components/ui";
-import { MonthView, useMonthDays, type MonthStepperProps } from "@/features/calendar";
+import { FormScreen, useDiscardConfirmation, useZodForm } from "@/components/forms";
+import { AppText, Button, Card, TextButton, useCloseRequest } from "@/components/ui";
+import { MonthView, useMonthDays, type MonthSelectionProps } from "@/features/calendar";
 import { useBudgetData, useSaveChanges } from "@/store";
 
 import { ChangedPayRows } from "./ChangedPayRows";
@@ -27,7 +26,7 @@ export interface LeaveSelection {
   origin: "day" | "addButton" | "savedLeave";
 }
 
-type LeaveEditorProps = LeaveSelection & MonthStepperProps & { onClose: () => void };
+type LeaveEditorProps = LeaveSelection & MonthSelectionProps & { onClose: () => void };
 
 export function LeaveEditor({
   leave,
@@ -39,6 +38,8 @@ export function LeaveEditor({
   const saveChanges = useSaveChanges();
   const confirmDiscard = useDiscardConfirmation();
   const form = useZodForm(leaveFormSchema, buildLeaveFormValues(leave));
+  // react-hook-form tracks isDirty only once it has been read during a render.
+  const { isDirty } = form.formState;
   const draft = useWatch({ control: form.control, compute: parseLeaveDraft });
   const { previewData, preview } = useLeavePreview(leave.id, draft);
   const days = useMonthDays(previewData, monthProps.monthDate);
@@ -75,10 +76,12 @@ export function LeaveEditor({
   }
 
   async function cancelEditing(): Promise<void> {
-    if (!form.formState.isDirty || (await confirmDiscard())) {
+    if (!isDirty || (await confirmDiscard())) {
       onClose();
     }
   }
+
+  useCloseRequest(cancelEditing);
 
   return (
     <FormScreen

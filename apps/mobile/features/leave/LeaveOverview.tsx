@@ -16,7 +16,7 @@ import {
   describeLeaveKind,
   MonthView,
   useMonthDays,
-  type MonthStepperProps,
+  type MonthSelectionProps,
 } from "@/features/calendar";
 import { createRecordId, useBudgetData, useToday } from "@/store";
 import { spacing } from "@/theme";
@@ -27,7 +27,7 @@ import { describeLeaveExtent, getLeaveRange } from "./leaveText";
 
 const TAP_HINT = "Tap your first day off, then your last.";
 
-interface LeaveOverviewProps extends MonthStepperProps {
+interface LeaveOverviewProps extends MonthSelectionProps {
   onSelect: (selection: LeaveSelection) => void;
 }
 

@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
 
 import {
   buildBalanceSnapshot,
@@ -66,4 +67,16 @@ it("restores the pay when leave is deleted", async () => {
   await pressButton("Delete leave");
 
   expect(screen.getByLabelText("Friday 15 Jan, Pay, balance $1,800.00")).toBeOnTheScreen();
+});
+
+it("cancels the draft and stays in the planner on Android's back button", async () => {
+  const addListener = jest.spyOn(BackHandler, "addEventListener");
+  await renderPlanner();
+  await pressButton(/^Friday 15 Jan/);
+
+  await act(async () =>
+    addListener.mock.lastCall?.[1]({ type: "hardwareBackPress", timeStamp: 0 }),
+  );
+
+  expect(screen.getByRole("button", { name: "Add leave" })).toBeOnTheScreen();
 });

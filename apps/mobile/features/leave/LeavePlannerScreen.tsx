@@ -1,7 +1,7 @@
-import { isoDateSchema } from "@paytide/shared";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 
+import { parseRouteDate } from "@/features/calendar";
 import { useToday } from "@/store";
 
 import { LeaveEditor, type LeaveSelection } from "./LeaveEditor";
@@ -11,7 +11,7 @@ import { LeaveOverview } from "./LeaveOverview";
 export function LeavePlannerScreen(): ReactElement {
   const today = useToday();
   const { date } = useLocalSearchParams();
-  const [monthDate, setMonthDate] = useState(isoDateSchema.safeParse(date).data ?? today);
+  const [monthDate, setMonthDate] = useState(parseRouteDate(date, today));
   const [selection, setSelection] = useState<LeaveSelection | null>(null);
   const monthProps = { monthDate, onChangeMonth: setMonthDate };
 

@@ -34,9 +34,17 @@ export function listLeaveIncomes({ incomeSources }: BudgetData): IncomeSource[] 
   return incomeSources.filter(({ frequency }) => frequency !== "once");
 }
 
-/** With several incomes none is preselected, since leave is usually from one job. */
+/**
+ * Names the only income that pays on `date`, so that the leave cannot reduce one added later. With
+ * several, none is preselected, since leave is usually from one job.
+ */
 export function buildNewLeave(budgetData: BudgetData, date: IsoDate): LeaveFields {
-  const incomeSourceIds = listLeaveIncomes(budgetData).length > 1 ? [] : null;
+  const incomes = listLeaveIncomes(budgetData);
+  const currentIds = incomes
+    .filter(({ active, endDate }) => active && (endDate === null || endDate >= date))
+    .map(({ id }) => id);
+  const preselectedIds = currentIds.length === 1 ? currentIds : [];
+  const incomeSourceIds = incomes.length === 0 ? null : preselectedIds;
   return { start: date, end: date, kind: "unpaid", paidPct: 0, incomeSourceIds };
 }
 

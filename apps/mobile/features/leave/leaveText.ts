@@ -25,7 +25,7 @@ export function describeLeaveExtent(budgetData: BudgetData, leave: LeaveFields):
   return [formatCount(dayCount, "day"), ...incomeTexts].join(" · ");
 }
 
-/** Says why new leave changes no pay. */
+/** Explains why `leave` changes no pay. */
 export function explainUnchangedPays(budgetData: BudgetData, leave: LeaveFields): string {
   const incomes = listChosenIncomes(budgetData, leave);
   if (listLeaveIncomes(budgetData).length === 0) {
@@ -35,10 +35,10 @@ export function explainUnchangedPays(budgetData: BudgetData, leave: LeaveFields)
     return "Choose an income to see what this leave will cost.";
   }
   if (getLeavePaidPercent(leave) === 100) {
-    return "On full pay, your forecast stays the same.";
+    return "On full pay, this leave costs you nothing.";
   }
   return incomes.every(({ frequency }) => frequency === "roster")
-    ? "You miss no paid shifts on these dates, so your forecast stays the same."
+    ? "You miss no paid shifts on these dates, so this leave costs you nothing."
     : "No pay changes. Leave lowers a regular pay only when it covers payday. If a pay will be a few days short, change its amount in Forecast.";
 }
 

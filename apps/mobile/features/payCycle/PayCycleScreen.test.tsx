@@ -89,3 +89,16 @@ it("counts a late invoice once it is marked as paid", async () => {
 
   expect(screen.getByTestId("cycle-summary")).toHaveTextContent(/\$1,450\.00Opening balance/);
 });
+
+it("returns to the earlier balance when a mistyped one is deleted", async () => {
+  const balanceSnapshots = [
+    buildBalanceSnapshot({ date: "2027-01-07" }),
+    buildBalanceSnapshot({ id: "mistyped", date: "2027-01-09", balance: 10_000_000 }),
+  ];
+  await renderPayCycle({ balanceSnapshots });
+
+  await pressButton(/Balance update/);
+  await pressButton("Delete balance");
+
+  expect(screen.getByTestId("cycle-summary")).toHaveTextContent(/\$650\.00Opening balance/);
+});

@@ -1,22 +1,22 @@
-import { getPayCycle, isDateInRange } from "@paytide/shared";
+import { formatDateRange, getPayCycle, isDateInRange } from "@paytide/shared";
 import { router, useLocalSearchParams } from "expo-router";
 import { useMemo, type ReactElement } from "react";
 
 import { Column, EmptyState, GroupedList, IconButton, Screen, SectionTitle } from "@/components/ui";
-import { useEventSheet } from "@/features/events";
+import { parseRouteDate, PeriodStepper } from "@/features/calendar";
+import { CashflowEventRow, useEventSheet } from "@/features/events";
 import { useBudgetData, useToday } from "@/store";
 
+import { BalanceUpdateRow } from "./BalanceUpdateRow";
 import { CategoryCapsSection } from "./CategoryCapsSection";
-import { CycleEntryRow } from "./CycleEntryRow";
-import { parseCycleDate } from "./cycleNavigation";
 import { CycleOverview } from "./CycleOverview";
-import { CycleStepper } from "./CycleStepper";
 import { listTimelineDays } from "./cycleTimeline";
+import { describeCyclePosition } from "./describeCyclePosition";
 
 export function PayCycleScreen(): ReactElement {
   const budgetData = useBudgetData();
   const today = useToday();
-  const date = parseCycleDate(useLocalSearchParams().date, today);
+  const date = parseRouteDate(useLocalSearchParams().date, today);
   const { openEvent, eventSheet } = useEventSheet();
 
   const cycle = useMemo(() => getPayCycle(budgetData, { today, date }), [budgetData, today, date]);
@@ -24,9 +24,10 @@ export function PayCycleScreen(): ReactElement {
     () => listTimelineDays(budgetData, { ...cycle, today }),
     [budgetData, cycle, today],
   );
+  const isCurrentCycle = isDateInRange(today, cycle);
 
   function addExpense(): void {
-    const expenseDate = isDateInRange(today, cycle) ? today : cycle.startDate;
+    const expenseDate = isCurrentCycle ? today : cycle.startDate;
     router.navigate({ pathname: "/transaction/new", params: { date: expenseDate } });
   }
 
@@ -39,11 +40,21 @@ export function PayCycleScreen(): ReactElement {
       <GroupedList
         groups={timelineDays}
         getItemKey={({ event }) => event.id}
-        renderItem={(entry) => <CycleEntryRow {...entry} onOpenEvent={openEvent} />}
+        renderItem={({ event, balance }) =>
+          event.eventType === "balanceUpdate" ? (
+            <BalanceUpdateRow event={event} balance={balance} />
+          ) : (
+            <CashflowEventRow event={event} balance={balance} onPress={openEvent} />
+          )
+        }
         header={
           <Column gap="md">
-            <CycleStepper
-              cycle={cycle}
+            <PeriodStepper
+              period={cycle}
+              periodName="cycle"
+              title={formatDateRange(cycle, today)}
+              caption={describeCyclePosition(cycle, today)}
+              showTodayButton={!isCurrentCycle}
               onChangeDate={(newDate) => router.setParams({ date: newDate })}
             />
             <CycleOverview cycle={cycle} />

@@ -4,6 +4,7 @@ import {
   getFirstBalance,
   isDateInRange,
   listExtraPayMonths,
+  toDayOfMonth,
   type BudgetData,
   type Cents,
   type IsoDate,
@@ -88,6 +89,6 @@ function buildEstimateNotice(
 
 /** Returns "3, 17 and 31" for two or more dates. */
 function formatDaysOfMonth(dates: readonly IsoDate[]): string {
-  const days = dates.map((date) => Number(date.slice(8)));
+  const days = dates.map(toDayOfMonth);
   return `${days.slice(0, -1).join(", ")} and ${days.at(-1)}`;
 }
