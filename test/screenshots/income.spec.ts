@@ -19,6 +19,7 @@ test("an empty income list and the roster editor", async ({ app, saveScreenshot 
   await app.getText("Type of income").scrollIntoViewIfNeeded();
   await saveScreenshot("income-roster-pattern");
   await app.pickDate("First day on", "2027-01-13");
+  await app.pickDate("First shift in a new job", "2027-01-13");
   await app.pickDate("Next pay date", "2027-01-21");
   await app.fillField("Paid in arrears by", "4");
   await app.getText("First day on").scrollIntoViewIfNeeded();

@@ -3,7 +3,8 @@ import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 
 import { FormScreen, useZodForm } from "@/components/forms";
-import { MissingSourceScreen, useSaveSource } from "@/features/schedules";
+import { DeletedRecordScreen } from "@/components/ui";
+import { useSaveSource } from "@/features/schedules";
 import { createRecordId, useBudgetData, useToday } from "@/store";
 
 import { IncomeFields } from "./IncomeFields";
@@ -14,7 +15,7 @@ export function IncomeEditorScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const source = useBudgetData().incomeSources.find((record) => record.id === id);
   return id !== undefined && !source ? (
-    <MissingSourceScreen title="Income" />
+    <DeletedRecordScreen title="Income" />
   ) : (
     <IncomeEditor source={source} />
   );

@@ -6,9 +6,9 @@ import {
   EmptyState,
   GroupedList,
   IconButton,
-  Row,
   Screen,
   StatCard,
+  StatRow,
   useFormatAmount,
 } from "@/components/ui";
 import { AverageWeekCard } from "@/features/schedules";
@@ -57,7 +57,7 @@ function IncomeTotals({ overview }: { overview: IncomeOverview }): ReactElement 
   const today = useToday();
   const formatAmount = useFormatAmount();
   return (
-    <Row align="stretch">
+    <StatRow>
       <StatCard
         label="Next payday"
         value={formatAmount(overview.nextPayAmount)}
@@ -65,6 +65,6 @@ function IncomeTotals({ overview }: { overview: IncomeOverview }): ReactElement 
         caption={formatDateFromToday(overview.nextPayday, today)}
       />
       <AverageWeekCard amounts={overview} />
-    </Row>
+    </StatRow>
   );
 }

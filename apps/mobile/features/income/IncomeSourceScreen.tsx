@@ -2,14 +2,9 @@ import { selectSourceData } from "@paytide/shared";
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 
-import { IconButton, Notice, Screen } from "@/components/ui";
+import { DeletedRecordScreen, IconButton, Notice, Screen } from "@/components/ui";
 import { PayOverrideSheet } from "@/features/payOverrides";
-import {
-  MissingSourceScreen,
-  OccurrenceSection,
-  SourceActions,
-  useSourceOccurrences,
-} from "@/features/schedules";
+import { OccurrenceSection, SourceActions, useSourceOccurrences } from "@/features/schedules";
 import { useBudgetData } from "@/store";
 
 import { IncomeTermsCard } from "./IncomeTermsCard";
@@ -23,7 +18,7 @@ export function IncomeSourceScreen(): ReactElement {
   const { next, upcoming, recent } = useSourceOccurrences(id);
   const [occurrenceId, setOccurrenceId] = useState<string | null>(null);
   if (!source) {
-    return <MissingSourceScreen title="Income" />;
+    return <DeletedRecordScreen title="Income" />;
   }
 
   return (

@@ -1,5 +1,6 @@
 import {
   findPrimaryIncomeSource,
+  formatDate,
   getAnnualIncomeAmount,
   listRosterBlocks,
   type IncomeSource,
@@ -23,6 +24,12 @@ export function IncomeTermsCard({ source }: { source: IncomeSource }): ReactElem
           icon="refresh"
           title={describeSchedule(source)}
           caption={`${[...new Set(rateTexts)].join(" or ")} a shift`}
+        />
+      )}
+      {source.firstShiftDate !== null && (
+        <ItemRow
+          icon="sign-in"
+          title={`First shift on ${formatDate(source.firstShiftDate, "dayMonthYear")}`}
         />
       )}
       <ScheduleRow terms={source} />

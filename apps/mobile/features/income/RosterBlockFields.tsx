@@ -3,11 +3,11 @@ import { useFormContext } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { AmountField, NumberField } from "@/components/forms";
-import { AppText, Card, Column, IconButton, Row } from "@/components/ui";
+import { AppText, Card, Column, Icon, IconButton, Row } from "@/components/ui";
 import { spacing } from "@/theme";
 
-import { BlockSwatch } from "./BlockSwatch";
 import type { IncomeFormValues } from "./incomeForm";
+import { getBlockColor } from "./rosterDisplay";
 
 interface RosterBlockFieldsProps {
   blockIndex: number;
@@ -28,7 +28,7 @@ export function RosterBlockFields({
     <Card>
       {blockName !== undefined && (
         <Row>
-          <BlockSwatch blockIndex={blockIndex} />
+          <Icon name="circle" size={10} color={getBlockColor(blockIndex)} />
           <Column fill>
             <AppText variant="bodyStrong" role="heading">
               {blockName}

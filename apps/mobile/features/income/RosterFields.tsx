@@ -20,9 +20,9 @@ const PAY_FREQUENCY_OPTIONS = buildFrequencyOptions([
 export function RosterFields({ shiftPreview }: { shiftPreview: ReactElement }): ReactElement {
   const today = useToday();
   const { control } = useFormContext<IncomeFormValues>();
-  const [nextDate, payFrequency, payLagText] = useWatch({
+  const [nextDate, startDate, payFrequency, payLagText] = useWatch({
     control,
-    name: ["nextDate", "roster.payFrequency", "roster.payLagDays"],
+    name: ["nextDate", "roster.startDate", "roster.payFrequency", "roster.payLagDays"],
   });
   return (
     <>
@@ -35,6 +35,15 @@ export function RosterFields({ shiftPreview }: { shiftPreview: ReactElement }): 
         initialDate={today}
       />
       {shiftPreview}
+      <DateField
+        isOptional
+        control={control}
+        name="roster.firstShiftDate"
+        label="First shift in a new job"
+        placeholder="Not a new job"
+        hint="Your first pay then counts no shifts from before you started."
+        initialDate={startDate ?? today}
+      />
       <ChoiceField
         control={control}
         name="roster.payFrequency"

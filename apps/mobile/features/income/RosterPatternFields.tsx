@@ -1,3 +1,4 @@
+import { LIMITS } from "@paytide/shared";
 import type { ReactElement } from "react";
 import { useFieldArray, useFormContext, useWatch } from "react-hook-form";
 
@@ -7,9 +8,6 @@ import { Button, ChipGroup, Column } from "@/components/ui";
 import type { IncomeFormValues } from "./incomeForm";
 import { RosterBlockFields } from "./RosterBlockFields";
 import { findRosterPreset, getBlockName, ROSTER_PRESETS, type RosterPreset } from "./rosterPresets";
-
-/** The limit of `extraRosterBlocks` in the record's schema. */
-const MAX_EXTRA_BLOCK_COUNT = 11;
 
 const PRESET_OPTIONS = ROSTER_PRESETS.map((preset) => ({ value: preset, label: preset.label }));
 
@@ -57,7 +55,7 @@ export function RosterPatternFields(): ReactElement {
           onRemove={() => remove(index)}
         />
       ))}
-      {fields.length < MAX_EXTRA_BLOCK_COUNT && (
+      {blocks.length < LIMITS.maxRosterBlockCount && (
         <Button
           variant="outline"
           icon="plus"

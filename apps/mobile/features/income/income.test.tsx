@@ -30,6 +30,17 @@ describe("the roster editor", () => {
     expect(screen.getByText("11 shifts · 1 – 14 Jan")).toBeOnTheScreen();
   });
 
+  it("previews a new job's first pay without the shifts before it starts", async () => {
+    await renderApp("/income/new");
+    await pressControl("radio", "Roster");
+    await pickDate("First day on", "2027-01-18");
+    await pickDate("Next pay date", "2027-01-21");
+
+    await pickDate("First shift in a new job", "2027-01-18");
+
+    expect(screen.getByText("3 shifts · 7 – 20 Jan")).toBeOnTheScreen();
+  });
+
   it("keeps the rate when a preset replaces the pattern", async () => {
     await renderWithIncome("/income/wages/edit", [buildRoster()]);
 

@@ -26,6 +26,7 @@ describe("the income form", () => {
     ["an invoice", buildIncomeSource({ frequency: "once" })],
     ["twice-monthly pay", buildIncomeSource({ frequency: "twiceMonthly", secondDayOfMonth: 31 })],
     ["a roster", buildRoster()],
+    ["a new roster job", buildRoster({ firstShiftDate: "2027-01-13" })],
     ["a roster paid monthly", buildRoster({ payFrequency: "monthly", anchorDate: "2027-01-30" })],
     [
       "a roster with two rates",
@@ -87,7 +88,17 @@ describe("the roster editor", () => {
     expect(data?.extraRosterBlocks).toEqual([{ onDays: 4, offDays: 3, ratePerShift: 65_000 }]);
   });
 
-  it("reports each invalid field where it is", () => {
+  it("rejects a last shift before the first shift", () => {
+    const source = buildRoster({ endDate: "2027-03-14" });
+
+    const { error } = parseRosterEdit({ firstShiftDate: "2027-03-15" }, source);
+
+    expect(error?.issues).toMatchObject([
+      { path: ["endDate"], message: "Choose a date on or after the job starts." },
+    ]);
+  });
+
+  it("reports each invalid field at its own path", () => {
     const { error } = parseRosterEdit({
       extraBlocks: [{ onDays: "0", offDays: "3", ratePerShift: "" }],
       startDate: null,

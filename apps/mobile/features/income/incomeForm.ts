@@ -76,6 +76,11 @@ export const incomeFormSchema = z
     ({ frequency, endDate, anchorDate }) =>
       frequency === "roster" || endDate === null || endDate >= anchorDate,
     END_DATE_ISSUE,
+  )
+  .refine(
+    ({ firstShiftDate, endDate }) =>
+      firstShiftDate === null || endDate === null || endDate >= firstShiftDate,
+    { path: ["endDate"], message: "Choose a date on or after the job starts." },
   );
 
 export function buildIncomeFormValues(

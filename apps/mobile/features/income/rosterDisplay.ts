@@ -3,6 +3,7 @@ import {
   formatDate,
   formatDateRange,
   getWeekdayIndex,
+  groupBy,
   isDayNightPattern,
   listRosterBlocks,
   toDayNumber,
@@ -12,10 +13,14 @@ import {
   type Shift,
 } from "@paytide/shared";
 
+import type { ColorName } from "@/theme";
+
 import { rosterValuesSchema } from "./rosterForm";
 import { DAY_NIGHT_NAMES } from "./rosterPresets";
 
 const PREVIEW_WEEK_COUNT = 5;
+const SHIFT_NAME = "On shift";
+const LEAVE_NAME = "Leave";
 
 /** Returns whole weeks from the Monday on or before `date`. */
 export function getPreviewRange(date: IsoDate): DateRange {
@@ -23,18 +28,25 @@ export function getPreviewRange(date: IsoDate): DateRange {
   return { startDate, endDate: addDays(startDate, PREVIEW_WEEK_COUNT * 7 - 1) };
 }
 
-/** Returns "On shift: 11 – 17 Jan, 25 Jan – 7 Feb", or one such line for days and one for nights. */
+/** Colours alternate, so that neighbouring blocks differ. */
+export function getBlockColor(blockIndex: number): ColorName {
+  return blockIndex % 2 === 0 ? "accent" : "bills";
+}
+
+/** Returns lines such as "On shift: 11 – 17 Jan, 25 Jan – 7 Feb". Days, nights and leave have their own. */
 export function listShiftSummaries(
   source: IncomeSource,
   shifts: readonly Shift[],
   today: IsoDate,
-): string[] {
-  if (!isDayNightPattern(listRosterBlocks(source))) {
-    return [`On shift: ${formatShiftDates(shifts, today)}`];
-  }
-  return DAY_NIGHT_NAMES.map((name, index) => {
-    const blockShifts = shifts.filter(({ blockIndex }) => blockIndex === index);
-    return `${name}: ${formatShiftDates(blockShifts, today)}`;
+): { text: string; color: ColorName }[] {
+  const names = isDayNightPattern(listRosterBlocks(source)) ? DAY_NIGHT_NAMES : [SHIFT_NAME];
+  const shiftsByName = groupBy(shifts, ({ blockIndex, leavePaidPercent }) =>
+    leavePaidPercent === null ? (names[blockIndex] ?? SHIFT_NAME) : LEAVE_NAME,
+  );
+  return [...names, LEAVE_NAME].flatMap((name, index) => {
+    const namedShifts = shiftsByName.get(name);
+    const color = name === LEAVE_NAME ? "amber" : getBlockColor(index);
+    return namedShifts ? [{ text: `${name}: ${formatShiftDates(namedShifts, today)}`, color }] : [];
   });
 }
 
@@ -48,7 +60,7 @@ function formatShiftDates(shifts: readonly Shift[], today: IsoDate): string {
       ranges.push({ startDate: date, endDate: date });
     }
   }
-  return ranges.map((range) => formatDateRange(range, today)).join(", ") || "none in these weeks";
+  return ranges.map((range) => formatDateRange(range, today)).join(", ");
 }
 
 /** Explains arrears with the user's own dates, once the form has them. */

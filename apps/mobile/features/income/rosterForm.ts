@@ -37,6 +37,7 @@ export const rosterValuesSchema = z.object({
   extraBlocks: z.array(extraBlockValuesSchema),
   startDate: z.string().nullable().pipe(isoDateSchema),
   savedStartDate: z.string().nullable(),
+  firstShiftDate: isoDateSchema.nullable(),
   payFrequency: rosterPayFrequencySchema,
   payLagDays: integerTextSchema.pipe(incomeSourceSchema.shape.payLagDays.unwrap()),
 });
@@ -48,6 +49,7 @@ export const NEW_ROSTER_VALUES: RosterValues = {
   extraBlocks: [],
   startDate: null,
   savedStartDate: null,
+  firstShiftDate: null,
   payFrequency: "fortnightly",
   payLagDays: "1",
 };
@@ -72,6 +74,7 @@ export function buildRosterValues(terms: IncomeTerms, today: IsoDate): RosterVal
       elapsedDayCount - (elapsedDayCount % countPatternDays(terms)),
     ),
     savedStartDate,
+    firstShiftDate: terms.firstShiftDate,
     payFrequency: terms.payFrequency,
     payLagDays: String(terms.payLagDays),
   };
@@ -79,9 +82,10 @@ export function buildRosterValues(terms: IncomeTerms, today: IsoDate): RosterVal
 
 /** Returns `terms` with the roster. The saved start date stays when it gives the same shifts. */
 export function applyRoster(terms: IncomeTerms, roster: ParsedRoster): IncomeTerms {
-  const { firstBlock, extraBlocks, startDate, savedStartDate, payFrequency, payLagDays } = roster;
+  const { firstBlock, extraBlocks, startDate, savedStartDate, ...otherFields } = roster;
   const rosterTerms: IncomeTerms = {
     ...terms,
+    ...otherFields,
     rosterOnDays: firstBlock.onDays,
     rosterOffDays: firstBlock.offDays,
     ratePerShift: firstBlock.ratePerShift,
@@ -89,8 +93,6 @@ export function applyRoster(terms: IncomeTerms, roster: ParsedRoster): IncomeTer
       ...block,
       ratePerShift: block.ratePerShift ?? firstBlock.ratePerShift,
     })),
-    payFrequency,
-    payLagDays,
   };
   const hasSameShifts =
     savedStartDate !== null &&

@@ -1,3 +1,4 @@
+import { toDayOfMonth } from "../calendar";
 import type { SourceTerms } from "../forecast";
 import type { IsoDate, RosterPayFrequency } from "../model";
 
@@ -26,7 +27,7 @@ export function getAnchorDate(terms: SourceTerms): IsoDate {
 }
 
 export function getDayOfMonth(terms: SourceTerms): number {
-  return terms.dayOfMonth ?? Number(getAnchorDate(terms).slice(8));
+  return terms.dayOfMonth ?? toDayOfMonth(getAnchorDate(terms));
 }
 
 export function getMonthDayRule(terms: SourceTerms): MonthDayRule {
