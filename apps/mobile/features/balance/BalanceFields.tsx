@@ -1,14 +1,19 @@
-import type { ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 
 import { AmountField, SwitchField } from "@/components/forms";
 import { Column } from "@/components/ui";
 
 import type { BalanceForm } from "./useBalanceForm";
 
-export function BalanceFields({ form }: Pick<BalanceForm, "form">): ReactElement {
+/** `children` go directly under the amount, where an open keyboard leaves them visible. */
+export function BalanceFields({
+  form,
+  children,
+}: PropsWithChildren<Pick<BalanceForm, "form">>): ReactElement {
   return (
     <Column gap="sm">
       <AmountField isLarge control={form.control} name="amount" label="Bank balance" />
+      {children}
       <SwitchField
         control={form.control}
         name="isOverdrawn"

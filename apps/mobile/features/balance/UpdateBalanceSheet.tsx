@@ -19,8 +19,9 @@ export function UpdateBalanceSheet({ onClose }: { onClose: () => void }): ReactE
       onSubmit={(values) => saveBalance(values, "Balance updated")}
       onClose={onClose}
     >
-      <BalanceFields form={form} />
-      {hasEarlierBalance && <BalanceDifference form={form} />}
+      <BalanceFields form={form}>
+        {hasEarlierBalance && <BalanceDifference form={form} />}
+      </BalanceFields>
       <BalanceChecklist form={form} checklist={checklist} />
       <MoreOptions hasError={form.formState.errors.bufferAmount !== undefined}>
         <BufferField form={form} />

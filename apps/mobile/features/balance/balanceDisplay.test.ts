@@ -1,8 +1,9 @@
+import { listBalanceChecklist } from "@paytide/shared";
 import { expect, it } from "vitest";
 
-import { TODAY } from "@test/builders";
+import { buildBill, buildBudgetData, buildIncomeSource, TODAY } from "@test/builders";
 
-import { describeBalanceAge, isBalanceStale } from "./balanceDisplay";
+import { describeBalanceAge, isBalanceStale, listVisibleChecklistItems } from "./balanceDisplay";
 
 const BALANCE = { snapshotId: "snapshot", date: TODAY, balance: 0, includedEventIds: [] };
 
@@ -21,4 +22,23 @@ it("does not describe the default starting balance as checked", () => {
 it("treats a balance as stale from its seventh day", () => {
   expect(isBalanceStale(BALANCE, "2027-01-17")).toBe(false);
   expect(isBalanceStale(BALANCE, "2027-01-18")).toBe(true);
+});
+
+it("keeps today's preselected pay in a shortened checklist", () => {
+  const lateInvoices = ["Invoice 1", "Invoice 2"].map((name, index) =>
+    buildIncomeSource({
+      id: `invoice-${index}`,
+      name,
+      frequency: "once",
+      anchorDate: "2027-01-05",
+    }),
+  );
+  const budgetData = buildBudgetData({
+    incomeSources: [...lateInvoices, buildIncomeSource({ anchorDate: TODAY })],
+    bills: [buildBill()],
+  });
+
+  const items = listVisibleChecklistItems(listBalanceChecklist(budgetData, { today: TODAY }), 1);
+
+  expect(items.map(({ event }) => event.name)).toEqual(["Invoice 1", "Wages"]);
 });

@@ -24,6 +24,14 @@ export function isBalanceStale({ snapshotId, date }: RecordedBalance, today: Iso
   return snapshotId !== null && countDaysBetween(date, today) >= STALE_AGE_DAYS;
 }
 
+/** Returns the first `itemCount` items, and every preselected one, so that no tick is hidden. */
+export function listVisibleChecklistItems(
+  checklist: readonly BalanceChecklistItem[],
+  itemCount: number,
+): BalanceChecklistItem[] {
+  return checklist.filter((item, index) => index < itemCount || item.isPreselected);
+}
+
 export function describeChecklistItem(
   { event, group }: BalanceChecklistItem,
   { isSelected, today }: { isSelected: boolean; today: IsoDate },

@@ -33,6 +33,20 @@ it.each([
     { incomeSources: [wages], payOverrides: [buildPayOverride({ override: 0 })] },
   ],
   [
+    "Expected $800.00 · Overtime",
+    {
+      incomeSources: [wages],
+      payOverrides: [buildPayOverride({ override: 95_000, note: "Overtime" })],
+    },
+  ],
+  [
+    "Pay · Ask payroll about the missing…",
+    {
+      incomeSources: [wages],
+      payOverrides: [buildPayOverride({ note: "Ask payroll about the missing allowance" })],
+    },
+  ],
+  [
     "Pay · moved from 15 Jan",
     { incomeSources: [wages], payOverrides: [buildPayOverride({ actualDate: "2027-01-14" })] },
   ],

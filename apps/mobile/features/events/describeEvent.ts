@@ -13,6 +13,8 @@ import {
 
 import type { AmountFormatter } from "@/components/ui";
 
+const MAX_NOTE_LENGTH = 30;
+
 interface CaptionOptions {
   today: IsoDate;
   showDate: boolean;
@@ -36,9 +38,17 @@ export function describeEvent(event: CashflowEvent, options: CaptionOptions): st
 function listPayDetails(pay: IncomeEvent, formatAmount: AmountFormatter): (string | false)[] {
   return [
     describePayBasis(pay, formatAmount),
+    getNoteExcerpt(pay.note ?? ""),
     pay.leaveReduction > 0 && "less leave",
     pay.date !== pay.scheduledDate && `moved from ${formatDate(pay.scheduledDate, "dayMonth")}`,
   ];
+}
+
+function getNoteExcerpt(note: string): string {
+  const characters = [...note];
+  return characters.length > MAX_NOTE_LENGTH
+    ? `${characters.slice(0, MAX_NOTE_LENGTH).join("").trimEnd()}…`
+    : note;
 }
 
 function describePayBasis(pay: IncomeEvent, formatAmount: AmountFormatter): string {
