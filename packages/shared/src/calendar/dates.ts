@@ -5,6 +5,9 @@ import { fromDayNumber, getMonthStartDay, toDayNumber, toMonthNumber } from "./d
 
 const ISO_DATE_FORMAT = "YYYY-MM-DD";
 
+/** Creating a formatter costs far more than using one. */
+const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
   return fromDayNumber(toDayNumber(date) + dayCount);
 }
@@ -47,11 +50,19 @@ export function compareDates(first: IsoDate, second: IsoDate): number {
 /** Returns the calendar date of `instant` in the IANA zone `timeZone`. */
 export function getLocalDate(instant: Date, timeZone: string): IsoDate {
   // Hermes has reported faults in formatToParts on iOS, so the numeric text is parsed instead.
-  const text = new Intl.DateTimeFormat("en-US", {
-    timeZone,
-    year: "numeric",
-    month: "2-digit",
-    day: "2-digit",
-  }).format(instant);
+  const text = getDateFormatter(timeZone).format(instant);
   return moment.utc(text, "MM/DD/YYYY").format(ISO_DATE_FORMAT);
+}
+
+function getDateFormatter(timeZone: string): Intl.DateTimeFormat {
+  const formatter =
+    formattersByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat("en-US", {
+      timeZone,
+      year: "numeric",
+      month: "2-digit",
+      day: "2-digit",
+    });
+  formattersByTimeZone.set(timeZone, formatter);
+  return formatter;
 }

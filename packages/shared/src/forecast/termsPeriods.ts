@@ -31,6 +31,11 @@ export function createTermsParser<Terms>(termsSchema: z.ZodType<Terms>): TermsPa
   };
 }
 
+/** A sort comparator that puts the oldest version first. */
+export function compareVersions(first: ScheduleVersion, second: ScheduleVersion): number {
+  return compareDates(first.endDate, second.endDate) || first.sequence - second.sequence;
+}
+
 /** Lists a source's terms, oldest first. `currentTerms` is undefined for a deleted source. */
 export function listTermsPeriods<Terms extends SourceTerms>(
   currentTerms: Terms | undefined,
@@ -40,10 +45,7 @@ export function listTermsPeriods<Terms extends SourceTerms>(
   if (currentTerms && unsortedVersions.length === 0) {
     return [buildPeriod(currentTerms, unsortedVersions, 0, NO_REASSIGNED_DAYS)];
   }
-  const versions = [...unsortedVersions].sort(
-    (first, second) =>
-      compareDates(first.endDate, second.endDate) || first.sequence - second.sequence,
-  );
+  const versions = [...unsortedVersions].sort(compareVersions);
   const reassignedDays = mapReassignedDays(versions);
   const periods: TermsPeriod<Terms>[] = [];
   let terms = currentTerms;

@@ -98,6 +98,27 @@ describe("a bill with past occurrences", () => {
   });
 });
 
+describe("an occurrence of earlier terms that is postponed", () => {
+  const budgetData = buildBudgetData({ bills: [buildBill({ nextDue: "2027-01-07" })] });
+  const billOverrides = [buildBillOverride({ dueDate: "2027-01-07", actualDate: "2027-01-12" })];
+
+  it("keeps its price through a later edit", () => {
+    const postponedData = { ...saveRent(budgetData, { amount: 35_000 }), billOverrides };
+
+    const renamedData = saveRent(postponedData, { name: "Board" });
+
+    expect(listDatedAmounts(renamedData, "2027-01-13")).toEqual([["2027-01-12", -30_000]]);
+  });
+
+  it("stays due through a pause and a resume", () => {
+    const postponedData = { ...saveRent(budgetData, { nextDue: "2027-01-15" }), billOverrides };
+
+    const resumedData = saveRent(saveRent(postponedData, { active: false }), { active: true });
+
+    expect(listDatedAmounts(resumedData, "2027-01-13")).toEqual([["2027-01-12", -30_000]]);
+  });
+});
+
 describe("records that refer to a removed date", () => {
   const budgetData = buildBudgetData({
     bills: [buildBill()],

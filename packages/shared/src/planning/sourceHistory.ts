@@ -1,5 +1,5 @@
 import { fromDayNumber, MAX_ADJUSTMENT_DAYS, toDayNumber } from "../calendar";
-import { listNextPays, listShifts, type Occurrence } from "../forecast";
+import { listShifts, type Occurrence } from "../forecast";
 import { buildLedger, type Ledger } from "../forecast/ledger";
 import { findLedgerOccurrence } from "../forecast/occurrences";
 import type { Source } from "../forecast/sources";
@@ -28,15 +28,16 @@ export function hasPastOccurrences(
   );
 }
 
-/** Returns whether the next pay of the roster `sourceId` covers a shift before `today`. */
+/** Returns whether a roster that is still before its first pay has a shift before `today`. */
 export function hasWorkedShifts(
   budgetData: BudgetData,
   { sourceId, today }: { sourceId: string; today: IsoDate },
 ): boolean {
-  const nextPay = listNextPays(budgetData, { today }).find((pay) => pay.sourceId === sourceId);
-  const coveredDates = nextPay?.roster?.coveredDates;
-  const shifts = coveredDates ? listShifts(budgetData, coveredDates) : [];
-  return shifts.some((shift) => shift.sourceId === sourceId && shift.date < today);
+  return listBoundaryOccurrences(buildLedger(budgetData, today), sourceId)
+    .filter((occurrence) => occurrence.eventType === "income")
+    .flatMap((pay) => pay.roster?.coveredDates ?? [])
+    .flatMap((coveredDates) => listShifts(budgetData, coveredDates))
+    .some((shift) => shift.sourceId === sourceId && shift.date < today);
 }
 
 export function listVersions(

@@ -7,6 +7,7 @@ import {
 } from "../calendar";
 import type { Occurrence } from "../forecast";
 import { buildSchedule, type SourceTerms } from "../forecast/schedules";
+import { compareVersions } from "../forecast/termsPeriods";
 import type { IsoDate, RecordFields, ScheduleVersion } from "../model";
 import { isSettled } from "./sourceHistory";
 
@@ -52,7 +53,11 @@ function listReleasedDates(transition: Transition): IsoDate[] {
       frequency === "roster" &&
       (newTerms !== undefined || toDayNumber(unadjustedDate) < lastSettledDay),
   );
-  const fixedDates = [...listSettledDates(transition), ...owedDates];
+  const fixedDates = [
+    ...listSettledDates(transition),
+    ...listEarlierTermsDates(transition),
+    ...owedDates,
+  ];
   const oldDates = selectDates(
     oldOccurrences,
     ({ id, frequency }) =>
@@ -66,6 +71,21 @@ function listReleasedDates(transition: Transition): IsoDate[] {
   const retainedDates = earlierVersions.flatMap((version) => version.retainedDates);
   return [...oldDates, ...newDates].filter(
     (date) => !fixedDates.includes(date) && (date < today || retainedDates.includes(date)),
+  );
+}
+
+/** A postponed occurrence of earlier terms is still owed on those terms, until a deletion. */
+function listEarlierTermsDates({
+  newTerms,
+  oldOccurrences,
+  earlierVersions,
+}: Transition): IsoDate[] {
+  const lastVersion = [...earlierVersions].sort(compareVersions).pop();
+  if (!newTerms || !lastVersion) {
+    return [];
+  }
+  return selectDates(oldOccurrences, ({ frequency }) => frequency !== "once").filter(
+    (date) => date <= lastVersion.endDate && !lastVersion.releasedDates.includes(date),
   );
 }
 
