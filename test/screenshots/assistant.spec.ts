@@ -14,7 +14,7 @@ test("a student's conversation", async ({ app, page, context, saveScreenshot }) 
   await saveScreenshot("assistant-shared-data");
   await app.pressButton("Got it");
 
-  await app.pressButton(/^How much can I spend/);
+  await app.pressButton(/^What can I spend/);
   await expectRemainingCount(app, 9);
   await saveScreenshot("assistant-safe-to-spend");
   await app.pressButton("Save for a holiday");

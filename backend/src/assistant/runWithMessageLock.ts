@@ -4,7 +4,7 @@ import type { DocumentReference, Firestore } from "firebase-admin/firestore";
 
 import { getUserReference } from "../database/references";
 
-/** Longer than a reply can take, so only the lock of a crashed request expires. */
+/** Longer than the function's timeout, so only the lock of a crashed request expires. */
 const LOCK_LIFETIME_MS = 90_000;
 const POLL_INTERVAL_MS = 500;
 

@@ -34,9 +34,9 @@ function describeSafeToSpend(result: ToolResult<"get_safe_to_spend">): Paragraph
     result.deficit
       ? `There's nothing spare right now. You're **${result.deficit} short** of covering everything until ${endText}.`
       : `You can spend **${result.safeToSpend}** before ${endText}. That's about ${result.perDay} a day.`,
-    deductions && `Your balance of ${result.accountBalance} also has to cover:\n${deductions}`,
     result.laterShortfall &&
-      `Try to keep ${result.laterShortfall} of what's spare, because your balance drops to ${result.lowestIn90Days.balance} on ${result.lowestIn90Days.date}.`,
+      `But **keep ${result.laterShortfall} of it** for later bills, because your balance drops to ${result.lowestIn90Days.balance} on ${result.lowestIn90Days.date}.`,
+    deductions && `From your ${result.accountBalance} balance, I've allowed:\n${deductions}`,
     !result.nextPay && "Add your pay under More, then Income, and I can count to your real payday.",
   ];
 }
@@ -71,7 +71,7 @@ function describeSpending({
     formatList(categories.map(({ name, spent }) => `${name}: ${spent}`)),
     largest.capPerPayCycle
       ? `Your cap for ${largest.name} is ${largest.capPerPayCycle} a pay cycle.`
-      : `${largest.name} came to ${formatCount(largest.transactionCount, "expense")}, so a cap there could make the most difference.`,
+      : `${largest.name} is your biggest category, with ${formatCount(largest.transactionCount, "expense")}, so a cap there could make the most difference.`,
   ];
 }
 

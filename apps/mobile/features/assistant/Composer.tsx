@@ -29,6 +29,7 @@ export function Composer({ session, onSend }: ComposerProps): ReactElement {
             label="Message"
             placeholder="Ask about your budget"
             multiline
+            numberOfLines={draft === "" ? 1 : undefined}
             value={draft}
             isInvalid={error !== undefined}
             onChangeText={(value) => session.setDraft(value)}

@@ -17,10 +17,10 @@ const DOT_DELAYS_MS = [0, 160, 320];
 const FADE_DURATION_MS = 480;
 
 function TypingDot({ delayMs }: { delayMs: number }): ReactElement {
-  const opacity = useSharedValue(0.35);
+  const opacity = useSharedValue(1);
   useEffect(() => {
     opacity.set(
-      withDelay(delayMs, withRepeat(withTiming(1, { duration: FADE_DURATION_MS }), -1, true)),
+      withDelay(delayMs, withRepeat(withTiming(0.3, { duration: FADE_DURATION_MS }), -1, true)),
     );
   }, [opacity, delayMs]);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));

@@ -2,7 +2,7 @@ import type { IconName } from "@/components/ui";
 
 /** `label` is the short form that is shown once the thread has started. */
 export const SUGGESTED_PROMPTS: { icon: IconName; label: string; text: string }[] = [
-  { icon: "credit-card", label: "Safe to spend", text: "How much can I spend before payday?" },
+  { icon: "credit-card", label: "Safe to spend", text: "What can I spend before payday?" },
   { icon: "pie-chart", label: "My spending", text: "Where is my money going?" },
   {
     icon: "plane",
