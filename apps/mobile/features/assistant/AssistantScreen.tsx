@@ -68,7 +68,7 @@ function ChatScreen({ userId }: { userId: string }): ReactElement {
       }
     >
       <View style={styles.disclaimer}>
-        <Notice icon="info-circle" message="General information, not financial advice." />
+        <Notice icon="info-circle" message="General info, not financial advice." />
       </View>
       {isRestored && (
         // The view pads by its overlap with the keyboard, which excludes the tab bar's height.
