@@ -19,7 +19,7 @@ export async function sendQuestion(app: AppDriver, text: string) {
 }
 
 export async function expectRemainingCount(app: AppDriver, count: number) {
-  await expect(app.getText(`${count} of 10 free messages left today`)).toBeVisible({
+  await expect(app.getText(`${count} of 10 messages left today`)).toBeVisible({
     timeout: 30_000,
   });
 }

@@ -38,7 +38,7 @@ export function describeRemainingMessages(remainingCount: number | null, tier: T
   }
   return hasPaidFeature(tier, "fullAssistant")
     ? `${formatCount(remainingCount, "message")} left today`
-    : `${remainingCount} of ${getDailyMessageLimit(tier)} free messages left today`;
+    : `${remainingCount} of ${getDailyMessageLimit(tier)} messages left today`;
 }
 
 export function describeSendFailure(error: unknown): string {
