@@ -11,6 +11,7 @@ test("a long balance checklist and a mistyped balance", async ({ app, saveScreen
   });
   await app.startWithAccount({ budgetData });
   await app.pressButton("Update balance");
+  await saveScreenshot("balance-expected");
   await app.fillField("Bank balance", "98,000");
   await saveScreenshot("balance-difference");
   await app.getControl("button", /^Show more/).scrollIntoViewIfNeeded();

@@ -40,5 +40,5 @@ export function describeChecklistItem(
   const dateText = formatDateFromToday(isBill ? event.dueDate : event.date, today);
   const timing = { overdue: `Was due ${dateText}`, today: "Today", upcoming: dateText }[group];
   const selectedText = isBill ? "already out" : "already in";
-  return `${timing} · ${isSelected ? selectedText : "still to come"}`;
+  return `${timing} · ${isSelected ? selectedText : "not yet"}`;
 }
