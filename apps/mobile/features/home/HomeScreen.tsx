@@ -6,6 +6,7 @@ import { useWindowDimensions } from "react-native";
 import { IconButton, Notice, Screen, TextButton, useFormatAmount } from "@/components/ui";
 import { describeBalanceAge, isBalanceStale, UpdateBalanceSheet } from "@/features/balance";
 import { useEventSheet } from "@/features/events";
+import { ActiveLogbooksSection } from "@/features/garage";
 import { HomeReminders } from "@/features/reminders";
 import { SetAsideTiles, TransferPrompts } from "@/features/setAsides";
 import { FinishSetupCard } from "@/features/setup";
@@ -80,6 +81,7 @@ export function HomeScreen(): ReactElement {
       <HomeReminders />
       <NextBillsSection events={nextBills} onOpenEvent={openEvent} />
       <SetAsideTiles />
+      <ActiveLogbooksSection />
       {openSheet === "balance" && <UpdateBalanceSheet onClose={closeSheet} />}
       {openSheet === "explanation" && (
         <ExplanationSheet safeToSpend={safeToSpend} onClose={closeSheet} />
