@@ -1,4 +1,4 @@
-import { createPrivateKey, sign } from "node:crypto";
+import { sign } from "node:crypto";
 
 import {
   AutoRenewStatus,
@@ -8,7 +8,7 @@ import {
 } from "@apple/app-store-server-library";
 import { expect, it } from "vitest";
 
-import chain from "@test/fixtures/appStoreTestChain.json";
+import { createAppStoreChain } from "@test/createAppStoreChain";
 
 import { createAppStoreVerifier } from "./appStoreVerifier";
 
@@ -24,21 +24,25 @@ const TRANSACTION = {
   expiresDate: Date.parse("2027-02-11"),
 };
 
+const { rootCertificate, certificates, signingKey } = createAppStoreChain();
+
 function encodeJson(value: object) {
   return Buffer.from(JSON.stringify(value)).toString("base64url");
 }
 
 function signPayload(payload: object) {
-  const header = { alg: "ES256", x5c: [chain.leaf, chain.intermediate, chain.root] };
+  const header = { alg: "ES256", x5c: certificates.map((der) => der.toString("base64")) };
   const content = `${encodeJson(header)}.${encodeJson({ ...payload, signedDate: SIGNED_AT_MS })}`;
-  const key = createPrivateKey({ key: chain.leafKey, format: "jwk" });
-  const signature = sign("sha256", Buffer.from(content), { key, dsaEncoding: "ieee-p1363" });
+  const signature = sign("sha256", Buffer.from(content), {
+    key: signingKey,
+    dsaEncoding: "ieee-p1363",
+  });
   return `${content}.${signature.toString("base64url")}`;
 }
 
 /** Uses Apple's real signature checks, and a client that reports the given state. */
 function createVerifier({ status = Status.ACTIVE, transaction = {}, renewal = {} } = {}) {
-  const roots = [Buffer.from(chain.root, "base64")];
+  const roots = [rootCertificate];
   return createAppStoreVerifier(
     [Environment.PRODUCTION, Environment.SANDBOX].map((environment) => {
       const latest = {
