@@ -1,14 +1,8 @@
 import { getEmulatorAdmin } from "@dev/seed/emulatorAdmin";
 
-import { findLatestCode, listDevMail } from "../emulator/devMailbox";
-import { createEmailAddress, TEST_PASSWORD, type AppDriver } from "./support/AppDriver";
+import { enterMailedCode, submitRegistration } from "./sharingSteps";
+import { createEmailAddress, TEST_PASSWORD } from "./support/AppDriver";
 import { expect, test } from "./support/fixtures";
-
-async function enterMailedCode(app: AppDriver, email: string) {
-  await expect(app.getText("We've sent a code")).toBeVisible();
-  await app.fillField("Code", findLatestCode(listDevMail(email)));
-  await app.pressButton("Confirm code");
-}
 
 test("a new user signs in with an e-mailed code and reaches Setup", async ({ app, page }) => {
   const email = createEmailAddress();
@@ -45,9 +39,7 @@ test("a sign-in that takes 15 seconds times out, and Retry completes it", async 
 test("a registered user verifies their address in Settings", async ({ app, page }) => {
   const email = createEmailAddress();
   await page.goto("/register");
-  await app.fillField("E-mail", email);
-  await app.fillField("Password", TEST_PASSWORD);
-  await app.pressButton("Create account");
+  await submitRegistration(app, email);
   await page.waitForURL("**/setup");
   await page.goto("/settings");
 

@@ -16,9 +16,13 @@ import type { FakeSyncServer } from "./FakeSyncServer";
 export class FakeSyncTransport implements SyncTransport {
   /** While set, every request rejects with this kind. */
   failureKind: BackendErrorKind | null = null;
+  /** How many connections in a row, from the current one, never answer an observer. */
+  stalledConnectionCount = 0;
+  connectionResetCount = 0;
   applyEditsCallCount = 0;
   fetchedPageCount = 0;
   fetchedRecordCount = 0;
+  private readonly resetListeners = new Set<() => void>();
 
   constructor(
     protected readonly server: FakeSyncServer,
@@ -32,6 +36,12 @@ export class FakeSyncTransport implements SyncTransport {
 
   observeProfile(userId: string, observer: ServerObserver<UserProfile>) {
     return this.observeValue(() => this.server.getProfile(userId), observer);
+  }
+
+  resetConnection() {
+    this.connectionResetCount += 1;
+    this.stalledConnectionCount = Math.max(this.stalledConnectionCount - 1, 0);
+    this.resetListeners.forEach((listener) => listener());
   }
 
   applyEdits(request: ApplyEditsRequest) {
@@ -67,10 +77,14 @@ export class FakeSyncTransport implements SyncTransport {
 
   protected observeValue<Value>(readValue: () => Value, observer: ServerObserver<Value>) {
     const emitValue = () =>
-      this.network.isOnline ? observer.onValue(readValue()) : observer.onDisconnect();
+      this.network.isOnline && this.stalledConnectionCount === 0
+        ? observer.onValue(readValue())
+        : observer.onDisconnect();
     const unsubscribeServer = this.server.observeChanges(emitValue);
     const unsubscribeNetwork = this.network.observeConnection(emitValue);
+    this.resetListeners.add(emitValue);
     return () => {
+      this.resetListeners.delete(emitValue);
       unsubscribeServer();
       unsubscribeNetwork();
     };

@@ -9,6 +9,7 @@ import type { EngineDependencies, SessionContext } from "./EngineDependencies";
 import { MESSAGES } from "./messages";
 import { SessionManager } from "./session/SessionManager";
 import type { SessionState } from "./session/SessionState";
+import type { UserSession } from "./session/UserSession";
 
 export interface SessionActions {
   /** Rejects with an `AuthError`. On success the status becomes "needsSetup". */
@@ -37,6 +38,7 @@ export interface SyncEngine {
   saveSettings: (changes: Partial<UserSettings>) => Promise<SaveResult<Partial<UserSettings>>>;
   /** Takes effect once the server lists `budgetId`, so it can follow an accepted invite at once. */
   switchBudget: (budgetId: string) => Promise<void>;
+  leaveBudget: UserSession["leaveBudget"];
 }
 
 async function selectBudget(context: SessionContext, budgetId: string): Promise<void> {
@@ -79,6 +81,8 @@ export function createSyncEngine(dependencies: EngineDependencies): SyncEngine {
       runSave((context) => queueChanges(context, budgetId, changes)),
     saveSettings: (changes) => runSave((context) => queueSettings(context, changes)),
     switchBudget: (budgetId) => runCommand((context) => selectBudget(context, budgetId)),
+    leaveBudget: async (budgetId, sendRequest) =>
+      manager.session?.leaveBudget(budgetId, sendRequest),
     sessionActions: {
       register: (email, password) => manager.register(email, password),
       signIn: (email, password) => dependencies.auth.signInWithPassword(email, password),

@@ -52,9 +52,13 @@ export function useOwnSubscription(): OwnSubscription {
   return useSessionState((state) => state.subscription);
 }
 
-export function useBudgetList(): { budgets: BudgetListItem[] } & Pick<SyncEngine, "switchBudget"> {
-  const { switchBudget } = useSyncEngine();
-  return { budgets: useSessionState((state) => state.budgets), switchBudget };
+interface BudgetList extends Pick<SyncEngine, "switchBudget" | "leaveBudget"> {
+  budgets: BudgetListItem[];
+}
+
+export function useBudgetList(): BudgetList {
+  const { switchBudget, leaveBudget } = useSyncEngine();
+  return { budgets: useSessionState((state) => state.budgets), switchBudget, leaveBudget };
 }
 
 export function useSyncStatus(): SyncStatus & SyncActions {

@@ -11,7 +11,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useConfirmation } from "@/components/ui";
 import { useServices } from "@/services/ServicesProvider";
 import { showToast } from "@/services/toast";
-import { useBudgetAccess, useSyncStatus } from "@/store";
+import { useBudgetAccess, useBudgetData, useBudgetList, useSyncStatus } from "@/store";
 
 import { MEMBER_LIST_KEY } from "./sharingQueries";
 
@@ -26,6 +26,8 @@ interface MemberActions {
 export function useMemberActions(): MemberActions {
   const { backend } = useServices();
   const { budgetId } = useBudgetAccess();
+  const { name } = useBudgetData().budget;
+  const { leaveBudget } = useBudgetList();
   const { unsentCount, heldCount } = useSyncStatus();
   const requestConfirmation = useConfirmation();
   const queryClient = useQueryClient();
@@ -69,7 +71,8 @@ export function useMemberActions(): MemberActions {
         isDestructive: true,
       });
       if (isConfirmed) {
-        await backend.callFunction(leaveBudgetContract, { budgetId });
+        await leaveBudget(budgetId, () => backend.callFunction(leaveBudgetContract, { budgetId }));
+        showToast({ type: "success", message: `You've left “${name}”` });
       }
     },
   };

@@ -3,8 +3,9 @@ import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 
 import { Wordmark } from "@/components/brand";
-import { AppText, Column, EmptyState, ProgressBar, Screen, TextButton } from "@/components/ui";
-import { useSessionActions, useSyncStatus } from "@/store";
+import { AppText, Column, EmptyState, ProgressBar, RowGroup, Screen } from "@/components/ui";
+import { SignOutRow } from "@/features/settings";
+import { useSyncStatus } from "@/store";
 import { colors } from "@/theme";
 
 function DownloadProgress(): ReactElement {
@@ -18,7 +19,7 @@ function DownloadProgress(): ReactElement {
         <>
           <ProgressBar
             label="Download progress"
-            fraction={progress.loadedCount / Math.max(progress.totalCount, 1)}
+            fraction={progress.loadedCount / progress.totalCount}
           />
           <AppText variant="caption" color="muted" align="center">
             {formatInteger(progress.loadedCount)} of {formatInteger(progress.totalCount)} items
@@ -31,10 +32,20 @@ function DownloadProgress(): ReactElement {
   );
 }
 
-/** Shown once per phone, while it has no copy of the user's budget. */
+const OFFLINE_TEXT = {
+  title: "Needs connection",
+  message: "Paytide downloads your budget to this phone once. After that, it works offline.",
+};
+
+const UNREACHABLE_TEXT = {
+  title: "Still connecting…",
+  message:
+    "Your signal may be weak. Paytide keeps trying, and opens as soon as it has your budget.",
+};
+
+/** Shown while the phone has no copy of the active budget. */
 export function FirstSyncScreen(): ReactElement {
   const { isOnline, isServerUnreachable, retrySync } = useSyncStatus();
-  const { signOut } = useSessionActions();
 
   return (
     <Screen>
@@ -45,14 +56,15 @@ export function FirstSyncScreen(): ReactElement {
         {isOnline && !isServerUnreachable ? (
           <DownloadProgress />
         ) : (
-          <Column gap="sm">
+          <Column gap="md">
             <EmptyState
               icon="cloud"
-              title="Needs connection"
-              message="Paytide downloads your budget to this phone once. After that, it works offline."
+              {...(isOnline ? UNREACHABLE_TEXT : OFFLINE_TEXT)}
               action={{ label: "Retry", onPress: retrySync }}
             />
-            <TextButton label="Sign out" onPress={signOut} />
+            <RowGroup>
+              <SignOutRow />
+            </RowGroup>
           </Column>
         )}
       </Column>

@@ -27,7 +27,7 @@ function HeldEditsBanner(): ReactElement {
   return (
     <Row gap="md" role="status" style={styles.banner}>
       <AppText variant="caption" color="amber" style={styles.heldText}>
-        {changesText} on hold: the subscription has ended
+        {changesText} on hold since the plan ended
       </AppText>
       <TextButton label="Retry" onPress={retryHeldEdits} />
       <TextButton label="Discard" color="secondary" onPress={confirmDiscard} />

@@ -110,3 +110,15 @@ it("needs a connection for the first sync, then opens the budget", async () => {
 
   expect(await screen.findByText("Rent 30000")).toBeOnTheScreen();
 });
+
+it("opens the budget on Retry after the first sync has stalled", async () => {
+  const services = createSyncServices({ budgetData });
+  services.syncTransport.stalledConnectionCount = Infinity;
+  await renderApp("/", { services });
+  expect(screen.getByText("Still connecting…")).toBeOnTheScreen();
+  services.syncTransport.stalledConnectionCount = 1;
+
+  await pressButton("Retry");
+
+  expect(await screen.findByText("Rent 30000")).toBeOnTheScreen();
+});

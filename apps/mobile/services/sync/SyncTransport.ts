@@ -21,6 +21,8 @@ export interface SyncTransport {
   /** Observes the budgets that `userId` is a member of. Returns the function that unsubscribes. */
   observeBudgets(userId: string, observer: ServerObserver<BudgetHeader[]>): () => void;
   observeProfile(userId: string, observer: ServerObserver<UserProfile>): () => void;
+  /** Replaces the connection that the observers and `fetchRecords` share. Observers stay subscribed. */
+  resetConnection(): void;
   applyEdits(request: ApplyEditsRequest): Promise<ApplyEditsResponse>;
   /** Returns up to `pageSize` records with a revision above `afterRevision`, in revision order. */
   fetchRecords(budgetId: string, afterRevision: number, pageSize: number): Promise<SyncRecord[]>;

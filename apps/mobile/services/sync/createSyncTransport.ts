@@ -9,7 +9,9 @@ import {
 } from "@paytide/shared";
 import {
   collection,
+  disableNetwork,
   doc,
+  enableNetwork,
   getDocsFromServer,
   limit,
   onSnapshot,
@@ -73,6 +75,12 @@ export function createSyncTransport(firestore: Firestore, backend: BackendClient
         LISTEN_OPTIONS,
         createSnapshotObserver(observer, parseProfile),
       ),
+
+    resetConnection() {
+      // The SDK queues both calls in order. Awaiting the first would let two resets interleave.
+      void disableNetwork(firestore);
+      void enableNetwork(firestore);
+    },
 
     applyEdits: (request) => backend.callFunction(applyEditsContract, request),
 

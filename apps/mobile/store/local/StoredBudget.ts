@@ -17,10 +17,14 @@ const cursorSchema = z.object({
 });
 type Cursor = z.infer<typeof cursorSchema>;
 
+const INITIAL_CURSOR: Cursor = { revision: 0, hasCompletedFirstSync: false };
+
 /** The confirmed records of one budget, in storage and in memory. */
 export class StoredBudget {
   readonly replica = new BudgetReplica();
-  cursor: Cursor = { revision: 0, hasCompletedFirstSync: false };
+  cursor = INITIAL_CURSOR;
+  /** True once the user has asked to leave this budget. */
+  isRemovalExpected = false;
   private readonly recordKeyPrefix: string;
   private readonly cursorKey: string;
 
@@ -71,6 +75,16 @@ export class StoredBudget {
     const cursor = { ...this.cursor, ...changes };
     await writeValues(this.storage, [[this.cursorKey, cursor]]);
     this.cursor = cursor;
+  }
+
+  /** Removes the stored records, so that the next start repeats the first sync. */
+  async clearRecords(): Promise<void> {
+    const keys = await this.storage.listKeys(this.recordKeyPrefix);
+    // Without records, the budget may exist only on this device, and have no first sync to repeat.
+    if (keys.length > 0) {
+      await this.saveCursor(INITIAL_CURSOR);
+      await this.storage.removeItems(keys);
+    }
   }
 
   /** Removes the cursor last, so that the next start finds and finishes an interrupted removal. */

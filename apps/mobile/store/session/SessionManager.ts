@@ -51,7 +51,7 @@ export class SessionManager {
   /** Recomputes the date and the tiers, and syncs without waiting for a backoff. */
   refreshState(): void {
     this.publishState();
-    this.session?.requestSync();
+    this.session?.retrySync();
   }
 
   async register(email: string, password: string): Promise<void> {
@@ -93,8 +93,10 @@ export class SessionManager {
       this.session = session;
       this.lastUserId = user.id;
     } else if (this.session) {
-      // The server ended the sign-in. The data stays, so that the next sign-in sends unsent edits.
-      await this.closeSession();
+      // The server ended the sign-in, perhaps of a lost phone or a deleted account. Unsent edits
+      // stay for the next sign-in.
+      await this.session.closeAndClearRecords();
+      this.session = null;
       this.dependencies.showError(MESSAGES.sessionEnded);
     }
     this.statusWithoutSession = "signedOut";

@@ -61,15 +61,39 @@ export class UserSession {
     return this.context.database.close();
   }
 
+  /** Closes the session, and removes the records that the next sign-in can download again. */
+  async closeAndClearRecords(): Promise<void> {
+    await this.close();
+    for (const budget of this.context.database.budgets.values()) {
+      await budget.clearRecords();
+    }
+  }
+
   /** Runs `task` as one local update, then sends whatever it queued. */
   async runUpdate<Result>(task: (context: SessionContext) => Promise<Result>): Promise<Result> {
     const result = await this.context.database.runUpdate(() => task(this.context));
-    this.requestSync();
+    this.syncLoop.requestSync();
     return result;
   }
 
-  requestSync(): void {
-    this.syncLoop.requestSync();
+  retrySync(): void {
+    this.syncLoop.retrySync();
+  }
+
+  /** Runs `sendRequest`, which ends the user's membership, without reporting a loss of access. */
+  async leaveBudget(budgetId: string, sendRequest: () => Promise<unknown>): Promise<void> {
+    const budget = this.context.database.budgets.get(budgetId);
+    if (!budget) {
+      return;
+    }
+    // Set first, because the listener can report the removal before the response arrives.
+    budget.isRemovalExpected = true;
+    try {
+      await sendRequest();
+    } catch (error) {
+      budget.isRemovalExpected = false;
+      throw error;
+    }
   }
 
   buildState(): SessionState {

@@ -135,6 +135,26 @@ describe("the session", () => {
     expect(environment.server.getBudgetData(OWNER.id)?.bills).toMatchObject([{ amount: 31_000 }]);
   });
 
+  it("removes the downloaded records when the server ends the sign-in", async () => {
+    const device = await new TestEnvironment().startDevice();
+
+    device.auth.setUser(null);
+    await flushPromises();
+
+    expect([...device.storage.items.values()].join()).not.toContain("Rent");
+  });
+
+  it("downloads the records again after the server ended the sign-in", async () => {
+    const device = await new TestEnvironment().startDevice();
+    device.auth.setUser(null);
+    await flushPromises();
+
+    device.auth.setUser(OWNER);
+    await flushPromises();
+
+    expect(device.getState().budgetData.bills).toMatchObject([{ id: "rent" }]);
+  });
+
   it("clears the device when the account is deleted elsewhere", async () => {
     const environment = new TestEnvironment();
     const device = await environment.startDevice();
@@ -197,6 +217,30 @@ describe("a partner", () => {
     expect(device.shownErrors).toEqual([
       "You no longer have access to “My budget”, so it was removed from this phone.",
     ]);
+  });
+
+  it("is not told of a loss of access after leaving", async () => {
+    const { environment, device } = await startPartnerDevice();
+
+    await device.engine.leaveBudget(OWNER.id, async () =>
+      environment.server.setPartners(OWNER.id, []),
+    );
+    await flushPromises();
+
+    expect(device.getState().budgets).toMatchObject([{ id: "partner" }]);
+    expect(device.shownErrors).toEqual([]);
+  });
+
+  it("is told of a revocation after a failed attempt to leave", async () => {
+    const { environment, device } = await startPartnerDevice();
+    await Promise.allSettled([
+      device.engine.leaveBudget(OWNER.id, () => Promise.reject(new Error("Timeout"))),
+    ]);
+
+    environment.server.setPartners(OWNER.id, []);
+    await flushPromises();
+
+    expect(device.shownErrors).toEqual([expect.stringMatching(/^You no longer have access/)]);
   });
 
   it("gets an empty budget on first switching to their own", async () => {

@@ -1,5 +1,6 @@
 import type { BudgetHeader, UserProfile } from "@paytide/shared";
 
+import { BackendError } from "@/services/backend/BackendClient";
 import type { ServerObserver } from "@/services/sync/SyncTransport";
 
 import type { SessionContext } from "../EngineDependencies";
@@ -9,6 +10,7 @@ import { pullRecords } from "./pullRecords";
 import { pushEdits } from "./pushEdits";
 import { pushSettings, saveProfile } from "./pushSettings";
 import { ensureAnyBudget, isAccountDeleted, reconcileBudgets } from "./reconcileBudgets";
+import { ReconnectTimer } from "./ReconnectTimer";
 import { subscribeWithRetry } from "./subscribeWithRetry";
 
 interface SyncLoopCallbacks {
@@ -21,6 +23,7 @@ interface SyncLoopCallbacks {
 export class SyncLoop {
   readonly failures: FailureTracker;
   private readonly backoff: Backoff;
+  private readonly reconnectTimer: ReconnectTimer;
   private unsubscribeCallbacks: (() => void)[] = [];
   private isBudgetListConfirmed = false;
   private isPassRequested = false;
@@ -33,6 +36,11 @@ export class SyncLoop {
   ) {
     this.failures = new FailureTracker(context.showError, callbacks.onStatusChange);
     this.backoff = new Backoff(context.clock);
+    this.reconnectTimer = new ReconnectTimer(context.clock, () => {
+      if (callbacks.isOnline()) {
+        context.syncTransport.resetConnection();
+      }
+    });
   }
 
   start(): void {
@@ -52,7 +60,14 @@ export class SyncLoop {
   stop(): void {
     this.isStopped = true;
     this.backoff.cancelRetry();
+    this.reconnectTimer.stop();
     this.unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
+  }
+
+  /** Reconnects and starts a pass without waiting for their timers. */
+  retrySync(): void {
+    this.reconnectTimer.skipDelay();
+    this.requestSync();
   }
 
   /** Starts a pass now, or once the running pass has ended. */
@@ -71,7 +86,14 @@ export class SyncLoop {
     const unsubscribe = subscribeWithRetry({
       clock: this.context.clock,
       subscribe,
-      storeValue: (value) => this.context.database.runUpdate(() => storeValue(value)),
+      storeValue: (value) => {
+        this.reconnectTimer.stop();
+        return this.context.database.runUpdate(() => storeValue(value));
+      },
+      onDisconnect: () => {
+        this.reconnectTimer.start();
+        this.failures.recordFailure(source, new BackendError("unreachable"));
+      },
       onFailure: (error) => this.failures.recordFailure(source, error),
       onSuccess: () => {
         this.failures.recordSuccess(source);

@@ -45,7 +45,9 @@ export async function reconcileBudgets(
   );
   for (const budget of removedBudgets) {
     await database.removeBudget(budget);
-    showError(formatRevokedMessage(database.getHeader(budget.id).name));
+    if (!budget.isRemovalExpected) {
+      showError(formatRevokedMessage(database.getHeader(budget.id).name));
+    }
   }
   for (const header of headers) {
     await database.ensureBudget(header.id);

@@ -1,4 +1,3 @@
-import { BackendError } from "@/services/backend/BackendClient";
 import type { ServerObserver } from "@/services/sync/SyncTransport";
 
 import type { Clock } from "../clock";
@@ -9,6 +8,7 @@ interface SubscriptionOptions<Value> {
   subscribe: (observer: ServerObserver<Value>) => () => void;
   storeValue: (value: Value) => Promise<void>;
   onSuccess: () => void;
+  onDisconnect: () => void;
   onFailure: (error: unknown) => void;
 }
 
@@ -17,7 +17,7 @@ interface SubscriptionOptions<Value> {
  * subscribes again, which delivers the current value. Returns the function that stops it.
  */
 export function subscribeWithRetry<Value>(options: SubscriptionOptions<Value>): () => void {
-  const { clock, subscribe, storeValue, onSuccess, onFailure } = options;
+  const { clock, subscribe, storeValue, onSuccess, onDisconnect, onFailure } = options;
   const backoff = new Backoff(clock);
   let isStopped = false;
 
@@ -39,7 +39,7 @@ export function subscribeWithRetry<Value>(options: SubscriptionOptions<Value>): 
 
   const observer: ServerObserver<Value> = {
     onValue: (value) => void storeValue(value).then(handleSuccess, handleError),
-    onDisconnect: () => onFailure(new BackendError("unreachable")),
+    onDisconnect,
     onError: handleError,
   };
   let unsubscribe = subscribe(observer);
