@@ -1,7 +1,5 @@
 import { contactSupportContract } from "@paytide/shared";
-import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
-import type { z } from "zod";
 
 import { FormSheet, TextField, useZodForm } from "@/components/forms";
 import { AUTH_TIMEOUT_MS } from "@/services/auth/awaitAuthRequest";
@@ -10,6 +8,7 @@ import { showToast } from "@/services/toast";
 
 import { EmailField } from "./CredentialFields";
 import { RequestFailureNotice } from "./RequestFailureNotice";
+import { useFormRequest } from "./useFormRequest";
 
 interface ContactSheetProps {
   initialEmail: string;
@@ -20,13 +19,10 @@ export function ContactSheet({ initialEmail, onClose }: ContactSheetProps): Reac
   const { backend } = useServices();
   const { requestSchema } = contactSupportContract;
   const form = useZodForm(requestSchema, { email: initialEmail, message: "" });
-  const request = useMutation({
-    mutationFn: (values: z.infer<typeof requestSchema>) =>
-      backend.callFunction(contactSupportContract, values, { timeoutMs: AUTH_TIMEOUT_MS }),
-    onSuccess() {
-      showToast({ type: "success", message: "Message sent. We'll reply by e-mail." });
-      onClose();
-    },
+  const { sendValues, submitForm, isPending, error } = useFormRequest(form, async (values) => {
+    await backend.callFunction(contactSupportContract, values, { timeoutMs: AUTH_TIMEOUT_MS });
+    showToast({ type: "success", message: "Message sent. We'll reply by e-mail." });
+    onClose();
   });
 
   return (
@@ -35,13 +31,8 @@ export function ContactSheet({ initialEmail, onClose }: ContactSheetProps): Reac
       subtitle="We'll reply to this address."
       submitLabel="Send message"
       form={form}
-      isLoading={request.isPending}
-      onSubmit={(values) =>
-        request.mutateAsync(values).then(
-          () => true,
-          () => false,
-        )
-      }
+      isLoading={isPending}
+      onSubmit={sendValues}
       onClose={onClose}
     >
       <EmailField control={form.control} name="email" />
@@ -53,10 +44,7 @@ export function ContactSheet({ initialEmail, onClose }: ContactSheetProps): Reac
         hint="Leave out passwords, codes and bank details."
         multiline
       />
-      <RequestFailureNotice
-        error={request.error}
-        onRetry={form.handleSubmit((values) => request.mutate(values))}
-      />
+      <RequestFailureNotice error={error} onRetry={submitForm} />
     </FormSheet>
   );
 }

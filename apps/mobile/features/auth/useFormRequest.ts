@@ -3,7 +3,9 @@ import type { FieldValues, UseFormReturn } from "react-hook-form";
 
 import { useFormSubmit } from "@/components/forms";
 
-interface FormRequest {
+interface FormRequest<Output> {
+  /** The `onSubmit` of a `FormSheet`. It resolves to false, so `sendRequest` closes the sheet. */
+  sendValues: (values: Output) => Promise<boolean>;
   submitForm: () => Promise<void>;
   isPending: boolean;
   error: Error | null;
@@ -13,14 +15,14 @@ interface FormRequest {
 export function useFormRequest<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
   sendRequest: (values: Output) => Promise<void>,
-): FormRequest {
+): FormRequest<Output> {
   const { mutateAsync, isPending, error } = useMutation({ mutationFn: sendRequest });
-  const { submitForm } = useFormSubmit({
-    form,
-    async onSubmit(values) {
-      await Promise.allSettled([mutateAsync(values)]);
-      return false;
-    },
-  });
-  return { submitForm, isPending, error };
+
+  async function sendValues(values: Output): Promise<boolean> {
+    await Promise.allSettled([mutateAsync(values)]);
+    return false;
+  }
+
+  const { submitForm } = useFormSubmit({ form, onSubmit: sendValues });
+  return { sendValues, submitForm, isPending, error };
 }

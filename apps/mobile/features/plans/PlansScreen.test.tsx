@@ -90,3 +90,9 @@ it("offers a partner no purchase", async () => {
   expect(screen.getByText("The owner manages this plan")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: /Subscribe|Restore|Manage/ })).toBeNull();
 });
+
+it("offers Pro again after Pro has lapsed", async () => {
+  await renderApp("/plans", { tier: "pro", tierExpiresAt: "2027-01-05T00:00:00.000Z" });
+
+  expect(screen.getByRole("button", { name: "Subscribe to Pro" })).toBeOnTheScreen();
+});

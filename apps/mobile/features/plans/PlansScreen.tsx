@@ -1,4 +1,4 @@
-import { PAID_TIERS, type PaidTier } from "@paytide/shared";
+import { PAID_TIERS, type PaidTier, type Tier } from "@paytide/shared";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 
@@ -13,10 +13,15 @@ import { TierComparison } from "./TierComparison";
 import { TierOptions } from "./TierOptions";
 import { useCheckout } from "./useCheckout";
 
+/** Returns the tier above the current one or, after a lapse, the one that lapsed. */
+function getSuggestedTier(tier: Tier, purchasedTier: Tier): PaidTier {
+  return tier === "plus" || purchasedTier === "pro" ? "pro" : "plus";
+}
+
 function OwnerPlansScreen(): ReactElement {
   const checkout = useCheckout();
-  const { tier } = useOwnSubscription();
-  const [selectedTier, setSelectedTier] = useState<PaidTier>(tier === "free" ? "plus" : "pro");
+  const { tier, purchasedTier } = useOwnSubscription();
+  const [selectedTier, setSelectedTier] = useState(getSuggestedTier(tier, purchasedTier));
 
   return (
     <Screen title="Plans" footer={<SubscribeButton checkout={checkout} tier={selectedTier} />}>

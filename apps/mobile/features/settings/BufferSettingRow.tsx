@@ -6,11 +6,18 @@ import { z } from "zod";
 import { AmountField, FormSheet, useZodForm } from "@/components/forms";
 import { optionalAmountTextSchema } from "@/components/forms/formSchemas";
 import { BeforeAfterRow, Card, ChipGroup, useFormatAmount } from "@/components/ui";
-import { useBudgetData, useSaveUserSettings, useToday, useUserSettings } from "@/store";
+import {
+  useBudgetAccess,
+  useBudgetData,
+  useSaveUserSettings,
+  useToday,
+  useUserSettings,
+} from "@/store";
 
 import { SheetRow } from "./SheetRow";
 
 const SUGGESTED_AMOUNTS = [0, 10_000, 25_000, 50_000];
+const SHARED_BUDGET_HINT = "Only for you. Everyone who shares this budget sets their own.";
 
 const bufferFormSchema = z.object({ bufferAmount: optionalAmountTextSchema });
 
@@ -25,6 +32,7 @@ function useSafeToSpendAmount(bufferAmount: Cents): Cents {
 
 function BufferSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { bufferAmount } = useUserSettings();
+  const isShared = useBudgetAccess().memberIds.length > 1;
   const saveSettings = useSaveUserSettings();
   const formatAmount = useFormatAmount();
   const form = useZodForm(bufferFormSchema, { bufferAmount: formatCentsForInput(bufferAmount) });
@@ -46,7 +54,13 @@ function BufferSheet({ onClose }: { onClose: () => void }): ReactElement {
       onSubmit={(values) => saveSettings(values, { successMessage: "Buffer saved" })}
       onClose={onClose}
     >
-      <AmountField control={form.control} name="bufferAmount" label="Buffer amount" isLarge />
+      <AmountField
+        control={form.control}
+        name="bufferAmount"
+        label="Buffer amount"
+        hint={isShared ? SHARED_BUDGET_HINT : undefined}
+        isLarge
+      />
       <ChipGroup
         label="Suggested buffers"
         options={SUGGESTED_AMOUNTS.map((value) => ({

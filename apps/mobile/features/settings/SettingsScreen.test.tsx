@@ -146,3 +146,11 @@ describe("account deletion", () => {
     expect(auth.user).toEqual(OWNER);
   });
 });
+
+it("says that the buffer is personal in a shared budget", async () => {
+  await renderApp("/settings", { role: "partner", tier: "pro" });
+
+  await pressButton(/^Buffer/);
+
+  expect(screen.getByText(/^Only for you/)).toBeOnTheScreen();
+});

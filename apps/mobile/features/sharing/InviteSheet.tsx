@@ -1,23 +1,18 @@
 import { INVITE_LIFETIME_DAYS } from "@paytide/shared";
-import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 
-import { FormSheet, useFormSubmit, useZodForm } from "@/components/forms";
+import { FormSheet, useZodForm } from "@/components/forms";
 import { Notice } from "@/components/ui";
-import { EmailField, emailFormSchema, RequestFailureNotice } from "@/features/auth";
+import { EmailField, emailFormSchema, RequestFailureNotice, useFormRequest } from "@/features/auth";
 
 import { useMemberActions } from "./useMemberActions";
 
 export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement {
   const form = useZodForm(emailFormSchema, { email: "" });
   const { sendInvite } = useMemberActions();
-  const { mutateAsync, isPending, error } = useMutation({ mutationFn: sendInvite });
-  const submitInvite = ({ email }: { email: string }): Promise<boolean> =>
-    mutateAsync(email).then(
-      () => true,
-      () => false,
-    );
-  const { submitForm } = useFormSubmit({ form, onSubmit: submitInvite, onSaved: onClose });
+  const { sendValues, submitForm, isPending, error } = useFormRequest(form, ({ email }) =>
+    sendInvite(email).then(onClose),
+  );
 
   return (
     <FormSheet
@@ -26,7 +21,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
       form={form}
       submitLabel="Send invite"
       isLoading={isPending}
-      onSubmit={submitInvite}
+      onSubmit={sendValues}
       onClose={onClose}
     >
       <EmailField
