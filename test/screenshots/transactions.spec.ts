@@ -44,6 +44,15 @@ test("transaction list and form", async ({ app, saveScreenshot }) => {
   await saveScreenshot("transactions-link-offer");
   await app.pressButton("Yes, paid today");
   await saveScreenshot("transactions-remainder");
+  await app.pressButton("Cancel");
+  await app.pressButton("Link to a bill");
+  await saveScreenshot("transactions-bill-picker");
+  await app.pressButton(/^Rent/);
+  await saveScreenshot("transactions-linked");
+  await app.pressButton("Save");
+  await app.pressButton("No, it's fully paid");
+  await app.pressButton("Clear search");
+  await saveScreenshot("transactions-list-with-bill");
 });
 
 test("receipt scan", async ({ app, context, page, saveScreenshot }) => {
@@ -70,6 +79,8 @@ test("receipt scan", async ({ app, context, page, saveScreenshot }) => {
   await saveScreenshot("receipts-review");
   await app.pressButton("View receipt photo");
   await saveScreenshot("receipts-viewer");
+  await page.mouse.dblclick(260, 340, { delay: 40 });
+  await saveScreenshot("receipts-viewer-zoomed");
   await app.pressButton("Back");
   await app.pressButton("Save");
   await saveScreenshot("receipts-saved");

@@ -2,6 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 
 import { Button, IconButton, Notice, Row, Screen } from "@/components/ui";
+import { useBackOverride } from "@/features/transactions";
 import type { EncodedPhoto, Photo } from "@/services/photos/PhotoService";
 import { useServices } from "@/services/ServicesProvider";
 
@@ -18,27 +19,27 @@ interface CropStepProps {
 export function CropStep({ photo, onRotate, onCrop, onRetake }: CropStepProps): ReactElement {
   const { photos } = useServices();
   const [bounds, setBounds] = useState(WHOLE_PHOTO);
-  const rotation = useMutation({
-    mutationFn: () => photos.rotatePhoto(photo),
-    onSuccess: onRotate,
-  });
-  const crop = useMutation({
-    mutationFn: () => photos.cropPhoto(photo, bounds),
-    onSuccess: onCrop,
-  });
+  const rotation = useMutation({ mutationFn: () => photos.rotatePhoto(photo) });
+  const crop = useMutation({ mutationFn: () => photos.cropPhoto(photo, bounds) });
   const isBusy = rotation.isPending || crop.isPending;
+  useBackOverride(onRetake);
+
+  // A callback that is passed to `mutate` does not run once Back has unmounted this step.
+  const rotatePhoto = (): void => rotation.mutate(undefined, { onSuccess: onRotate });
+  const cropPhoto = (): void => crop.mutate(undefined, { onSuccess: onCrop });
 
   return (
     <Screen
       title="Crop"
       subtitle="Keep the name, date and total"
+      onBack={onRetake}
       isScrollable={false}
       actions={
         <IconButton
           icon="rotate-right"
           label="Rotate photo"
           isDisabled={isBusy}
-          onPress={rotation.mutate}
+          onPress={rotatePhoto}
         />
       }
       footer={
@@ -59,7 +60,7 @@ export function CropStep({ photo, onRotate, onCrop, onRetake }: CropStepProps): 
               label="Read receipt"
               isLoading={crop.isPending}
               isDisabled={isBusy}
-              onPress={crop.mutate}
+              onPress={cropPhoto}
             />
           </Row>
         </>

@@ -4,7 +4,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { BackendError } from "@/services/backend/BackendClient";
 import { createFakePhotoService } from "@test/fakes/createFakePhotoService";
 import { createFakeServices } from "@test/jest/createFakeServices";
-import { pressButton, renderApp } from "@test/jest/renderApp";
+import { pressButton, pressControl, renderApp } from "@test/jest/renderApp";
 
 const FIELDS: ReceiptFields = { vendor: "Banksia Grocer", date: "2027-01-05", total: 2_345 };
 
@@ -126,3 +126,42 @@ it.each(["denied", "unavailable"] as const)(
     expect(await screen.findByText("Crop")).toBeOnTheScreen();
   },
 );
+
+it("turns on the camera's torch", async () => {
+  const photos = createFakePhotoService();
+  const renderPreview = jest.spyOn(photos, "CameraPreview");
+  await renderApp("/transaction/scan", { services: { photos } });
+
+  await pressControl("switch", "Torch");
+
+  expect(renderPreview.mock.lastCall?.[0].isTorchOn).toBe(true);
+});
+
+it("goes back from the crop step to the camera", async () => {
+  await takePhoto();
+  await screen.findByText("Crop");
+
+  await pressButton("Back");
+
+  expect(await screen.findByLabelText("Take photo")).toBeOnTheScreen();
+});
+
+describe("the photo viewer", () => {
+  beforeEach(async () => {
+    await scanReceipt();
+    await pressButton("View receipt photo");
+  });
+
+  it("goes back to the filled form", async () => {
+    await pressButton("Back");
+
+    expect(screen.getByLabelText("Amount")).toHaveDisplayValue("23.45");
+  });
+
+  it("removes the photo from the form", async () => {
+    await pressButton("Remove photo");
+
+    expect(screen.getByText("Review receipt")).toBeOnTheScreen();
+    expect(screen.queryByLabelText("View receipt photo")).toBeNull();
+  });
+});

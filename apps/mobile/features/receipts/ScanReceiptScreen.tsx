@@ -1,4 +1,4 @@
-import { router, Stack } from "expo-router";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import type { EncodedPhoto, Photo } from "@/services/photos/PhotoService";
@@ -14,34 +14,23 @@ export function ScanReceiptScreen(): ReactElement {
   const isOnline = useIsOnline();
   const [photo, setPhoto] = useTemporaryPhoto<Photo>();
   const [croppedPhoto, setCroppedPhoto] = useTemporaryPhoto<EncodedPhoto>();
-  const isCropping = photo !== null && croppedPhoto === null;
 
-  function renderStep(): ReactElement {
-    if (croppedPhoto) {
-      return <ReadStep photo={croppedPhoto} />;
-    }
-    if (photo) {
-      return (
-        <CropStep
-          key={photo.uri}
-          photo={photo}
-          onRotate={setPhoto}
-          onCrop={setCroppedPhoto}
-          onRetake={() => setPhoto(null)}
-        />
-      );
-    }
-    if (!isOnline) {
-      return <ConnectionRequired onEnterManually={() => router.replace("/transaction/new")} />;
-    }
-    return <CaptureStep onCapture={setPhoto} />;
+  if (croppedPhoto) {
+    return <ReadStep photo={croppedPhoto} />;
   }
-
-  return (
-    <>
-      {/* On iOS, dragging a crop handle to the right would also swipe back. */}
-      <Stack.Screen options={{ gestureEnabled: !isCropping }} />
-      {renderStep()}
-    </>
-  );
+  if (photo) {
+    return (
+      <CropStep
+        key={photo.uri}
+        photo={photo}
+        onRotate={setPhoto}
+        onCrop={setCroppedPhoto}
+        onRetake={() => setPhoto(null)}
+      />
+    );
+  }
+  if (!isOnline) {
+    return <ConnectionRequired onEnterManually={() => router.replace("/transaction/new")} />;
+  }
+  return <CaptureStep onCapture={setPhoto} />;
 }

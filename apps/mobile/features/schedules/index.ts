@@ -1,5 +1,4 @@
 export { AverageWeekCard } from "./AverageWeekCard";
-export { DeletedRecordScreen as MissingSourceScreen } from "@/components/ui";
 export { NextOccurrenceCard } from "./NextOccurrenceCard";
 export { getOccurrenceBadge } from "./occurrenceDisplay";
 export { OccurrenceAmount } from "./OccurrenceRow";

@@ -2,8 +2,7 @@ import { buildDeleteChange, type Transaction } from "@paytide/shared";
 import { useLocalSearchParams } from "expo-router";
 import { useEffect, useState, type ReactElement } from "react";
 
-import { IconButton, navigateBack } from "@/components/ui";
-import { MissingSourceScreen } from "@/features/schedules";
+import { DeletedRecordScreen, IconButton, navigateBack } from "@/components/ui";
 import { useBudgetData, useSaveChanges } from "@/store";
 
 import { TransactionEditor, useEntryForm } from "./TransactionEditor";
@@ -50,5 +49,5 @@ export function EditTransactionScreen(): ReactElement {
   if (transaction) {
     return <EditForm key={id} transaction={transaction} onDelete={deleteTransaction} />;
   }
-  return <MissingSourceScreen title={TITLE} />;
+  return <DeletedRecordScreen title={TITLE} />;
 }

@@ -1,45 +1,30 @@
-import { useState, type ReactElement } from "react";
-import { ActivityIndicator, Image, Keyboard, StyleSheet, View } from "react-native";
+import type { ReactElement } from "react";
+import { ActivityIndicator, Image, StyleSheet, View } from "react-native";
 
 import { AppText, Card, Icon, IconCircle, TextButton } from "@/components/ui";
 import { useMediaUrl } from "@/features/media";
 import { colors, spacing } from "@/theme";
 
-import { ReceiptViewer } from "./ReceiptViewer";
-
 interface PanelProps {
-  onRemove: () => void;
+  onOpen: (uri: string) => void;
 }
 
-/** The photo beside the form's fields. A tap opens it on the whole screen. */
-export function ReceiptPanel({ uri, onRemove }: PanelProps & { uri: string }): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
-
-  function openViewer(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
+/** The photo beside the form's fields. */
+export function ReceiptPanel({ uri, onOpen }: PanelProps & { uri: string }): ReactElement {
   return (
-    <>
-      <Card aria-label="View receipt photo" onPress={openViewer} style={styles.panel}>
-        <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
-        <View style={styles.zoomIcon}>
-          <IconCircle name="search-plus" size={30} />
-        </View>
-      </Card>
-      {isOpen && <ReceiptViewer uri={uri} onRemove={onRemove} onClose={() => setIsOpen(false)} />}
-    </>
+    <Card aria-label="View receipt photo" onPress={() => onOpen(uri)} style={styles.panel}>
+      <Image source={{ uri }} resizeMode="contain" style={StyleSheet.absoluteFill} />
+      <View style={styles.zoomIcon}>
+        <IconCircle name="search-plus" size={30} />
+      </View>
+    </Card>
   );
 }
 
-export function StoredReceiptPanel({
-  path,
-  onRemove,
-}: PanelProps & { path: string }): ReactElement {
+export function StoredReceiptPanel({ path, onOpen }: PanelProps & { path: string }): ReactElement {
   const { data: uri, isFetching, isError, refetch } = useMediaUrl(path);
   if (uri) {
-    return <ReceiptPanel uri={uri} onRemove={onRemove} />;
+    return <ReceiptPanel uri={uri} onOpen={onOpen} />;
   }
   return (
     <Card style={styles.panel}>

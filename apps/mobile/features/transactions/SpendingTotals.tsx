@@ -3,12 +3,13 @@ import {
   formatCount,
   getPayCycle,
   isDateInRange,
+  sumEverydaySpending,
   type GroupedTransactions,
-  type IsoDate,
+  type TransactionCycle,
 } from "@paytide/shared";
 import type { ReactElement } from "react";
 
-import { Row, StatCard, useFormatAmount } from "@/components/ui";
+import { AppText, Column, StatCard, StatRow, useFormatAmount } from "@/components/ui";
 import { useBudgetData, useToday } from "@/store";
 
 import { formatSpending } from "./listSections";
@@ -22,23 +23,43 @@ export function SpendingTotals({ results, isFiltered }: SpendingTotalsProps): Re
   const today = useToday();
   const formatAmount = useFormatAmount();
   const { startDate } = getPayCycle(useBudgetData(), { today, date: today });
+  const [currentCycle, previousCycle] = [today, addDays(startDate, -1)].map((date) =>
+    results.cycles.find((cycle) => isDateInRange(date, cycle)),
+  );
 
-  function formatCycleTotal(date: IsoDate): string {
-    const cycle = results.cycles.find((range) => isDateInRange(date, range));
-    return formatSpending(cycle?.spentAmount ?? 0, formatAmount);
-  }
-
-  return (
-    <Row align="stretch">
-      <StatCard label="This pay cycle" value={formatCycleTotal(today)} />
-      {isFiltered ? (
+  if (isFiltered) {
+    return (
+      <StatRow>
         <StatCard
           label={formatCount(results.transactionCount, "match", "matches")}
           value={formatSpending(results.spentAmount, formatAmount)}
         />
-      ) : (
-        <StatCard label="Last pay cycle" value={formatCycleTotal(addDays(startDate, -1))} />
+        <StatCard
+          label="This cycle"
+          value={formatSpending(currentCycle?.spentAmount ?? 0, formatAmount)}
+        />
+      </StatRow>
+    );
+  }
+
+  function formatEverydaySpending(cycle?: TransactionCycle): string {
+    return formatSpending(cycle ? sumEverydaySpending(cycle) : 0, formatAmount);
+  }
+
+  const hasExclusions = [currentCycle, previousCycle].some(
+    (cycle) => cycle && sumEverydaySpending(cycle) !== cycle.spentAmount,
+  );
+  return (
+    <Column gap="sm">
+      <StatRow>
+        <StatCard label="Spent this cycle" value={formatEverydaySpending(currentCycle)} />
+        <StatCard label="Spent last cycle" value={formatEverydaySpending(previousCycle)} />
+      </StatRow>
+      {hasExclusions && (
+        <AppText variant="caption" color="muted">
+          Not counting bill payments or transfers.
+        </AppText>
       )}
-    </Row>
+    </Column>
   );
 }

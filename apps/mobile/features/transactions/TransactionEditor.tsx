@@ -1,11 +1,14 @@
 import { indexVendors, type Transaction } from "@paytide/shared";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useController } from "react-hook-form";
+import { Keyboard } from "react-native";
 
 import { FormScreen, useZodForm } from "@/components/forms";
+import { Column } from "@/components/ui";
 import type { EncodedPhoto } from "@/services/photos/PhotoService";
 import { useBudgetData } from "@/store";
 
+import { BillLinkField } from "./BillLinkField";
 import { EntryFields } from "./EntryFields";
 import {
   applyEditedFields,
@@ -16,8 +19,8 @@ import {
   type TransactionDraft,
   type TransactionFields,
 } from "./entryForm";
-import { LinkedBillNotice } from "./LinkedBillNotice";
 import { ReceiptPanel, StoredReceiptPanel } from "./ReceiptPanel";
+import { ReceiptViewer } from "./ReceiptViewer";
 import { SafeToSpendPreview } from "./SafeToSpendPreview";
 import { useSaveTransaction } from "./useSaveTransaction";
 
@@ -50,7 +53,7 @@ export function TransactionEditor({
   const [initialTransaction] = useState(transaction);
   const [photo, setPhoto] = useState(scannedPhoto ?? null);
   const { field: pathField } = useController({ control: form.control, name: "receiptPath" });
-  const { field: billField } = useController({ control: form.control, name: "billOccurrenceId" });
+  const [viewedUri, setViewedUri] = useState<string | null>(null);
 
   function saveFields(fields: TransactionFields): Promise<boolean> {
     const isEdit = transaction && initialTransaction;
@@ -60,35 +63,50 @@ export function TransactionEditor({
     );
   }
 
+  function openViewer(uri: string): void {
+    Keyboard.dismiss();
+    setViewedUri(uri);
+  }
+
+  function removePhoto(): void {
+    setPhoto(null);
+    pathField.onChange(null);
+    setViewedUri(null);
+  }
+
   function renderReceiptPanel(): ReactElement | null {
     if (photo) {
-      return <ReceiptPanel uri={photo.uri} onRemove={() => setPhoto(null)} />;
+      return <ReceiptPanel uri={photo.uri} onOpen={openViewer} />;
     }
     return pathField.value ? (
-      <StoredReceiptPanel path={pathField.value} onRemove={() => pathField.onChange(null)} />
+      <StoredReceiptPanel path={pathField.value} onOpen={openViewer} />
     ) : null;
   }
 
   return (
-    <FormScreen
-      title={title}
-      actions={actions}
-      form={form}
-      hasUnsavedDefaults={photo !== null}
-      onSubmit={(values) => saveFields(toTransactionFields(values, vendors))}
-    >
-      {notice}
-      <LinkedBillNotice
-        occurrenceId={billField.value ?? null}
-        onUnlink={() => billField.onChange(null)}
-      />
-      <EntryFields
-        form={form}
-        vendors={vendors}
-        receiptPanel={renderReceiptPanel()}
-        shouldFocusAmount={!transaction && !scannedPhoto}
-      />
-      <SafeToSpendPreview form={form} vendors={vendors} transactionId={transaction?.id} />
-    </FormScreen>
+    <>
+      <Column fill collapsable={false} aria-hidden={viewedUri !== null}>
+        <FormScreen
+          title={title}
+          actions={actions}
+          form={form}
+          hasUnsavedDefaults={scannedPhoto !== undefined}
+          onSubmit={(values) => saveFields(toTransactionFields(values, vendors))}
+        >
+          {notice}
+          <EntryFields
+            form={form}
+            vendors={vendors}
+            receiptPanel={renderReceiptPanel()}
+            shouldFocusAmount={!transaction && !scannedPhoto}
+          />
+          <BillLinkField form={form} />
+          <SafeToSpendPreview form={form} vendors={vendors} transactionId={transaction?.id} />
+        </FormScreen>
+      </Column>
+      {viewedUri !== null && (
+        <ReceiptViewer uri={viewedUri} onRemove={removePhoto} onClose={() => setViewedUri(null)} />
+      )}
+    </>
   );
 }

@@ -1,38 +1,30 @@
-import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { clamp, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 
-const MAX_SCALE = 6;
-const DOUBLE_TAP_SCALE = 2.5;
+import { applyPan, applyZoom, NO_ZOOM, toggleZoom } from "./zoomTransform";
 
 /** Fills its parent. A pinch or a double tap zooms, and a drag moves the zoomed image. */
 export function ZoomableImage({ uri, label }: { uri: string; label: string }): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const transform = useSharedValue({ scale: 1, x: 0, y: 0 });
+  const [viewport, setViewport] = useState({ width: 0, height: 0 });
+  const transform = useSharedValue(NO_ZOOM);
 
-  function updateTransform(scaleChange: number, changeX: number, changeY: number): void {
-    "worklet";
-    const previous = transform.get();
-    const scale = clamp(previous.scale * scaleChange, 1, MAX_SCALE);
-    const overflow = (scale - 1) / 2;
-    transform.set({
-      scale,
-      x: clamp(previous.x + changeX, -width * overflow, width * overflow),
-      y: clamp(previous.y + changeY, -height * overflow, height * overflow),
+  const pinch = Gesture.Pinch()
+    .withTestId("zoom-pinch")
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      transform.set(applyZoom(transform.get(), scaleChange, { x: focalX, y: focalY }, viewport));
     });
-  }
-
-  const gesture = Gesture.Simultaneous(
-    Gesture.Pinch().onChange(({ scaleChange }) => updateTransform(scaleChange, 0, 0)),
-    Gesture.Pan().onChange(({ changeX, changeY }) => updateTransform(1, changeX, changeY)),
-    Gesture.Tap()
-      .numberOfTaps(2)
-      .maxDistance(24)
-      .onEnd(() =>
-        updateTransform(transform.get().scale > 1 ? 1 / MAX_SCALE : DOUBLE_TAP_SCALE, 0, 0),
-      ),
-  );
+  const pan = Gesture.Pan().onChange(({ changeX, changeY }) => {
+    transform.set(applyPan(transform.get(), { x: changeX, y: changeY }, viewport));
+  });
+  const doubleTap = Gesture.Tap()
+    .withTestId("zoom-double-tap")
+    .numberOfTaps(2)
+    .maxDistance(24)
+    .onEnd(({ x, y }) => {
+      transform.set(toggleZoom(transform.get(), { x, y }, viewport));
+    });
 
   const animatedStyle = useAnimatedStyle(() => {
     const { scale, x, y } = transform.get();
@@ -40,8 +32,12 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }): R
   });
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={styles.viewport}>
+    <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
+      <View
+        collapsable={false}
+        onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
+        style={styles.viewport}
+      >
         <Animated.Image
           accessible
           aria-label={label}

@@ -3,3 +3,4 @@ export { EditTransactionScreen } from "./EditTransactionScreen";
 export { TransactionEditor, useEntryForm } from "./TransactionEditor";
 export { TransactionListScreen } from "./TransactionListScreen";
 export { resolveBillLink } from "./resolveBillLink";
+export { useBackOverride } from "./useBackOverride";

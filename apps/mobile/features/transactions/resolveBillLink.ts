@@ -1,26 +1,19 @@
 import {
-  DEFAULT_CATEGORY,
   findOccurrence,
-  findResemblingBill,
-  formatDateFromToday,
   getBillRemainder,
   type BillEvent,
   type BudgetData,
-  type Cents,
   type IsoDate,
 } from "@paytide/shared";
 
-import type { AmountFormatter, ChoiceRequest } from "@/components/ui";
-
+import {
+  confirmPaidAmount,
+  confirmPaymentDate,
+  confirmRemainder,
+  offerLink,
+  type LinkContext,
+} from "./billLinkDialogs";
 import type { TransactionFields } from "./entryForm";
-
-interface LinkContext {
-  budgetData: BudgetData;
-  today: IsoDate;
-  formatAmount: AmountFormatter;
-  /** Resolves to null when the user cancels. */
-  requestChoice: <Value>(request: ChoiceRequest<Value>) => Promise<Value | null>;
-}
 
 interface BillLink {
   fields: TransactionFields;
@@ -36,15 +29,26 @@ export async function resolveBillLink(
   savedFields: TransactionFields | undefined,
   context: LinkContext,
 ): Promise<BillLink | null> {
-  const fields = canOfferLink(enteredFields, savedFields)
-    ? await offerLink(enteredFields, context)
-    : enteredFields;
-  if (!fields) {
+  const linkedFields = await confirmLink(enteredFields, savedFields, context);
+  if (!linkedFields) {
+    return null;
+  }
+  const bill = findLinkedBill(context.budgetData, context.today, linkedFields.billOccurrenceId);
+  if (!bill) {
+    return { fields: linkedFields, isRemainderDue: false };
+  }
+
+  const isNewLink = savedFields?.billOccurrenceId !== bill.id;
+  const amount =
+    isNewLink && isSharedInvoice(linkedFields, bill)
+      ? await confirmPaidAmount(bill, linkedFields.amount, context)
+      : linkedFields.amount;
+  if (amount === null) {
     return null;
   }
 
-  const bill = findLinkedBill(context.budgetData, context.today, fields.billOccurrenceId);
-  if (!bill || !isPartPayment(fields, bill) || isPartPayment(savedFields, bill)) {
+  const fields = { ...linkedFields, amount };
+  if (!isPartPayment(fields, bill) || isPartPayment(savedFields, bill)) {
     return { fields, isRemainderDue: false };
   }
   const isRemainderDue = await confirmRemainder(bill, fields.amount, context);
@@ -60,6 +64,18 @@ export function findLinkedBill(
   return occurrence?.eventType === "bill" ? occurrence : null;
 }
 
+async function confirmLink(
+  fields: TransactionFields,
+  savedFields: TransactionFields | undefined,
+  context: LinkContext,
+): Promise<TransactionFields | null> {
+  const selectedBill = findLinkedBill(context.budgetData, context.today, fields.billOccurrenceId);
+  if (selectedBill && selectedBill.id !== savedFields?.billOccurrenceId) {
+    return confirmPaymentDate(fields, selectedBill, context);
+  }
+  return canOfferLink(fields, savedFields) ? offerLink(fields, context) : fields;
+}
+
 /** An edit repeats the offer only when it changes the payment, and never right after an unlink. */
 function canOfferLink(fields: TransactionFields, savedFields?: TransactionFields): boolean {
   const isPaymentChanged =
@@ -69,58 +85,11 @@ function canOfferLink(fields: TransactionFields, savedFields?: TransactionFields
   return isPaymentChanged && !fields.billOccurrenceId && !savedFields?.billOccurrenceId;
 }
 
+/** The invoice of a shared bill shows the whole amount, of which this account may pay only a share. */
+function isSharedInvoice({ source, amount }: TransactionFields, bill: BillEvent): boolean {
+  return source === "scan" && bill.shareAmount < bill.fullAmount && amount > bill.shareAmount;
+}
+
 function isPartPayment(fields: TransactionFields | undefined, bill: BillEvent): boolean {
   return fields?.billOccurrenceId === bill.id && getBillRemainder(bill, fields.amount) > 0;
-}
-
-function formatPaymentChoice(date: IsoDate, today: IsoDate): string {
-  if (date === today) {
-    return "Yes, paid today";
-  }
-  return `Yes, ${date < today ? "paid" : "paying"} ${formatDateFromToday(date, today)}`;
-}
-
-async function offerLink(
-  fields: TransactionFields,
-  { budgetData, today, formatAmount, requestChoice }: LinkContext,
-): Promise<TransactionFields | null> {
-  // A scanned invoice carries the date of its issue, which is seldom the date of its payment.
-  const isScan = fields.source === "scan";
-  const bill =
-    findResemblingBill(budgetData, { expense: fields, today }) ??
-    (isScan
-      ? findResemblingBill(budgetData, { expense: { ...fields, date: today }, today })
-      : null);
-  if (!bill) {
-    return fields;
-  }
-  const paymentDates = isScan ? [fields.date, today, bill.date] : [fields.date];
-  const category = fields.category === DEFAULT_CATEGORY ? bill.category : fields.category;
-  const dueText = `${bill.dueDate < today ? "was" : "is"} due ${formatDateFromToday(bill.dueDate, today)}`;
-  return requestChoice<TransactionFields>({
-    title: "Does this pay a bill?",
-    message: `${bill.name} (${formatAmount(bill.shareAmount)}) ${dueText}. If this is that payment, Paytide counts it once.`,
-    choices: [
-      ...[...new Set(paymentDates)].map((date) => ({
-        label: formatPaymentChoice(date, today),
-        value: { ...fields, date, category, billOccurrenceId: bill.id },
-      })),
-      { label: "No, it's separate", value: fields, variant: "secondary" },
-    ],
-  });
-}
-
-function confirmRemainder(
-  bill: BillEvent,
-  paidAmount: Cents,
-  { formatAmount, requestChoice }: LinkContext,
-): Promise<boolean | null> {
-  return requestChoice({
-    title: `Is the other ${formatAmount(getBillRemainder(bill, paidAmount))} still due?`,
-    message: `You paid ${formatAmount(paidAmount)} of ${formatAmount(bill.shareAmount)} for ${bill.name}.`,
-    choices: [
-      { label: "Yes, keep it as a bill", value: true, variant: "secondary" },
-      { label: "No, it's fully paid", value: false, variant: "secondary" },
-    ],
-  });
 }

@@ -1,6 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildBill, buildBudgetData, buildIncomeSource, buildTransaction } from "@test/builders";
+import {
+  buildBalanceSnapshot,
+  buildBill,
+  buildBudgetData,
+  buildIncomeSource,
+  buildTransaction,
+} from "@test/builders";
 import { fillField, pressButton, pressControl, renderApp } from "@test/jest/renderApp";
 
 const budgetData = buildBudgetData({
@@ -65,6 +71,41 @@ it("asks about the rest of a bill that is paid in part", async () => {
   await pressButton("Yes, paid today");
 
   expect(await screen.findByText("Is the other $100.00 still due?")).toBeOnTheScreen();
+});
+
+it("links an expense to a bill that it does not resemble", async () => {
+  await fillNewTransaction("345", "Ray White");
+
+  await pressButton("Link to a bill");
+  await pressButton(/Rent/);
+  await pressButton("Save");
+
+  expect(await screen.findByRole("button", { name: /Ray White/ })).toHaveTextContent(/Bill\$345/);
+});
+
+it("leaves a bill payment out of the cycle's spending", async () => {
+  await fillNewTransaction("300", "Rent");
+
+  await pressButton("Save");
+  await pressButton("Yes, paid today");
+
+  expect(await screen.findByText("Not counting bill payments or transfers.")).toBeOnTheScreen();
+  expect(screen.getByText("$120.00")).toBeOnTheScreen();
+});
+
+it.each([
+  ["Yes, it's included", /Balance \$1,000\.00/],
+  ["No, it's not included", /Balance \$960\.00/],
+])("applies the answer %j to an expense on the day of a balance", async (answer, expectedText) => {
+  const balanceSnapshots = [buildBalanceSnapshot({ date: "2027-01-11", balance: 100_000 })];
+  await renderApp("/", { budgetData: buildBudgetData({ balanceSnapshots }) });
+  await pressButton("Add expense");
+  await fillField("Amount", "40");
+  await pressButton("Save");
+
+  await pressButton(answer);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 it.each([

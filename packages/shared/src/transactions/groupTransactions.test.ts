@@ -6,7 +6,7 @@ import { buildBudgetData, buildIncomeSource, buildTransaction, TODAY } from "@te
 import { addDays } from "../calendar";
 import { summarizePeriod } from "../forecast";
 import type { Transaction } from "../model";
-import { groupTransactions } from "./groupTransactions";
+import { groupTransactions, sumEverydaySpending } from "./groupTransactions";
 import type { TransactionFilter } from "./transactionFilter";
 
 /** Pay cycles run from Friday to Thursday. */
@@ -45,6 +45,17 @@ describe("grouping", () => {
       spentAmount: 3_750,
       cycles: [{ spentAmount: 3_750, days: [{ spentAmount: 3_750 }] }],
     });
+  });
+
+  it.each([
+    ["a bill payment", { amount: 30_000, billOccurrenceId: "rent_2027-01-14" }],
+    ["a transfer", { amount: -86_000, category: "Transfer" }],
+  ])("excludes %s from everyday spending", (_description, fields) => {
+    const budgetData = buildWeeklyBudget([{ amount: 5_000 }, fields]);
+
+    const { cycles } = groupTransactions(budgetData, { today: TODAY });
+
+    expect(cycles.map(sumEverydaySpending)).toEqual([5_000]);
   });
 
   it("returns no cycles for a budget without transactions", () => {

@@ -34,7 +34,7 @@ const ALL_DATES: DateRange = { startDate: LIMITS.minDate, endDate: LIMITS.maxDat
 
 /**
  * Groups the matching transactions by pay cycle and day, newest first. Each is listed on the day
- * on which the forecast counts it, so the totals equal those of the pay cycle and of reports.
+ * on which the forecast counts it.
  */
 export function groupTransactions(
   budgetData: BudgetData,
@@ -55,6 +55,16 @@ export function groupTransactions(
     transactionCount: events.length,
     cycles: groupByCycle(days, payCycles.reverse()),
   };
+}
+
+/** Returns the total of `cycle` without its bill payments and transfers. */
+export function sumEverydaySpending(cycle: TransactionCycle): Cents {
+  const transactions = cycle.days
+    .flatMap((day) => day.transactions)
+    .filter(
+      ({ billOccurrenceId, category }) => billOccurrenceId === null && category !== "Transfer",
+    );
+  return sumCents(transactions, ({ amount }) => amount);
 }
 
 function sumSpending(days: readonly TransactionDay[]): Cents {

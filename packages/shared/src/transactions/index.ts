@@ -1,2 +1,3 @@
 export * from "./groupTransactions";
+export * from "./listLinkableBills";
 export * from "./vendors";

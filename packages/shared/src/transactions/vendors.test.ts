@@ -15,7 +15,11 @@ it("remembers the latest category of a vendor, however it is spelled", () => {
   expect(getVendorCategory(vendors, " k mart")).toBe("Kids");
 });
 
-it.each(["Aldi", ""])("has no remembered category for %j", (vendor) => {
+it("finds a vendor at the start of the name that a receipt prints", () => {
+  expect(getVendorCategory(vendors, "COLES SUPERMARKETS PTY LTD")).toBe("Groceries");
+});
+
+it.each(["Aldi", "Coleslaw King", ""])("has no remembered category for %j", (vendor) => {
   expect(getVendorCategory(vendors, vendor)).toBe("Other");
 });
 

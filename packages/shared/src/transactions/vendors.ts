@@ -33,9 +33,19 @@ export function indexVendors(transactions: readonly Transaction[]): VendorIndex 
   );
 }
 
-/** Returns the category of the latest transaction with `vendor`, or the default for a new vendor. */
+/**
+ * Returns the category of the latest transaction with `vendor`, or the default for a new vendor. A
+ * receipt prints a longer name, so "COLES SUPERMARKETS PTY LTD" falls back to "Coles".
+ */
 export function getVendorCategory(vendors: VendorIndex, vendor: string): string {
-  return vendors.get(normalizeSearchText(vendor))?.latestTransaction.category ?? DEFAULT_CATEGORY;
+  const words = vendor.split(" ");
+  for (let wordCount = words.length; wordCount > 0; wordCount--) {
+    const usage = vendors.get(normalizeSearchText(words.slice(0, wordCount).join(" ")));
+    if (usage) {
+      return usage.latestTransaction.category;
+    }
+  }
+  return DEFAULT_CATEGORY;
 }
 
 /** Returns the latest transaction of the most used vendors whose name contains `typedText`. */
