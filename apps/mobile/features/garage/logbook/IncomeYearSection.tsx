@@ -66,6 +66,9 @@ export function IncomeYearSection({ report, onSelectYear }: IncomeYearSectionPro
         <SummaryRow label="Service">
           <MoneyText amount={costs.service} />
         </SummaryRow>
+        <SummaryRow label="Recorded costs">
+          <MoneyText amount={costs.total} />
+        </SummaryRow>
         <SummaryRow
           label="Business share"
           badge={{ label: formatBusinessPercent(summary.businessPercent) }}
@@ -74,6 +77,10 @@ export function IncomeYearSection({ report, onSelectYear }: IncomeYearSectionPro
           <MoneyText amount={costs.businessShare} color="green" />
         </SummaryRow>
       </RowGroup>
+      <AppText variant="caption" color="muted">
+        The same percentage applies to rego, insurance, loan interest and depreciation, so keep
+        those records too.
+      </AppText>
       <RowGroup>
         {renderReading("Opening odometer", `1 July ${incomeYear}`, yearReadings.openingOdo)}
         {renderReading("Closing odometer", `30 June ${incomeYear + 1}`, yearReadings.closingOdo)}

@@ -5,12 +5,12 @@ import {
   type LogbookSummary,
   type LogbookWeek,
 } from "@paytide/shared";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { AppText, Card, Column, Divider, Icon, Row, SpacedRow } from "@/components/ui";
 
 import { BusinessUseHeadline } from "./BusinessUseHeadline";
+import { openLogbookSummary } from "./openLogbookSummary";
 import { WeekBars } from "./WeekBars";
 
 const LEGEND = [
@@ -27,7 +27,7 @@ interface ProgressCardProps {
 
 export function ProgressCard({ logbook, summary, weeks }: ProgressCardProps): ReactElement {
   return (
-    <Card onPress={() => router.navigate(`/garage/${logbook.vehicleId}/logbook/${logbook.id}`)}>
+    <Card onPress={() => openLogbookSummary(logbook)}>
       <BusinessUseHeadline logbook={logbook} summary={summary} />
       <WeekBars weeks={weeks} />
       <SpacedRow>

@@ -15,6 +15,7 @@ import { useBudgetData, useToday } from "@/store";
 import { TabFooter } from "../TabFooter";
 import { FlaggedTripsNotice } from "./FlaggedTripsNotice";
 import { groupTrips } from "./logbookDisplay";
+import { openLogbookSummary } from "./openLogbookSummary";
 import { PeriodSheet } from "./PeriodSheet";
 import { ProgressCard } from "./ProgressCard";
 import { TripRow } from "./TripRow";
@@ -38,6 +39,7 @@ export function TripList({
 }: TripListProps): ReactElement {
   const { logbooks, trips: allTrips } = useBudgetData();
   const isDue = isLogbookDue(logbook, useToday());
+  const isComplete = logbook.status === "complete";
   const [tripSheet, setTripSheet] = useState<{ trip?: Trip } | null>(null);
   const [isCompleting, setIsCompleting] = useState(false);
 
@@ -45,20 +47,24 @@ export function TripList({
     const trips = listLogbookTrips({ logbooks, trips: allTrips }, logbook.id);
     const violations = flagTrips(logbook, trips);
     const weeks = listLogbookWeeks(logbook, trips);
-    return {
-      trips,
-      violations,
-      weeks,
-      groups: groupTrips(
-        weeks,
-        trips.filter(({ id }) => violations.has(id)),
-      ),
-    };
+    const flaggedTrips = trips.filter(({ id }) => violations.has(id));
+    return { trips, violations, weeks, groups: groupTrips(weeks, flaggedTrips) };
   }, [logbook, logbooks, allTrips]);
 
   function openTrip(trip?: Trip): void {
     runIfUnlocked(() => setTripSheet({ trip }));
   }
+
+  /** Returns the step that follows the logging of trips, once it is available. */
+  function getNextAction(): ButtonAction | null {
+    if (isDue) {
+      return { label: "Complete", onPress: () => runIfUnlocked(() => setIsCompleting(true)) };
+    }
+    return isComplete
+      ? { label: "Export", onPress: () => openLogbookSummary(logbook) }
+      : startAction;
+  }
+  const nextAction = getNextAction();
 
   return (
     <>
@@ -81,11 +87,17 @@ export function TripList({
               summary={computeLogbookSummary(logbook, trips)}
               weeks={weeks}
             />
+            {isComplete && startAction && (
+              <Notice
+                message="Good for five income years, unless your driving changes."
+                action={startAction}
+              />
+            )}
             {trips.length === 0 && (
               <Notice
                 icon="road"
                 title="No trips yet"
-                message="Add each work trip when it ends. Driving you don't log counts as private."
+                message="Add each work trip when it ends. Driving you don't log counts as private, and so does most travel between home and your usual workplace."
               />
             )}
           </Column>
@@ -96,18 +108,10 @@ export function TripList({
           fill
           icon="plus"
           label="Add trip"
-          variant={isDue || startAction ? "secondary" : "primary"}
+          variant={nextAction ? "secondary" : "primary"}
           onPress={() => openTrip()}
         />
-        {isDue && (
-          <Button
-            fill
-            icon="check"
-            label="Complete"
-            onPress={() => runIfUnlocked(() => setIsCompleting(true))}
-          />
-        )}
-        {startAction && <Button fill {...startAction} />}
+        {nextAction && <Button fill {...nextAction} />}
       </TabFooter>
       {tripSheet && (
         <TripSheet

@@ -7,7 +7,7 @@ import { useBudgetAccess } from "@/store";
 interface LogbookGate {
   isUnlocked: boolean;
   openPaywall: () => void;
-  /** Runs `action`, or opens the paywall when the budget's tier lacks the logbook. */
+  /** Runs `action` now or, when the budget's tier lacks the logbook, after a purchase. */
   runIfUnlocked: (action: () => void) => void;
   /** The caller must render it. */
   paywall: ReactNode;
@@ -15,15 +15,19 @@ interface LogbookGate {
 
 export function useLogbookGate(): LogbookGate {
   const isUnlocked = hasPaidFeature(useBudgetAccess().tier, "logbook");
-  const [isPaywallOpen, setIsPaywallOpen] = useState(false);
-  const openPaywall = (): void => setIsPaywallOpen(true);
+  const [paywallRequest, setPaywallRequest] = useState<{ action?: () => void } | null>(null);
+
+  function closePaywall(): void {
+    setPaywallRequest(null);
+    if (isUnlocked) {
+      paywallRequest?.action?.();
+    }
+  }
 
   return {
     isUnlocked,
-    openPaywall,
-    runIfUnlocked: (action) => (isUnlocked ? action() : openPaywall()),
-    paywall: isPaywallOpen && (
-      <PaywallSheet feature="logbook" onClose={() => setIsPaywallOpen(false)} />
-    ),
+    openPaywall: () => setPaywallRequest({}),
+    runIfUnlocked: (action) => (isUnlocked ? action() : setPaywallRequest({ action })),
+    paywall: paywallRequest && <PaywallSheet feature="logbook" onClose={closePaywall} />,
   };
 }

@@ -67,7 +67,7 @@ function VehicleForm({ vehicle }: { vehicle?: Vehicle }): ReactElement {
       onSubmit={saveVehicle}
       onSaved={vehicle ? navigateBack : () => router.replace(`/garage/${recordId}`)}
     >
-      <TextField control={control} name="name" label="Name" placeholder="Work ute" />
+      <TextField control={control} name="name" label="Name" placeholder="Work car" />
       <Row gap="md" align="flex-start">
         <Column fill>
           <TextField
@@ -83,7 +83,7 @@ function VehicleForm({ vehicle }: { vehicle?: Vehicle }): ReactElement {
             control={control}
             name="model"
             label="Model"
-            placeholder="HiLux"
+            placeholder="RAV4"
             autoCapitalize="words"
           />
         </Column>
@@ -105,7 +105,7 @@ function VehicleForm({ vehicle }: { vehicle?: Vehicle }): ReactElement {
         hint={
           isElectric
             ? "Leave this empty for an electric car."
-            : "Such as 2755, or 2.8 for litres. A logbook needs it."
+            : "Such as 2487, or 2.5 for litres. A logbook needs it."
         }
       />
       {vehicle && <DeleteVehicleButton vehicle={vehicle} />}
