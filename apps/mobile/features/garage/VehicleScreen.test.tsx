@@ -1,3 +1,4 @@
+import { verifyPurchaseContract } from "@paytide/shared";
 import { screen } from "@testing-library/react-native";
 
 import { OWNER } from "@test/fakes/createSyncServices";
@@ -68,6 +69,35 @@ describe("the logbook", () => {
     await pressButton("Start a logbook with Plus");
 
     expect(screen.getByText("Keep a logbook for tax time")).toBeOnTheScreen();
+  });
+
+  it("continues to the start form after a purchase", async () => {
+    const { backend, server } = await renderApp("/garage/ute", { budgetData: withoutLogbook });
+    backend.setHandler(verifyPurchaseContract, async () => {
+      server.setTier(OWNER.id, "plus", "2027-02-11T02:00:00.000Z");
+      return { tier: "plus" as const };
+    });
+    await pressControl("radio", "Logbook");
+    await pressButton("Start a logbook with Plus");
+
+    await pressButton("Subscribe to Plus");
+
+    expect(await screen.findByRole("button", { name: "Start logbook" })).toBeOnTheScreen();
+  });
+
+  it("asks before it saves a trip whose end reading has an extra digit", async () => {
+    const { server } = await renderApp("/garage/ute", {
+      tier: "plus",
+      budgetData: buildGarageData(),
+    });
+    await pressButton("Add trip");
+    await fillField("End reading", "502400");
+    await fillField("Purpose", "Depot");
+
+    await pressButton("Save");
+
+    expect(screen.getByText("Was this trip 452,200 km?")).toBeOnTheScreen();
+    expect(server.getBudgetData(OWNER.id)?.trips).toHaveLength(1);
   });
 
   it("is completed with a closing reading on its last day", async () => {

@@ -1,10 +1,11 @@
+import { listEntryReadings } from "@paytide/shared";
 import { describe, expect, it } from "vitest";
 
 import { TODAY } from "@test/builders";
-import { buildFuelEntry, buildLogbook, buildTrip } from "@test/garageBuilders";
+import { buildFuelEntry, buildGarageData, buildLogbook, buildTrip } from "@test/garageBuilders";
 
 import { addOdometerOrderCheck, fuelFormSchema, serviceFormSchema } from "./entries/entryForms";
-import { yearReadingsFormSchema } from "./logbook/logbookForms";
+import { createYearFormSchema } from "./logbook/logbookForms";
 import { createTripFormSchema, getTripFormValues, suggestStartOdo } from "./logbook/tripForm";
 import { vehicleFormSchema } from "./vehicles/vehicleForm";
 
@@ -34,28 +35,38 @@ it.each([
   expect(vehicleFormSchema.shape.engineCapacityCc.parse(text)).toBe(expectedCc);
 });
 
-it("refuses an entry whose reading is below an earlier entry's", () => {
-  const entries = [buildFuelEntry({ date: "2027-01-02", odometer: 50_000 })];
-  const schema = addOdometerOrderCheck(serviceFormSchema, { entry: undefined, entries });
+describe("a reading below that of an earlier fill-up", () => {
+  const fuelEntry = buildFuelEntry({ date: "2027-01-02", odometer: 50_000 });
+  const readings = listEntryReadings(buildGarageData({ fuelEntries: [fuelEntry] }), "ute");
+  const values = { date: TODAY, odometer: "5060", cost: "90", isExpense: false };
 
-  const result = schema.safeParse({
-    date: TODAY,
-    odometer: "5060",
-    cost: "90",
-    notes: "",
-    isExpense: false,
+  it("is refused for a service", () => {
+    const schema = addOdometerOrderCheck(serviceFormSchema, readings);
+
+    const result = schema.safeParse({ ...values, notes: "" });
+
+    expect(result.error?.issues).toMatchObject([
+      {
+        path: ["odometer"],
+        message:
+          "The odometer was already 50,000 km at the fill-up on 2 Jan 2027. Check both readings.",
+      },
+    ]);
   });
 
-  expect(result.error?.issues).toMatchObject([
-    {
-      path: ["odometer"],
-      message: "The odometer was already 50,000 km on 2 Jan 2027. Check the reading and the date.",
-    },
-  ]);
+  it("is accepted as a correction of that fill-up", () => {
+    const schema = addOdometerOrderCheck(fuelFormSchema, readings, fuelEntry);
+
+    const result = schema.safeParse({ ...fuelEntry, ...values, litres: "50" });
+
+    expect(result.data?.odometer).toBe(5_060);
+  });
 });
 
 it("refuses an income year that closes below its opening reading", () => {
-  const result = yearReadingsFormSchema.safeParse({ openingOdo: "38,200", closingOdo: "3820" });
+  const schema = createYearFormSchema(2026, []);
+
+  const result = schema.safeParse({ openingOdo: "38,200", closingOdo: "3820" });
 
   expect(result.error?.issues).toMatchObject([{ path: ["closingOdo"] }]);
 });

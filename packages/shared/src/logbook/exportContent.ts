@@ -71,11 +71,17 @@ export function buildPeriodSection(
 }
 
 export function buildYearSection(
-  { incomeYear, yearReadings, today }: LogbookReport,
+  { incomeYear, yearReadings, yearDistances, today }: LogbookReport,
   { formatNumber }: ValueFormats,
 ): FactSection {
   const { openingOdo, closingOdo } = yearReadings;
   const missingText = incomeYear < getIncomeYear(today) ? NOT_RECORDED : "Year not ended";
+  const distanceFacts: FactSection["facts"] = yearDistances
+    ? [
+        ["Kilometres in the year", formatNumber(yearDistances.totalKm)],
+        ["Estimated business kilometres", formatNumber(yearDistances.businessKm)],
+      ]
+    : [];
   return {
     title: `Odometer record, ${formatIncomeYear(incomeYear)}`,
     facts: [
@@ -87,6 +93,7 @@ export function buildYearSection(
         `Closing, 30 Jun ${incomeYear + 1} (km)`,
         closingOdo === null ? missingText : formatNumber(closingOdo),
       ],
+      ...distanceFacts,
     ],
   };
 }

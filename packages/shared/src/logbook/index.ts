@@ -6,6 +6,7 @@ export * from "./logbookReport";
 export * from "./logbookRules";
 export * from "./logbooks";
 export * from "./logbookSummary";
+export * from "./odometerReadings";
 export * from "./renderLogbookCsv";
 export * from "./renderLogbookHtml";
 export * from "./tripRules";

@@ -40,6 +40,8 @@ describe("the printed PDF of 300 trips", () => {
     "Registration 1ABC234",
     "Opening, 1 Jul 2026 (km) 38,200",
     "Closing, 30 Jun 2027 (km) 66,900",
+    "Kilometres in the year 28,700",
+    "Estimated business kilometres 20,090",
     "Business share (6,300 of 9,000 km) $2,800.00",
     "its income year and the next four",
     "under one tonne and fewer than nine passengers",

@@ -20,6 +20,8 @@ export interface LogbookReport extends LogbookReportQuery {
   flaggedTripCount: number;
   summary: LogbookSummary;
   yearReadings: YearReadings;
+  /** Null without both `yearReadings`. `businessKm` is estimated from the logbook's percentage. */
+  yearDistances: { totalKm: number; businessKm: number } | null;
   /** The income year's recorded costs. */
   costs: { fuel: Cents; service: Cents; total: Cents; businessShare: Cents };
 }
@@ -36,18 +38,33 @@ export function buildLogbookReport(
   const fuel = sumYearCosts(budgetData.fuelEntries, vehicleYear);
   const service = sumYearCosts(budgetData.serviceEntries, vehicleYear);
   const total = fuel + service;
+  const yearReadings = getYearReadings(budgetData, vehicleYear);
   return {
     ...query,
     trips,
     flaggedTripCount: flagTrips(logbook, trips).size,
     summary,
-    yearReadings: getYearReadings(budgetData, vehicleYear),
+    yearReadings,
+    yearDistances: computeYearDistances(yearReadings, summary),
     costs: { fuel, service, total, businessShare: computeBusinessShare(total, summary) },
   };
 }
 
-function computeBusinessShare(amount: Cents, { businessKm, totalKm }: LogbookSummary): Cents {
-  return totalKm === 0 ? 0 : applyRatio(amount, Math.min(businessKm, totalKm), totalKm);
+function computeYearDistances(
+  { openingOdo, closingOdo }: YearReadings,
+  summary: LogbookSummary,
+): LogbookReport["yearDistances"] {
+  // Readings that were entered on two devices can be out of order.
+  if (openingOdo === null || closingOdo === null || closingOdo < openingOdo) {
+    return null;
+  }
+  const totalKm = closingOdo - openingOdo;
+  return { totalKm, businessKm: computeBusinessShare(totalKm, summary) };
+}
+
+/** `quantity` is in whole cents or kilometres, and so is the result. */
+function computeBusinessShare(quantity: number, { businessKm, totalKm }: LogbookSummary): number {
+  return totalKm === 0 ? 0 : applyRatio(quantity, Math.min(businessKm, totalKm), totalKm);
 }
 
 /** Names the details that the tax law asks for and the user has yet to enter. */

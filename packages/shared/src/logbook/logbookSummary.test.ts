@@ -37,6 +37,30 @@ describe("computeLogbookSummary", () => {
     });
   });
 
+  it("accepts records that omit their optional fields", () => {
+    const logbook = {
+      id: "logbook",
+      vehicleId: "ute",
+      startDate: "2027-01-04",
+      endDate: "2027-03-28",
+      startOdo: 50_000,
+      status: "active",
+    } as const;
+    const trip = {
+      id: "trip",
+      logbookId: "logbook",
+      date: "2027-01-06",
+      startOdo: 50_100,
+      endOdo: 50_400,
+      purpose: "Site visit",
+      business: true,
+    };
+
+    const summary = computeLogbookSummary(logbook, [trip]);
+
+    expect(summary).toMatchObject({ totalKm: 400, businessKm: 300, businessPercent: 75 });
+  });
+
   it("does not round the percentage", () => {
     const summary = computeLogbookSummary(buildLogbook({ endOdo: 50_300 }), [buildTrip()]);
 

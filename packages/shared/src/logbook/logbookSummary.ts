@@ -23,7 +23,10 @@ export interface LogbookWeek extends DateRange, LoggedDistances {
   trips: Trip[];
 }
 
-function sumLoggedDistances(trips: readonly Trip[]): LoggedDistances {
+type MeasuredLogbook = Pick<Logbook, "id" | "startOdo"> & Partial<Logbook>;
+type MeasuredTrip = Pick<Trip, "logbookId" | "startOdo" | "endOdo" | "business"> & Partial<Trip>;
+
+function sumLoggedDistances(trips: readonly MeasuredTrip[]): LoggedDistances {
   const distances = { businessKm: 0, privateKm: 0 };
   for (const trip of trips) {
     distances[trip.business ? "businessKm" : "privateKm"] += getTripKm(trip);
@@ -32,7 +35,10 @@ function sumLoggedDistances(trips: readonly Trip[]): LoggedDistances {
 }
 
 /** Measures business use over the odometer span, so unlogged kilometres count as private. */
-export function computeLogbookSummary(logbook: Logbook, trips: readonly Trip[]): LogbookSummary {
+export function computeLogbookSummary(
+  logbook: MeasuredLogbook,
+  trips: readonly MeasuredTrip[],
+): LogbookSummary {
   const ownTrips = trips.filter((trip) => trip.logbookId === logbook.id);
   const { businessKm, privateKm } = sumLoggedDistances(ownTrips);
   const closingOdo =

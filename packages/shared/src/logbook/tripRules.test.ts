@@ -7,7 +7,7 @@ import { addDays } from "../calendar";
 import type { Logbook, Trip } from "../model";
 import { flagTrips } from "./flagTrips";
 import { findLogbookViolation } from "./logbookRules";
-import { findTripViolation } from "./tripRules";
+import { findTripViolation, isTripUnusuallyLong } from "./tripRules";
 
 const logbook = buildLogbook({ endOdo: 51_000 });
 const savedTrip = buildTrip({ date: "2027-01-06", startOdo: 50_100, endOdo: 50_200 });
@@ -117,4 +117,12 @@ describe("flagTrips", () => {
       { numRuns: 500 },
     );
   });
+});
+
+it.each([
+  [{ endOdo: 51_100 }, false],
+  [{ endOdo: 51_101 }, true],
+  [{ endOdo: 52_100, endDate: "2027-01-07" }, false],
+])("judges a trip from 50,100 km on 6 Jan with %j as unusually long: %s", (fields, isExpected) => {
+  expect(isTripUnusuallyLong(buildTrip(fields))).toBe(isExpected);
 });

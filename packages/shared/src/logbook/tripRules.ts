@@ -1,8 +1,8 @@
-import { formatDate, formatDateRange, isDateInRange } from "../calendar";
+import { countDaysBetween, formatDate, formatDateRange, isDateInRange } from "../calendar";
 import type { Logbook, Trip } from "../model";
 import { formatInteger } from "../money";
 import { formatKm } from "./formatMeasures";
-import { getTripEndDate } from "./logbooks";
+import { getTripEndDate, getTripKm } from "./logbooks";
 
 /** A broken rule: the field to correct, and a sentence for the app's users. */
 export interface RuleViolation<Field extends string = string> {
@@ -13,6 +13,7 @@ export interface RuleViolation<Field extends string = string> {
 export type TripViolation = RuleViolation<"date" | "endDate" | "startOdo" | "endOdo" | "purpose">;
 
 const MAX_SHORT_PURPOSE_LENGTH = 40;
+const MAX_USUAL_DAILY_KM = 1_000;
 
 export function shortenPurpose(purpose: string): string {
   const excerpt = [...purpose].slice(0, MAX_SHORT_PURPOSE_LENGTH).join("");
@@ -23,6 +24,14 @@ export function shortenPurpose(purpose: string): string {
 export function describeTrip({ purpose, date, startOdo, endOdo }: Trip): string {
   const quotedPurpose = purpose && ` “${shortenPurpose(purpose)}”`;
   return `the trip${quotedPurpose} on ${formatDate(date)} (${formatInteger(startOdo)} – ${formatKm(endOdo)})`;
+}
+
+/** Such a trip is valid, but more often the result of a mistyped reading. */
+export function isTripUnusuallyLong(
+  trip: Pick<Trip, "date" | "endDate" | "startOdo" | "endOdo">,
+): boolean {
+  const dayCount = countDaysBetween(trip.date, getTripEndDate(trip)) + 1;
+  return getTripKm(trip) > dayCount * MAX_USUAL_DAILY_KM;
 }
 
 /** Checks the rules that need no other record. */

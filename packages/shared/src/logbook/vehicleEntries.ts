@@ -1,4 +1,4 @@
-import { compareDates, formatDate } from "../calendar";
+import { compareDates } from "../calendar";
 import {
   buildDeleteChange,
   type BudgetData,
@@ -7,10 +7,8 @@ import {
   type ServiceEntry,
   type Transaction,
 } from "../model";
-import { formatKm } from "./formatMeasures";
 import { listLogbookTrips, listVehicleLogbooks } from "./logbooks";
 import { computeLogbookSummary } from "./logbookSummary";
-import type { RuleViolation } from "./tripRules";
 
 export type VehicleEntry = FuelEntry | ServiceEntry;
 
@@ -51,24 +49,6 @@ export function getKmSinceService(budgetData: BudgetData, vehicleId: string): nu
   const [lastService] = listVehicleEntries(budgetData.serviceEntries, vehicleId);
   const odometer = getLatestOdometer(budgetData, vehicleId);
   return lastService && odometer !== null ? odometer - lastService.odometer : 0;
-}
-
-/** Checks a reading against `otherEntries` (newest first), since a typo would distort the economy. */
-export function findEntryOrderViolation(
-  { date, odometer }: Pick<VehicleEntry, "date" | "odometer">,
-  otherEntries: readonly VehicleEntry[],
-): RuleViolation<"odometer"> | null {
-  const conflict = otherEntries.find(
-    (other) =>
-      (other.date < date && other.odometer > odometer) ||
-      (other.date > date && other.odometer < odometer),
-  );
-  if (!conflict) {
-    return null;
-  }
-  const comparison = conflict.date < date ? "already" : "only";
-  const message = `The odometer was ${comparison} ${formatKm(conflict.odometer)} on ${formatDate(conflict.date, "dayMonthYear")}. Check the reading and the date.`;
-  return { field: "odometer", message };
 }
 
 /** Deterministic, so that an entry becomes one expense however many devices log it. */

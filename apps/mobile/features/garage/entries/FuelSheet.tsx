@@ -1,4 +1,4 @@
-import type { FuelEntry } from "@paytide/shared";
+import { listEntryReadings, type FuelEntry } from "@paytide/shared";
 import type { ReactElement } from "react";
 
 import {
@@ -30,7 +30,8 @@ export function FuelSheet(props: EntrySheetProps<FuelEntry>): ReactElement {
   const today = useToday();
   const { saveEntry, deleteEntry } = useEntryActions("fuelEntry", vehicle, entry);
   const { litres = "", isFullTank = true, followsMissedFill = false } = entry ?? {};
-  const form = useZodForm(addOdometerOrderCheck(fuelFormSchema, props), {
+  const readings = listEntryReadings(budgetData, vehicle.id);
+  const form = useZodForm(addOdometerOrderCheck(fuelFormSchema, readings, entry), {
     ...getBaseFormValues(props, budgetData, today),
     litres: String(litres),
     isFullTank,

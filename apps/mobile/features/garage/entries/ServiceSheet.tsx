@@ -1,4 +1,4 @@
-import type { ServiceEntry } from "@paytide/shared";
+import { listEntryReadings, type ServiceEntry } from "@paytide/shared";
 import type { ReactElement } from "react";
 
 import {
@@ -27,7 +27,8 @@ export function ServiceSheet(props: EntrySheetProps<ServiceEntry>): ReactElement
   const budgetData = useBudgetData();
   const today = useToday();
   const { saveEntry, deleteEntry } = useEntryActions("serviceEntry", vehicle, entry);
-  const form = useZodForm(addOdometerOrderCheck(serviceFormSchema, props), {
+  const readings = listEntryReadings(budgetData, vehicle.id);
+  const form = useZodForm(addOdometerOrderCheck(serviceFormSchema, readings, entry), {
     ...getBaseFormValues(props, budgetData, today),
     notes: entry?.notes ?? "",
   });

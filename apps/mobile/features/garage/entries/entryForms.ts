@@ -1,12 +1,13 @@
 import {
   findEntryExpense,
-  findEntryOrderViolation,
+  findEntryReadingViolation,
   formatCentsForInput,
   fuelEntrySchema,
   isoDateSchema,
   noteSchema,
   type BudgetData,
   type IsoDate,
+  type RecordedReading,
   type VehicleEntry,
 } from "@paytide/shared";
 import { z } from "zod";
@@ -50,13 +51,15 @@ export interface EntryFormContext<Entry extends VehicleEntry = VehicleEntry> {
   entries: readonly Entry[];
 }
 
+/** `readings` may include that of `entry`, the one being edited. */
 export function addOdometerOrderCheck<Output extends BaseOutput, Input>(
   schema: z.ZodType<Output, Input>,
-  { entry, entries }: EntryFormContext,
+  readings: readonly RecordedReading[],
+  entry?: VehicleEntry,
 ): z.ZodType<Output, Input> {
-  const otherEntries = entries.filter(({ id }) => id !== entry?.id);
+  const otherReadings = readings.filter(({ recordId }) => recordId !== entry?.id);
   return schema.transform((values, context) => {
-    addViolationIssue(context, findEntryOrderViolation(values, otherEntries));
+    addViolationIssue(context, findEntryReadingViolation(values, otherReadings));
     return values;
   });
 }

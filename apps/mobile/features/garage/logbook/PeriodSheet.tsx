@@ -1,7 +1,9 @@
 import {
   formatDate,
+  formatKm,
   getLogbookEndDate,
   getLogbookStartDate,
+  listEntryReadings,
   pickChangedFields,
   type Logbook,
   type LogbookPeriod,
@@ -11,9 +13,8 @@ import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 
 import { DateField, FormSheet, NumberField, useZodForm } from "@/components/forms";
-import { createRecordId, useSaveChanges, useToday } from "@/store";
+import { createRecordId, useBudgetData, useSaveChanges, useToday } from "@/store";
 
-import { OdometerField } from "../OdometerField";
 import { createPeriodFormSchema } from "./logbookForms";
 
 const SHEET_TEXTS = {
@@ -53,7 +54,9 @@ export function PeriodSheet({
   const saveChanges = useSaveChanges();
   const [initialLogbook] = useState(logbook);
   const status = mode === "complete" ? "complete" : (initialLogbook?.status ?? "active");
-  const form = useZodForm(createPeriodFormSchema(status, trips), {
+  const readings = listEntryReadings(useBudgetData(), vehicleId);
+  const lastTrip = trips.at(-1);
+  const form = useZodForm(createPeriodFormSchema(status, trips, readings), {
     startDate: logbook?.startDate ?? today,
     startOdo: String(logbook?.startOdo ?? ""),
     endOdo: String(logbook?.endOdo ?? ""),
@@ -75,11 +78,12 @@ export function PeriodSheet({
   return (
     <FormSheet {...sheetTexts} form={form} onSubmit={savePeriod} onClose={onClose}>
       {status === "complete" && (
-        <OdometerField
+        <NumberField
           control={control}
           name="endOdo"
           label="Closing reading"
-          vehicleId={vehicleId}
+          unit="km"
+          hint={lastTrip && `Your last trip ended at ${formatKm(lastTrip.endOdo)}.`}
         />
       )}
       <DateField

@@ -2,6 +2,7 @@ import {
   buildDeleteChange,
   formatKm,
   getTripKm,
+  isTripUnusuallyLong,
   listRecentPurposes,
   pickChangedFields,
   shortenPurpose,
@@ -19,7 +20,7 @@ import {
   TextField,
   useZodForm,
 } from "@/components/forms";
-import { ChipGroup, Column } from "@/components/ui";
+import { ChipGroup, Column, useConfirmation } from "@/components/ui";
 import { createRecordId, useSaveChanges, useToday } from "@/store";
 
 import { SheetDeleteButton } from "../SheetDeleteButton";
@@ -45,6 +46,7 @@ export function TripSheet({
   const { logbook, trips, trip } = context;
   const today = useToday();
   const saveChanges = useSaveChanges();
+  const requestConfirmation = useConfirmation();
   const maxDate = today < logbook.endDate ? today : logbook.endDate;
   const form = useZodForm(createTripFormSchema(context), getTripFormValues(context, maxDate));
   const {
@@ -69,7 +71,18 @@ export function TripSheet({
     }
   }
 
-  function saveTrip(values: TripFormFields): Promise<boolean> {
+  function confirmDistance(values: TripFormFields): Promise<boolean> {
+    return requestConfirmation({
+      title: `Was this trip ${formatKm(getTripKm(values))}?`,
+      message: `It runs from ${formatKm(values.startOdo)} to ${formatKm(values.endOdo)}. A mistyped reading would change your business use.`,
+      confirmLabel: "Yes, save it",
+    });
+  }
+
+  async function saveTrip(values: TripFormFields): Promise<boolean> {
+    if (isTripUnusuallyLong(values) && !(await confirmDistance(values))) {
+      return false;
+    }
     const fields = { ...(trip ? pickChangedFields(trip, values) : values), logbookId: logbook.id };
     return saveChanges([{ recordType: "trip", recordId: trip?.id ?? createRecordId(), fields }], {
       successMessage: `${formatKm(getTripKm(values))} trip saved`,

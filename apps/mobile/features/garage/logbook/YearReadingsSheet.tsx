@@ -1,5 +1,7 @@
 import {
   formatIncomeYear,
+  listEntryReadings,
+  listLogbookReadings,
   planYearReadings,
   type VehicleYear,
   type YearReadings,
@@ -7,9 +9,9 @@ import {
 import { useState, type ReactElement } from "react";
 
 import { FormSheet, NumberField, useZodForm } from "@/components/forms";
-import { useSaveChanges } from "@/store";
+import { useBudgetData, useSaveChanges } from "@/store";
 
-import { yearReadingsFormSchema } from "./logbookForms";
+import { createYearFormSchema } from "./logbookForms";
 
 interface YearReadingsSheetProps extends VehicleYear {
   readings: YearReadings;
@@ -21,10 +23,15 @@ export function YearReadingsSheet({
   onClose,
   ...vehicleYear
 }: YearReadingsSheetProps): ReactElement {
-  const { incomeYear } = vehicleYear;
+  const { vehicleId, incomeYear } = vehicleYear;
+  const budgetData = useBudgetData();
   const saveChanges = useSaveChanges();
   const [initialReadings] = useState(readings);
-  const form = useZodForm(yearReadingsFormSchema, {
+  const recordedReadings = [
+    ...listLogbookReadings(budgetData, vehicleId),
+    ...listEntryReadings(budgetData, vehicleId),
+  ];
+  const form = useZodForm(createYearFormSchema(incomeYear, recordedReadings), {
     openingOdo: String(readings.openingOdo ?? ""),
     closingOdo: String(readings.closingOdo ?? ""),
   });

@@ -1,10 +1,14 @@
 import {
   findLogbookViolation,
+  findPeriodReadingViolation,
+  findYearReadingViolation,
   getLogbookEndDate,
   isoDateSchema,
   type Logbook,
   type LogbookPeriod,
+  type RecordedReading,
   type Trip,
+  type YearReadings,
 } from "@paytide/shared";
 import { z } from "zod";
 
@@ -22,18 +26,28 @@ const periodSchema = z.object({
 export function createPeriodFormSchema(
   status: Logbook["status"],
   trips: readonly Trip[],
+  readings: readonly RecordedReading[],
 ): z.ZodType<LogbookPeriod, z.input<typeof periodSchema>> {
   return periodSchema.transform((values, context) => {
     const fields = { ...values, endDate: getLogbookEndDate(values.startDate), status };
-    addViolationIssue(context, findLogbookViolation(fields, trips));
+    const violation =
+      findLogbookViolation(fields, trips) ?? findPeriodReadingViolation(fields, readings);
+    addViolationIssue(context, violation);
     return fields;
   });
 }
 
-export const yearReadingsFormSchema = z
-  .object({ openingOdo: optionalOdometerTextSchema, closingOdo: optionalOdometerTextSchema })
-  .refine(({ openingOdo, closingOdo }) => closingOdo === null || closingOdo >= (openingOdo ?? 0), {
-    path: ["closingOdo"],
-    message: "The closing reading can't be below the opening one.",
-    when: ({ issues }) => issues.length === 0,
+const yearSchema = z.object({
+  openingOdo: optionalOdometerTextSchema,
+  closingOdo: optionalOdometerTextSchema,
+});
+
+export function createYearFormSchema(
+  incomeYear: number,
+  readings: readonly RecordedReading[],
+): z.ZodType<YearReadings, z.input<typeof yearSchema>> {
+  return yearSchema.transform((values, context) => {
+    addViolationIssue(context, findYearReadingViolation({ ...values, incomeYear }, readings));
+    return values;
   });
+}
