@@ -92,7 +92,8 @@ const config: ExpoConfig = {
             ...WIDGET,
             label: "Safe to spend",
             minWidth: "180dp",
-            minHeight: "110dp",
+            // The layout's height with a two-line note.
+            minHeight: "150dp",
             targetCellWidth: 3,
             targetCellHeight: 2,
             resizeMode: "horizontal|vertical",
@@ -103,6 +104,7 @@ const config: ExpoConfig = {
         ],
       },
     ],
+    "./plugins/withPrivateWidgetImage",
     ["./plugins/withAsyncStorageSize", { megabytes: 200 }],
   ],
 };

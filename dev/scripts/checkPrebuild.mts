@@ -1,5 +1,5 @@
 // Generates the native projects in a temporary copy of the app, without a native SDK, and checks
-// their widgets and permissions.
+// their widgets, permissions and exported content providers.
 import assert from "node:assert/strict";
 import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
@@ -7,9 +7,14 @@ import { join, resolve } from "node:path";
 
 import { execa } from "execa";
 
-import { listLibraryManifests, listMergedPermissions } from "./androidPermissions.mjs";
+import {
+  listExportedProviders,
+  listLibraryManifests,
+  listMergedPermissions,
+} from "./androidManifests.mjs";
 
 const APP_DIRECTORY = "apps/mobile";
+const MANIFEST_PATH = "android/app/src/main/AndroidManifest.xml";
 
 const ANDROID_PERMISSION_USES = {
   "android.permission.ACCESS_NETWORK_STATE": "the offline banner and sync",
@@ -53,20 +58,35 @@ async function generateProjects(): Promise<void> {
   })`expo prebuild --no-install`;
 }
 
+/** The widget's image shows the amount, so only the provider that checks its caller may serve it. */
+async function checkExportedProviders(manifestPaths: string[]): Promise<void> {
+  assert.deepEqual(await listExportedProviders(manifestPaths), [
+    "paytide.widget.WidgetImageProvider",
+  ]);
+  assert.match(readGeneratedFile(MANIFEST_PATH), /android\.intent\.category\.HOME/);
+  assert.match(
+    readGeneratedFile("android/app/src/main/java/paytide/widget/WidgetImageProvider.java"),
+    /^package paytide\.widget;/,
+  );
+  console.log("android: no exported content provider but the one that checks its caller");
+}
+
 async function checkAndroidProject(): Promise<void> {
-  const manifestPath = "android/app/src/main/AndroidManifest.xml";
-  assert.match(readGeneratedFile(manifestPath), /<receiver android:name="[\w.]*\.SafeToSpend"/);
+  assert.match(readGeneratedFile(MANIFEST_PATH), /<receiver android:name="[\w.]*\.SafeToSpend"/);
   assert.match(
     readGeneratedFile("android/app/src/main/res/xml/widgetprovider_safetospend.xml"),
     /updatePeriodMillis="1800000"/,
   );
 
-  const permissions = await listMergedPermissions([
-    join(projectDirectory, manifestPath),
+  const manifestPaths = [
+    join(projectDirectory, MANIFEST_PATH),
     ...(await listLibraryManifests(APP_DIRECTORY)),
-  ]);
+  ];
+  const permissions = await listMergedPermissions(manifestPaths);
   assert.deepEqual(permissions, Object.keys(ANDROID_PERMISSION_USES));
   console.log(`android: the widget, and only the ${permissions.length} allowed permissions`);
+
+  await checkExportedProviders(manifestPaths);
 }
 
 function checkIosProject(): void {
