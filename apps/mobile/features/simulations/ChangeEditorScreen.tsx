@@ -2,7 +2,7 @@ import { findChangedSource, getSimulatedTerms, postponeChanges } from "@paytide/
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 
-import { MissingSourceScreen } from "@/features/schedules";
+import { DeletedRecordScreen } from "@/components/ui";
 import { createRecordId, useBudgetData, useToday } from "@/store";
 
 import { findPreset } from "./changePresets";
@@ -35,7 +35,7 @@ export function ChangeEditorScreen(): ReactElement {
     return <SourceChangeForm change={change} terms={terms} submission={submission} />;
   }
   if (!preset || (params.id !== undefined && !simulation)) {
-    return <MissingSourceScreen title="Simulation" />;
+    return <DeletedRecordScreen title="Simulation" />;
   }
   if (preset.type === "purchase") {
     return <PurchaseForm changeId={newId} submission={submission} />;

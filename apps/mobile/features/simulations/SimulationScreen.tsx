@@ -2,8 +2,16 @@ import { buildDeleteChange, type Simulation } from "@paytide/shared";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 
-import { AppText, Button, Card, navigateBack, Row, Screen, Section } from "@/components/ui";
-import { MissingSourceScreen } from "@/features/schedules";
+import {
+  AppText,
+  Button,
+  Card,
+  DeletedRecordScreen,
+  navigateBack,
+  Row,
+  Screen,
+  Section,
+} from "@/components/ui";
 import { useBudgetData, useSaveChanges } from "@/store";
 
 import { NotesSheet } from "./NotesSheet";
@@ -18,7 +26,7 @@ export function SimulationScreen(): ReactElement {
   const [isEditingNotes, setIsEditingNotes] = useState(false);
   const simulation = savedSimulation ?? discardedSimulation;
   if (!simulation) {
-    return <MissingSourceScreen title="Simulation" />;
+    return <DeletedRecordScreen title="Simulation" />;
   }
 
   async function discardSimulation(): Promise<void> {

@@ -30,3 +30,9 @@ it("names the lowest balance and its day", () => {
     "Your lowest balance would be $750.00 on Mon 1 Feb.",
   );
 });
+
+it("describes a negative lowest balance as an overdraft", () => {
+  expect(buildPurchaseVerdict(125_000).message).toBe(
+    "At worst you'd be $250.00 overdrawn on Mon 1 Feb.",
+  );
+});

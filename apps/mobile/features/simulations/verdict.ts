@@ -31,8 +31,12 @@ export function buildVerdict(
 
   const lowest = simulated.minBalancePoint;
   const isSameLow = lowest.balance === real.minBalancePoint.balance;
-  const lowestText = `${formatAmount(lowest.balance)} ${describeDay(lowest)}`;
-  const message = `Your lowest balance would be ${lowestText}${isSameLow ? ", as in your real plan" : ""}.`;
+  // A line can break after a minus sign, which would leave the amount looking positive.
+  const lowestText =
+    lowest.balance < 0
+      ? `At worst you'd be ${formatAmount(-lowest.balance)} overdrawn`
+      : `Your lowest balance would be ${formatAmount(lowest.balance)}`;
+  const message = `${lowestText} ${describeDay(lowest)}${isSameLow ? ", as in your real plan" : ""}.`;
 
   const firstOverdrawnDay = findFirstDayBelowBuffer(simulated.days, 0);
   if (firstOverdrawnDay) {

@@ -15,8 +15,8 @@ import {
 export const MAX_SIMULATION_CHANGE_COUNT = 100;
 
 const baseChangeSchema = z.object({
-  /** Unique within its simulation. */
-  id: idSchema.max(100),
+  /** Tells a simulation's changes apart in the editor. No calculation depends on it. */
+  id: idSchema.max(100).default("change"),
   /** The first day on which the change has an effect. */
   date: isoDateSchema,
 });
@@ -31,8 +31,11 @@ export type SimulatedPurchase = z.infer<typeof purchaseChangeSchema>;
 const sourceChangeSchema = baseChangeSchema.extend({
   action: z.enum(["add", "edit", "stop"]),
   sourceId: idSchema.max(100),
-  /** The fields of `terms` that an edit applies. The others keep following the real record. */
-  editedFields: z.array(z.union([billSchema.keyof(), incomeSourceSchema.keyof()])).default([]),
+  /** The fields of `terms` that an edit applies (null: all). The others follow the real record. */
+  editedFields: z
+    .array(z.union([billSchema.keyof(), incomeSourceSchema.keyof()]))
+    .nullable()
+    .default(null),
 });
 
 export const simulationChangeSchema = z.discriminatedUnion("type", [

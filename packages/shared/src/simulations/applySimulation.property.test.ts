@@ -13,8 +13,9 @@ import { buildAddition, buildEdit, buildPurchase, buildStop } from "@test/simula
 
 import { listDailyBalances } from "../forecast";
 import type { BudgetData } from "../model";
-import { applySimulation, postponeChanges } from "./applySimulation";
+import { applySimulation } from "./applySimulation";
 import { compareSimulation, computeEndDifference } from "./compareSimulation";
+import { postponeChanges } from "./postponeChanges";
 
 const QUERY = { today: TODAY, endDate: "2027-06-30", bufferAmount: 0 };
 

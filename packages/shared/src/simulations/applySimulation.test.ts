@@ -159,3 +159,28 @@ it("drops the change to a deleted bill and applies the others", () => {
   expect(result.droppedChanges).toEqual([rentRise]);
   expect(listDatedAmounts(result.budgetData, "2027-12-31")).toEqual([["2027-01-11", -100]]);
 });
+
+it("counts each of two purchases without ids", () => {
+  const purchase = { type: "purchase", name: "Tyre", amount: 20_000, date: "2027-02-01" } as const;
+
+  const result = applySimulation(buildBudgetData(), { changes: [purchase, purchase] });
+
+  expect(listDatedAmounts(result.budgetData, "2027-12-31")).toEqual([
+    ["2027-02-01", -20_000],
+    ["2027-02-01", -20_000],
+  ]);
+});
+
+it("applies all the terms of an edit without editedFields", () => {
+  const changes = [{ ...buildEdit(rent, { amount: 35_000 }), editedFields: undefined }];
+
+  const result = applySimulation(buildBudgetData({ bills: [rent] }), { changes });
+
+  expect(listDatedAmounts(result.budgetData, "2027-01-14")).toEqual([["2027-01-14", -35_000]]);
+});
+
+it("rejects a change with an invalid field by name", () => {
+  const changes = [{ ...buildPurchase(100), date: "1/2/2027" }];
+
+  expect(() => applySimulation(buildBudgetData(), { changes })).toThrow(/"changes",\s+0,\s+"date"/);
+});

@@ -1,19 +1,22 @@
-import { compareDates } from "../calendar";
+import type { z } from "zod";
+
 import { getLatestBalance } from "../forecast";
 import {
   applyRecordChanges,
   LIMITS,
+  simulationSchema,
   type BudgetData,
-  type IsoDate,
   type RecordChange,
   type SimulatedPurchase,
   type SimulatedSourceChange,
-  type Simulation,
-  type SimulationChange,
 } from "../model";
 import { planSourceSave, type SourceFields } from "../planning";
 import { selectSourceData } from "../schedules";
+import { isAlreadyPaid, planReceivedOverride } from "./oneOffPayments";
+import { postponeChanges } from "./postponeChanges";
 import { findChangedSource, getSimulatedTerms } from "./sourceTerms";
+
+const simulationInputSchema = simulationSchema.pick({ changes: true });
 
 interface AppliedSimulation {
   budgetData: BudgetData;
@@ -24,40 +27,38 @@ interface AppliedSimulation {
 /**
  * Returns a copy of `budgetData` with each change in effect from its date, and never before the
  * latest entered balance. To forecast from a later day, first apply `postponeChanges`.
+ * Throws a `ZodError` that names each invalid field of a change.
  */
 export function applySimulation(
   budgetData: BudgetData,
-  simulation: Pick<Simulation, "changes">,
+  simulation: z.input<typeof simulationInputSchema>,
 ): AppliedSimulation {
+  const { changes } = simulationInputSchema.parse(simulation);
   const latestBalance = getLatestBalance(budgetData, { today: LIMITS.maxDate });
+  const pendingChanges = postponeChanges(changes, latestBalance.date).filter(
+    (change) => !isAlreadyPaid(budgetData, change),
+  );
   const droppedChanges: SimulatedSourceChange[] = [];
+  // Applied last, because a received pay is protected from any further change.
+  const receivedOverrides: RecordChange[] = [];
   let simulatedData = budgetData;
-  for (const change of postponeChanges(simulation.changes, latestBalance.date)) {
+  for (const [index, change] of pendingChanges.entries()) {
     if (change.type === "purchase") {
-      simulatedData = applyRecordChanges(simulatedData, [planPurchase(change)]);
+      simulatedData = applyRecordChanges(simulatedData, [planPurchase(change, index)]);
     } else if (change.action === "add" || findChangedSource(simulatedData, change)) {
       simulatedData = applySourceChange(simulatedData, change);
+      receivedOverrides.push(...planReceivedOverride(change));
     } else {
       droppedChanges.push(change);
     }
   }
-  return { budgetData: simulatedData, droppedChanges };
+  return { budgetData: applyRecordChanges(simulatedData, receivedOverrides), droppedChanges };
 }
 
-/** Returns `changes` in date order, with those before `minDate` moved to that date. */
-export function postponeChanges(
-  changes: readonly SimulationChange[],
-  minDate: IsoDate,
-): SimulationChange[] {
-  return [...changes]
-    .sort((first, second) => compareDates(first.date, second.date))
-    .map((change) => (change.date < minDate ? { ...change, date: minDate } : change));
-}
-
-function planPurchase({ id, date, name, amount }: SimulatedPurchase): RecordChange {
+function planPurchase({ date, name, amount }: SimulatedPurchase, index: number): RecordChange {
   return {
     recordType: "transaction",
-    recordId: `simulated-${id}`,
+    recordId: `simulated-${index}`,
     fields: { date, vendor: name, amount },
   };
 }

@@ -5,7 +5,8 @@ import {
   type Forecast,
 } from "../forecast";
 import type { BudgetData, Cents, IsoDate, SimulatedSourceChange, Simulation } from "../model";
-import { applySimulation, postponeChanges } from "./applySimulation";
+import { applySimulation } from "./applySimulation";
+import { postponeChanges } from "./postponeChanges";
 
 interface ComparisonQuery {
   today: IsoDate;

@@ -16,7 +16,9 @@ export function getSimulatedTerms(source: SourceTerms, change: SimulatedSourceCh
     case "add":
       return change.terms;
     case "edit":
-      return { ...source, ...pickFields(change.terms, change.editedFields) };
+      return change.editedFields
+        ? { ...source, ...pickFields(change.terms, change.editedFields) }
+        : change.terms;
     case "stop":
       // Unlike a deletion, a pause still pays the roster shifts that were already worked.
       return { ...source, active: false };
