@@ -114,6 +114,14 @@ describe("low balances", () => {
     ]);
   });
 
+  it("reminds of an overdraft although the balance is already under the buffer", () => {
+    const reminders = buildReminders(buildDip(105_000), { ...QUERY, bufferAmount: 200_000 });
+
+    expect(reminders).toMatchObject([
+      { date: "2027-01-17", body: "Forecast to be $50.00 overdrawn" },
+    ]);
+  });
+
   it("does not count a balance equal to the buffer", () => {
     expect(buildReminders(buildDip(90_000), QUERY)).toEqual([]);
   });
@@ -172,6 +180,12 @@ describe("grouping", () => {
       { date: "2029-01-07", items: [] },
     ]);
   });
+});
+
+it.each([-64, 1.5, NaN])("rejects reminderLeadDays of %d", (reminderLeadDays) => {
+  expect(() => buildReminders(buildBudgetData(), { ...QUERY, reminderLeadDays })).toThrow(
+    `reminderLeadDays ${reminderLeadDays} is not a non-negative integer`,
+  );
 });
 
 it("lists as current only the items within the lead days, soonest first", () => {

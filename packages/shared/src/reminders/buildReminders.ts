@@ -33,7 +33,10 @@ export interface Reminder extends ReminderText {
  * today's. When items remain after the last reminder that fits, a final one takes their first day.
  */
 export function buildReminders(budgetData: BudgetData, query: ReminderQuery): Reminder[] {
-  const { today } = query;
+  const { today, reminderLeadDays } = query;
+  if (!Number.isInteger(reminderLeadDays) || reminderLeadDays < 0) {
+    throw new RangeError(`reminderLeadDays ${reminderLeadDays} is not a non-negative integer`);
+  }
   const itemsByDate = groupBy(
     [
       ...listLowBalanceItems(budgetData, query, addDays(today, LOW_BALANCE_DAY_COUNT)),

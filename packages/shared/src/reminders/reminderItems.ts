@@ -60,7 +60,7 @@ export function listSetAsideReminderItems(budgetData: BudgetData, today: IsoDate
     }));
 }
 
-/** Lists the first day of each run of days that close under `bufferAmount`. */
+/** Lists each day on which the closing balance falls under `bufferAmount`, or under $0. */
 export function listLowBalanceItems(
   budgetData: BudgetData,
   { today, bufferAmount }: ReminderQuery,
@@ -70,7 +70,9 @@ export function listLowBalanceItems(
   return days
     .filter((day, index) => {
       const previousDay = days[index - 1];
-      return previousDay && previousDay.balance >= bufferAmount && day.balance < bufferAmount;
+      return [bufferAmount, 0].some(
+        (threshold) => previousDay && previousDay.balance >= threshold && day.balance < threshold,
+      );
     })
     .map(({ date, balance }) => ({
       kind: "lowBalance",

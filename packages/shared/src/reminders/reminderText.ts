@@ -54,9 +54,9 @@ function describeAmount(item: ReminderItem, options: TextOptions): string {
     case "setAside":
       return `${amountText} still to put aside, of ${formatCents(item.target, options)}`;
     case "lowBalance":
-      return item.bufferAmount > 0
-        ? `${amountText} forecast, under your ${formatCents(item.bufferAmount, options)} buffer`
-        : `${amountText} forecast`;
+      return item.amount < 0
+        ? `Forecast to be ${formatCents(-item.amount, options)} overdrawn`
+        : `${amountText} forecast, under your ${formatCents(item.bufferAmount, options)} buffer`;
   }
 }
 
