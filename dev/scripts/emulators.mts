@@ -1,8 +1,9 @@
 import { mkdirSync, writeFileSync } from "node:fs";
 import { resolve } from "node:path";
+import { createInterface } from "node:readline";
 
 import { context } from "esbuild";
-import { execa } from "execa";
+import { execa, parseCommandString } from "execa";
 
 import firebaseDevConfig from "../../firebase.dev.json";
 import { EMULATOR_PORTS, EMULATOR_PROJECT_ID, EXPO_PORT, LOOPBACK_HOST } from "../emulatorConfig";
@@ -23,6 +24,19 @@ const OFFLINE_ENVIRONMENT = {
   XDG_CONFIG_HOME: CONFIG_HOME,
 };
 
+/** Without these variables, the Admin SDK would address the live services. */
+const EMULATOR_ENVIRONMENT = {
+  GCLOUD_PROJECT: EMULATOR_PROJECT_ID,
+  FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${EMULATOR_PORTS.auth}`,
+  FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${EMULATOR_PORTS.firestore}`,
+};
+
+interface RunningEmulators {
+  /** Resolves to false if the emulators exit before they are ready. */
+  isReady: Promise<boolean>;
+  exit: Promise<unknown>;
+}
+
 /** The Firebase CLI requests its message of the day unless it has a recent one. */
 function writeFirebaseCliSettings(): void {
   mkdirSync(`${CONFIG_HOME}/configstore`, { recursive: true });
@@ -37,15 +51,8 @@ function writeLanConfig(): string {
   return path;
 }
 
-/**
- * Runs the shell command `command` while the Auth, Firestore and Functions emulators serve the dev
- * backend, which is rebuilt on change. Returns the exit code.
- */
-export async function runWithEmulators(command: string, { isLan = false } = {}): Promise<number> {
-  assertEmulatorPrerequisites();
-  await assertPortsAreFree([...Object.values(EMULATOR_PORTS), EXPO_PORT]);
-  writeFirebaseCliSettings();
-
+/** Bundles the dev backend, and again after each change. */
+async function watchDevBackend(): Promise<void> {
   const backendBuild = await context({
     entryPoints: ["dev/backend/index.ts"],
     outfile: "dev/backend/dist/index.js",
@@ -56,18 +63,71 @@ export async function runWithEmulators(command: string, { isLan = false } = {}):
   });
   await backendBuild.rebuild();
   await backendBuild.watch();
+}
 
-  const configPath = isLan ? writeLanConfig() : "firebase.dev.json";
+function startEmulators(configPath: string, stopSignal: AbortSignal): RunningEmulators {
   const options = ["--config", configPath, "--project", EMULATOR_PROJECT_ID];
   const firebase = execa(
     "firebase",
-    ["emulators:exec", ...options, "--only", "auth,firestore,functions", command],
-    { stdio: "inherit", env: OFFLINE_ENVIRONMENT, reject: false, forceKillAfterDelay: false },
+    ["emulators:start", ...options, "--only", "auth,firestore,functions"],
+    {
+      env: OFFLINE_ENVIRONMENT,
+      stdin: "ignore",
+      stdout: ["pipe", "inherit"],
+      stderr: "inherit",
+      buffer: false,
+      reject: false,
+      // A second signal makes the CLI exit without stopping Java, so Ctrl-C must not reach it too.
+      detached: true,
+      cancelSignal: stopSignal,
+      forceKillAfterDelay: false,
+    },
   );
-  // Ctrl-C reaches the whole process group. This process stays until the emulators have stopped.
-  process.on("SIGINT", () => console.log("\nStopping the emulators…"));
+  const isReady = new Promise<boolean>((resolveReady) => {
+    createInterface(firebase.stdout)
+      .on("line", (line) => line.includes("All emulators ready") && resolveReady(true))
+      .on("close", () => resolveReady(false));
+  });
+  return { isReady, exit: firebase };
+}
 
-  const { exitCode = 1 } = await firebase;
-  await backendBuild.dispose();
-  return exitCode;
+/** Runs `commands` in order until one fails. Returns whether all of them succeeded. */
+async function runCommands(commands: string[], stopSignal: AbortSignal): Promise<boolean> {
+  const runCommand = execa({
+    env: { ...OFFLINE_ENVIRONMENT, ...EMULATOR_ENVIRONMENT },
+    stdio: "inherit",
+    reject: false,
+    cancelSignal: stopSignal,
+  });
+  for (const command of commands) {
+    const { failed } = await runCommand`${parseCommandString(command)}`;
+    if (failed) {
+      return false;
+    }
+  }
+  return true;
+}
+
+/** Runs `commands` while the Auth, Firestore and Functions emulators serve the dev backend. */
+export async function runWithEmulators(commands: string[], { isLan = false } = {}): Promise<void> {
+  assertEmulatorPrerequisites();
+  await assertPortsAreFree([...Object.values(EMULATOR_PORTS), EXPO_PORT]);
+  writeFirebaseCliSettings();
+  await watchDevBackend();
+
+  const stopController = new AbortController();
+  for (const signalName of ["SIGINT", "SIGTERM", "SIGHUP"]) {
+    process.on(signalName, () => stopController.abort());
+  }
+  const emulators = startEmulators(
+    isLan ? writeLanConfig() : "firebase.dev.json",
+    stopController.signal,
+  );
+  const hasSucceeded =
+    (await emulators.isReady) && (await runCommands(commands, stopController.signal));
+
+  stopController.abort();
+  await emulators.exit;
+  // Exiting also ends the bundler's watch process.
+  process.exit(hasSucceeded ? 0 : 1);
 }

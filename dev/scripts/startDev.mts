@@ -4,6 +4,4 @@ import { runWithEmulators } from "./emulators.mjs";
 const isLan = process.argv.includes("--lan");
 const startExpo = `expo start dev/mobile --go --port ${EXPO_PORT} ${isLan ? "--lan" : "--localhost"}`;
 
-process.exitCode = await runWithEmulators(`tsx dev/seed/seedAccounts.mts && ${startExpo}`, {
-  isLan,
-});
+await runWithEmulators(["tsx dev/seed/seedAccounts.mts", startExpo], { isLan });

@@ -1,3 +1,4 @@
 import { runWithEmulators } from "./emulators.mjs";
 
-process.exitCode = await runWithEmulators(process.argv.slice(2).join(" "));
+// Each argument is one command.
+await runWithEmulators(process.argv.slice(2));
