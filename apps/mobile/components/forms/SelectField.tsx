@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 
-import { Icon, ItemRow, RowGroup, Sheet, type SelectOption } from "../ui";
+import { Sheet, type SelectOption } from "../ui";
 import { FieldFrame, type FieldBinding, type FieldLabels } from "./FieldFrame";
+import { OptionList } from "./OptionList";
 import { PickerButton } from "./PickerButton";
 
 interface SelectOptions<Value> extends FieldLabels {
@@ -46,20 +47,7 @@ export function SelectInput<Value>({
       />
       {isOpen && (
         <Sheet title={labels.label} onClose={() => setIsOpen(false)}>
-          <RowGroup>
-            {options.map((option) => (
-              <ItemRow
-                key={String(option.value)}
-                title={option.label}
-                caption={option.caption}
-                icon={option.icon}
-                isSelected={option === selectedOption}
-                titleColor={option === selectedOption ? "accent" : "text"}
-                trailing={option === selectedOption && <Icon name="check" />}
-                onPress={() => selectOption(option)}
-              />
-            ))}
-          </RowGroup>
+          <OptionList options={options} selectedOption={selectedOption} onSelect={selectOption} />
         </Sheet>
       )}
     </FieldFrame>

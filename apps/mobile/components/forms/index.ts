@@ -8,6 +8,7 @@ export { FormSheet } from "./FormSheet";
 export { MoreOptions } from "./MoreOptions";
 export { NumberField } from "./NumberField";
 export { PickerButton } from "./PickerButton";
+export { SearchBox } from "./SearchBox";
 export { SelectField, SelectInput } from "./SelectField";
 export { SwitchField, SwitchInput } from "./SwitchField";
 export { TextBox } from "./TextBox";

@@ -2,16 +2,8 @@ import { buildBillOverview } from "@paytide/shared";
 import { router } from "expo-router";
 import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 
-import { TextBox } from "@/components/forms";
-import {
-  Column,
-  EmptyState,
-  GroupedList,
-  Icon,
-  IconButton,
-  Screen,
-  SectionTitle,
-} from "@/components/ui";
+import { SearchBox } from "@/components/forms";
+import { Column, EmptyState, GroupedList, IconButton, Screen, SectionTitle } from "@/components/ui";
 import { useBudgetData, useToday } from "@/store";
 
 import { groupBills } from "./billGroups";
@@ -48,16 +40,7 @@ export function BillListScreen(): ReactElement {
         />
       )}
       {isSearchable && (
-        <TextBox
-          label="Search bills"
-          placeholder="Search bills"
-          inputMode="search"
-          autoCorrect={false}
-          clearButtonMode="while-editing"
-          leading={<Icon name="search" size={14} color="muted" />}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <SearchBox label="Search bills" value={searchText} onChangeText={setSearchText} />
       )}
       {isSearchable && groups.length === 0 && (
         <EmptyState

@@ -6,15 +6,17 @@ import {
   type IsoDate,
 } from "@paytide/shared";
 
+import { searchItems } from "@/components/forms/searchItems";
 import type { ListGroup } from "@/components/ui";
 
 type GroupKey = "overdue" | "beforePayday" | "later" | "paused" | "ended";
 
 /** Groups the bills whose name or category has every word of `searchText`. Omits empty groups. */
 export function groupBills(overview: BillOverview, searchText: string): ListGroup<BillListItem>[] {
-  const words = normalizeText(searchText).split(/\s+/).filter(Boolean);
-  const items = overview.items.filter(({ bill }) =>
-    words.every((word) => normalizeText(`${bill.name} ${bill.category}`).includes(word)),
+  const items = searchItems(
+    overview.items,
+    searchText,
+    ({ bill }) => `${bill.name} ${bill.category}`,
   );
   const itemsByKey = groupBy(items, (item) => getGroupKey(item, overview.nextPayday));
   const paydayHeading = overview.isPaydayAssumed
@@ -40,12 +42,4 @@ function getGroupKey({ bill, next }: BillListItem, nextPayday: IsoDate): GroupKe
     return "overdue";
   }
   return next.dueDate < nextPayday ? "beforePayday" : "later";
-}
-
-/** Removes case, accents and apostrophes, which phone keyboards type inconsistently. */
-function normalizeText(text: string): string {
-  return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f'’]/g, "")
-    .toLowerCase();
 }
