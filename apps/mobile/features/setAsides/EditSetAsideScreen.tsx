@@ -8,8 +8,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useMemo, useState, type ReactElement } from "react";
 
 import { FormScreen, useZodForm } from "@/components/forms";
-import { ItemRow, navigateBack, RowGroup } from "@/components/ui";
-import { MissingSourceScreen } from "@/features/schedules";
+import { DeletedRecordScreen, ItemRow, navigateBack, RowGroup } from "@/components/ui";
 import { useBudgetData, useSaveChanges, useToday } from "@/store";
 
 import { SetAsideFields } from "./SetAsideFields";
@@ -77,6 +76,6 @@ export function EditSetAsideScreen(): ReactElement {
   return state ? (
     <EditSetAsideForm key={id} state={state} />
   ) : (
-    <MissingSourceScreen title={TITLE} />
+    <DeletedRecordScreen title={TITLE} />
   );
 }

@@ -179,6 +179,19 @@ describe("managing set-asides", () => {
     ]);
   });
 
+  it("finds the bill to link by searching a long list", async () => {
+    const rents = Array.from({ length: 60 }, (_, index) => buildBill({ id: `rent-${index}` }));
+    await renderSetAsides({ bills: [...rents, REGO], setAsides: [HOLIDAY] });
+    await pressButton("Edit Holiday");
+    await pressButton("Linked bill: No bill");
+    expect(screen.getByText("Search to find 22 more.")).toBeOnTheScreen();
+
+    await fillField("Search", "rego");
+    await pressButton(/Rego/);
+
+    expect(screen.getByLabelText("Linked bill: Rego")).toBeOnTheScreen();
+  });
+
   it("restarts once its bill is paid", async () => {
     const setAsides = [{ ...HOLIDAY, name: "Rego", billId: "rego", dueDate: "2027-02-01" }];
     const { getSyncedSetAsides } = await renderSetAsides(

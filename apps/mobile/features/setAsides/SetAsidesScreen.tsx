@@ -9,11 +9,11 @@ import {
   Column,
   EmptyState,
   IconButton,
-  Row,
   RowGroup,
   Screen,
   Section,
   StatCard,
+  StatRow,
   useFormatAmount,
 } from "@/components/ui";
 import { useBudgetData, useToday, useUserSettings } from "@/store";
@@ -74,10 +74,12 @@ export function SetAsidesScreen(): ReactElement {
         )}
         ListHeaderComponent={
           hasOpenSetAsides ? (
-            <Row gap="md" align="stretch" style={styles.block}>
-              <StatCard label="Put aside" value={formatAmount(savedAmount)} />
-              <StatCard label="From next pay" value={formatAmount(nextPayAmount)} />
-            </Row>
+            <Column style={styles.block}>
+              <StatRow>
+                <StatCard label="Put aside" value={formatAmount(savedAmount)} />
+                <StatCard label="From next pay" value={formatAmount(nextPayAmount)} />
+              </StatRow>
+            </Column>
           ) : null
         }
         ListEmptyComponent={
@@ -94,7 +96,7 @@ export function SetAsidesScreen(): ReactElement {
           <Column gap="md">
             {hasOpenSetAsides && (
               <AppText variant="caption" color="muted" align="center">
-                Drag the water, or tap the amount to type it.
+                Drag the white handle, or tap the amount to type it.
               </AppText>
             )}
             <RestartPrompts />

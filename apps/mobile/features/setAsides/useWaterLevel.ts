@@ -14,7 +14,8 @@ export const DRAG_DISTANCE = 156;
 /** Shorter than the scroll view's own threshold, so that a drag on the handle wins. */
 const ACTIVATION_DISTANCE = 4;
 const JITTER_DISTANCE = 2;
-const LONG_PRESS_DURATION_MS = 200;
+/** Longer than a finger usually rests before it scrolls. */
+const LONG_PRESS_DURATION_MS = 350;
 const LEVEL_TIMING = { duration: 600, easing: Easing.out(Easing.cubic) };
 
 /**
