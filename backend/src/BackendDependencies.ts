@@ -1,6 +1,7 @@
 import type { PurchaseProof } from "@paytide/shared";
 import type { Auth } from "firebase-admin/auth";
 import type { Firestore } from "firebase-admin/firestore";
+import type { CallableRequest } from "firebase-functions/https";
 
 import type { ChatModel } from "./assistant/ChatModel";
 import type { PurchaseVerifier } from "./billing/PurchaseVerifier";
@@ -13,6 +14,7 @@ export interface BackendDependencies {
   auth: Auth;
   firestore: Firestore;
   mailer: Mailer;
+  getCallerIpAddress: (context: CallableRequest) => string;
   /** The inbox that receives the contact form. */
   getSupportEmail: () => string;
   getPurchaseVerifier: (store: PurchaseProof["store"]) => PurchaseVerifier;

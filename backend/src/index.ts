@@ -7,6 +7,7 @@ import OpenAI from "openai";
 
 import { createChatModel } from "./assistant/createChatModel";
 import { createStoreVerifiers } from "./billing/createStoreVerifiers";
+import { getCallerIpAddress } from "./callable/getCallerIpAddress";
 import { createFunctions } from "./createFunctions";
 import { createSmtpMailer } from "./mail/createSmtpMailer";
 import { createTesseractReader } from "./receipts/tesseractReader";
@@ -73,6 +74,7 @@ export const {
   auth: getAuth(app),
   firestore: getFirestore(app),
   mailer: createSmtpMailer(() => ({ smtpUrl: smtpUrl.value(), fromAddress: mailFrom.value() })),
+  getCallerIpAddress,
   getSupportEmail: () => supportEmail.value(),
   getPurchaseVerifier: createStoreVerifiers(() => ({
     applicationId: applicationId.value(),

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { resolve } from "node:path";
 
 import { FUNCTIONS_REGION } from "@paytide/shared";
@@ -44,6 +45,8 @@ export const {
   auth: getAuth(app),
   firestore: getFirestore(app),
   mailer: createDevMailer(MAIL_LOG_PATH),
+  // Every local caller has the loopback address, so all tests would share one hourly limit.
+  getCallerIpAddress: () => randomUUID(),
   getSupportEmail: () => "support@paytide.test",
   getPurchaseVerifier: () => devPurchaseVerifier,
   getInviteLinks: () => ({

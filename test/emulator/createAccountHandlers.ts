@@ -9,6 +9,7 @@ import { createContactSupport } from "../../backend/src/accounts/contactSupport"
 import { createIssueToken } from "../../backend/src/accounts/issueToken";
 import { createSendSignInCode } from "../../backend/src/accounts/sendSignInCode";
 import type { Callable } from "../../backend/src/callable/defineCallable";
+import { getCallerIpAddress } from "../../backend/src/callable/getCallerIpAddress";
 import type { MailMessage } from "../../backend/src/mail/Mailer";
 
 /** Runs the signed-out functions in this process, with a clock, mailbox and caller of their own. */
@@ -20,6 +21,7 @@ export function createAccountHandlers() {
   const dependencies = {
     ...getEmulatorAdmin(),
     mailer: { sendMail },
+    getCallerIpAddress,
     getNow: () => new Date(timeMs),
     getSupportEmail: () => "support@example.com",
   };

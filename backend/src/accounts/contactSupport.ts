@@ -2,11 +2,11 @@ import { contactSupportContract } from "@paytide/shared";
 
 import type { BackendDependencies } from "../BackendDependencies";
 import { defineCallable, type Callable } from "../callable/defineCallable";
-import { getCallerIpAddress, runWithinHourlyLimits } from "./hourlyLimits";
+import { runWithinHourlyLimits } from "./hourlyLimits";
 
 type Dependencies = Pick<
   BackendDependencies,
-  "firestore" | "mailer" | "getNow" | "getSupportEmail"
+  "firestore" | "mailer" | "getCallerIpAddress" | "getNow" | "getSupportEmail"
 >;
 
 const MESSAGES_PER_EMAIL = 3;
@@ -16,6 +16,7 @@ const MESSAGES_PER_IP_ADDRESS = 20;
 export function createContactSupport({
   firestore,
   mailer,
+  getCallerIpAddress,
   getNow,
   getSupportEmail,
 }: Dependencies): Callable {

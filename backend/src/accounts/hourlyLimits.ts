@@ -1,13 +1,7 @@
 import type { Firestore } from "firebase-admin/firestore";
-import type { CallableRequest } from "firebase-functions/https";
 
 import { consumeUsage, refundUsage, type UsageCounter } from "../database/usageCounter";
 import { createAccountRefusal } from "./accountRefusals";
-
-/** Google's front end appends the caller's address. The caller can forge the entries before it. */
-export function getCallerIpAddress({ rawRequest }: CallableRequest): string {
-  return String(rawRequest.headers["x-forwarded-for"] ?? "").replace(/^.*,\s*/, "");
-}
 
 /** Runs `task` if each key is under its limit in this clock hour. Only a success is counted. */
 export async function runWithinHourlyLimits(

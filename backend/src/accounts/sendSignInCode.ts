@@ -3,16 +3,24 @@ import { sendSignInCodeContract, SIGN_IN_CODE_LIMITS } from "@paytide/shared";
 import type { BackendDependencies } from "../BackendDependencies";
 import { defineCallable, type Callable } from "../callable/defineCallable";
 import { buildCodeMessage } from "./buildCodeMessage";
-import { getCallerIpAddress, runWithinHourlyLimits } from "./hourlyLimits";
+import { runWithinHourlyLimits } from "./hourlyLimits";
 import { generateSignInCode, storeSignInCode } from "./signInCodes";
 
-type Dependencies = Pick<BackendDependencies, "firestore" | "mailer" | "getNow">;
+type Dependencies = Pick<
+  BackendDependencies,
+  "firestore" | "mailer" | "getCallerIpAddress" | "getNow"
+>;
 
 /** Generous, because a whole mine camp or mobile network can share one IP address. */
 const CODES_PER_IP_ADDRESS = 100;
 
 /** Never looks the account up, so neither its response nor its timing can depend on one. */
-export function createSendSignInCode({ firestore, mailer, getNow }: Dependencies): Callable {
+export function createSendSignInCode({
+  firestore,
+  mailer,
+  getCallerIpAddress,
+  getNow,
+}: Dependencies): Callable {
   return defineCallable(sendSignInCodeContract, async ({ email }, context) => {
     const now = getNow();
     const limitsByKey = {
