@@ -15,6 +15,8 @@ describe("reads", () => {
   it.each([
     ["users/owner", ["owner"]],
     ["users/owner/chatMessages/first", ["owner"]],
+    ["users/owner/chatUsage/day", []],
+    ["users/owner/chatLocks/first", []],
     ["budgets/owner", MEMBERS],
     ["budgets/owner/records/bill:rent", MEMBERS],
     ["budgets/owner/media/revokedPhoto", MEMBERS],
@@ -31,6 +33,8 @@ describe("reads", () => {
   it.each([
     ["users", []],
     ["users/owner/chatMessages", ["owner"]],
+    ["users/owner/chatUsage", []],
+    ["users/owner/chatLocks", []],
     ["budgets", []],
     ["budgets/owner/records", MEMBERS],
     ["budgets/owner/media", MEMBERS],
@@ -77,6 +81,8 @@ describe.each([
   ["users/owner", { tier: "pro" }],
   ["users/owner", { tierExpiresAt: "2099-01-01T00:00:00.000Z" }],
   ["users/owner/chatMessages/first", { text: "Changed" }],
+  ["users/owner/chatUsage/day", { date: "2027-01-12" }],
+  ["users/owner/chatLocks/first", { expiresAt: 0 }],
   ["budgets/owner", { ownerId: "member" }],
   ["budgets/owner", { memberIds: SIGNED_IN_ROLES }],
   ["budgets/owner", { ownerTier: "plus" }],

@@ -37,6 +37,8 @@ export function buildSettings(fields: Record<string, unknown>, timeMs = Date.now
 export const DOCUMENTS = {
   "users/owner": { tier: "free", ...buildSettings({ bufferAmount: 1 }) },
   "users/owner/chatMessages/first": { role: "user", text: "Hello" },
+  "users/owner/chatUsage/day": { date: "2027-01-11" },
+  "users/owner/chatLocks/first": { expiresAt: 1 },
   "budgets/owner": BUDGET,
   "budgets/owner/records/bill:rent": { type: "bill", revision: 1 },
   "budgets/owner/records/logbook:first": { type: "logbook", revision: 2 },

@@ -10,6 +10,7 @@ import { createSignedInClient } from "@test/emulator/createEmulatorClient";
 
 import { consumeUsage, readUsage } from "../database/usageCounter";
 import { createDeleteAccount } from "./deleteAccount";
+import { getSignInCodeReference } from "./signInCodes";
 
 const { auth, firestore } = getEmulatorAdmin();
 const budgetData = buildBudgetData({ bills: [buildBill()] });
@@ -20,6 +21,9 @@ async function createFullAccount() {
   const { userId, email } = client;
   const documents = {
     [`users/${userId}/chatMessages/first`]: { text: "Hello" },
+    [`users/${userId}/chatLocks/first`]: {},
+    [`users/${userId}/chatUsage/day`]: {},
+    [getSignInCodeReference(firestore, email).path]: {},
     [`budgets/${userId}/media/partnerPhoto`]: { ownerId: "partner" },
     [`invites/sent-${userId}`]: { budgetId: userId, email: "alex@example.com" },
     [`invites/received-${userId}`]: { budgetId: "other", email },
@@ -54,12 +58,32 @@ async function listExistingPaths(paths: string[]) {
 
 afterEach(() => void vi.restoreAllMocks());
 
-it("deletes the profile, chat, budget, records, media, invites and purchases", async () => {
+it("deletes the profile, chat, code, budget, records, media, invites and purchases", async () => {
   const account = await createFullAccount();
 
   await deleteAccount(account);
 
   expect(await listExistingPaths(account.paths)).toEqual([]);
+});
+
+it("deletes a partner's assistant thread about the budget, and no other", async () => {
+  const [owner, partner] = await Promise.all([createFullAccount(), createSignedInClient()]);
+  await addBudgetMember(owner.userId, partner.userId);
+  const messages = firestore.collection(`users/${partner.userId}/chatMessages`);
+  await messages.doc("shared").set({ budgetId: owner.userId });
+  await messages.doc("own").set({ budgetId: partner.userId });
+
+  await deleteAccount(owner);
+
+  expect((await messages.get()).docs.map(({ id }) => id)).toEqual(["own"]);
+});
+
+it("keeps no address in the token policy", async () => {
+  const account = await createSignedInClient();
+
+  await deleteAccount(account);
+
+  expect((await firestore.doc(`tokenPolicies/${account.userId}`).get()).get("email")).toBe("");
 });
 
 it("deletes the Auth user", async () => {

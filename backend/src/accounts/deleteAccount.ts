@@ -31,11 +31,7 @@ export function createDeleteAccount({ auth, firestore, getNow }: Dependencies): 
         await deleteUserData(firestore, user);
         await deleteAuthUser(auth, user.id);
         const expiresAt = new Date(getNow().getTime() + POLICY_LIFETIME_MS);
-        await writeTokenPolicy(firestore, user.id, {
-          rejectedTokens: "all",
-          email: user.email,
-          expiresAt,
-        });
+        await writeTokenPolicy(firestore, user.id, { rejectedTokens: "all", email: "", expiresAt });
       }
 
       // Removes whatever another of the user's phones wrote before its token was rejected.

@@ -1,6 +1,8 @@
 import { FieldValue, type Firestore, type Query } from "firebase-admin/firestore";
 
+import { deleteThread } from "../assistant/chatMessages";
 import type { SignedInUser } from "../callable/requireUser";
+import { parseBudgetHeader } from "../database/budgets";
 import {
   getBudgetReference,
   getInvitesCollection,
@@ -19,6 +21,10 @@ export async function deleteUserData(firestore: Firestore, user: SignedInUser): 
   const ownBudget = getBudgetReference(firestore, user.id);
   for (const collection of await ownBudget.listCollections()) {
     await firestore.recursiveDelete(collection);
+  }
+  // A partner's assistant thread quotes the budget's figures.
+  for (const memberId of parseBudgetHeader(await ownBudget.get())?.memberIds ?? []) {
+    await deleteThread(firestore, { userId: memberId, budgetId: user.id });
   }
 
   // Last, because the app signs out when its own budget disappears, and could then not retry.

@@ -7,7 +7,10 @@ import { z } from "zod";
  */
 const tokenPolicySchema = z.object({
   rejectedTokens: z.enum(["none", "unverified", "all"]),
-  /** The account's verified address. An earlier registrant may hold a link that changes it. */
+  /**
+   * The verified address, or empty once the account is deleted. An earlier registrant may hold a
+   * link that changes the address.
+   */
   email: z.string(),
 });
 type TokenPolicy = z.infer<typeof tokenPolicySchema>;

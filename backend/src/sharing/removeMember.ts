@@ -1,6 +1,7 @@
 import { leaveBudgetContract, revokeMemberContract } from "@paytide/shared";
 import { FieldValue, type Firestore } from "firebase-admin/firestore";
 
+import { deleteThread } from "../assistant/chatMessages";
 import { defineCallable, type Callable } from "../callable/defineCallable";
 import { requireActiveUser } from "../callable/requireUser";
 import { parseBudgetHeader } from "../database/budgets";
@@ -30,6 +31,8 @@ async function removeMember(
     transaction.update(budget.ref, { memberIds: FieldValue.arrayRemove(memberId) });
     invites.forEach(({ ref }) => transaction.update(ref, { status: "revoked" }));
   });
+  // The assistant's replies quote the budget's figures.
+  await deleteThread(firestore, { userId: memberId, budgetId });
 }
 
 export function createRevokeMember({ firestore }: SharingDependencies): Callable {

@@ -91,6 +91,16 @@ it("revokeMember never removes the owner", async () => {
   expect(outcomes).toEqual(buildOutcomes("notOwner", { owner: "ownerCannotLeave" }));
 });
 
+it("revokeMember deletes the member's assistant thread about the budget", async () => {
+  const memberId = clients.member.userId;
+  const message = getEmulatorAdmin().firestore.doc(`users/${memberId}/chatMessages/first`);
+  await message.set({ budgetId });
+
+  await clients.owner.backend.callFunction(revokeMemberContract, { budgetId, memberId });
+
+  expect((await message.get()).exists).toBe(false);
+});
+
 it("leaveBudget removes only a partner", async () => {
   const outcomes = await callAsEachRole(leaveBudgetContract);
 
