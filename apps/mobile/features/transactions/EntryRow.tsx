@@ -1,4 +1,4 @@
-import type { Transaction, TransactionDay } from "@paytide/shared";
+import { formatDayHeading, type Transaction, type TransactionDay } from "@paytide/shared";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -14,7 +14,7 @@ import {
 import { useToday } from "@/store";
 import { spacing } from "@/theme";
 
-import { formatDayTitle, formatSpending, type TransactionEntry } from "./listSections";
+import { formatSpending, type TransactionEntry } from "./listSections";
 import { ReceiptThumbnail } from "./ReceiptThumbnail";
 
 function DayHeading({ day }: { day: TransactionDay }): ReactElement {
@@ -23,7 +23,7 @@ function DayHeading({ day }: { day: TransactionDay }): ReactElement {
   return (
     <SpacedRow accessible style={styles.dayHeading}>
       <AppText variant="captionStrong" color={day.date === today ? "accent" : "secondary"}>
-        {formatDayTitle(day.date, today)}
+        {formatDayHeading(day.date, today)}
       </AppText>
       <AppText variant="caption" color="muted">
         {formatSpending(day.spentAmount, formatAmount)}

@@ -1,6 +1,4 @@
 import {
-  addDays,
-  formatDateFromToday,
   formatDateRange,
   type Cents,
   type IsoDate,
@@ -20,13 +18,6 @@ export interface TransactionEntry {
 /** Spending has no sign. Money that came back has a plus sign. */
 export function formatSpending(spentAmount: Cents, formatAmount: AmountFormatter): string {
   return formatAmount(Math.abs(spentAmount), { showPlusSign: spentAmount < 0 });
-}
-
-export function formatDayTitle(date: IsoDate, today: IsoDate): string {
-  if (date === today) {
-    return "Today";
-  }
-  return date === addDays(today, -1) ? "Yesterday" : formatDateFromToday(date, today);
 }
 
 export function buildListSections(

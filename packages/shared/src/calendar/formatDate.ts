@@ -37,6 +37,11 @@ export function formatDateFromToday(date: IsoDate, today: IsoDate): string {
   return formatDate(date, isSameYear(date, today) ? "weekdayDayMonth" : "weekdayDayMonthYear");
 }
 
+/** Returns "Today", "Yesterday" or "Thu 21 Jan". */
+export function formatDayHeading(date: IsoDate, today: IsoDate): string {
+  return ["Today", "Yesterday"][countDaysBetween(date, today)] ?? formatDateFromToday(date, today);
+}
+
 /**
  * Returns "7 – 20 Jan 2027", "21 Jan – 3 Feb 2027" or "24 Dec 2026 – 6 Jan 2027". Given `today`, the
  * end omits the year of `today`, and a short range over New Year reads "31 Dec – 13 Jan".

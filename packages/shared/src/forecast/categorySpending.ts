@@ -2,12 +2,13 @@ import type { BudgetData, Cents } from "../model";
 import { sumCents } from "../money";
 import { groupBy } from "./groupBy";
 import { buildLedger } from "./ledger";
+import { getSummaryType } from "./summaryType";
 import { collectTransactions } from "./transactionEvents";
 import type { RangeQuery } from "./types";
 
 export interface CategorySpending {
   category: string;
-  /** Transactions less refunds. */
+  /** Transactions less refunds, without those that pay a bill. */
   spentAmount: Cents;
   transactionCount: number;
   /** The cap for one pay cycle. `remainingAmount` is negative when it is exceeded. */
@@ -19,7 +20,9 @@ export function listCategorySpending(
   budgetData: BudgetData,
   query: RangeQuery,
 ): CategorySpending[] {
-  const events = collectTransactions(buildLedger(budgetData, query.today), query);
+  const events = collectTransactions(buildLedger(budgetData, query.today), query).filter(
+    (event) => getSummaryType(event) === "transaction",
+  );
   const eventsByCategory = groupBy(events, (event) => event.category);
   const capAmounts = new Map(budgetData.categoryCaps.map((cap) => [cap.category, cap.amount]));
   return [...new Set([...eventsByCategory.keys(), ...capAmounts.keys()])]

@@ -6,6 +6,7 @@ import { groupBy } from "./groupBy";
 import type { Ledger } from "./ledger";
 import { collectPays, findLedgerOccurrence } from "./occurrences";
 import { isEventIncluded, selectBaseBalance, type RecordedBalance } from "./recordedBalances";
+import { getSummaryType } from "./summaryType";
 import { collectTransactions } from "./transactionEvents";
 import type { BalancePoint, TransactionEvent } from "./types";
 
@@ -28,8 +29,9 @@ export function computeDailyFigures(ledger: Ledger, dateRange: DateRange): Daily
   const transactions = collectTransactions(ledger, fromDayRange(range));
   const transactionsByDate = groupBy(transactions, (event) => event.date);
   const incomeTotals = sumEventsByDay(collectPays(ledger, range), range);
-  const billTotals = sumBillsByDay(ledger, range);
-  const transactionTotals = sumEventsByDay(transactions, range);
+  const transactionsByType = groupBy(transactions, getSummaryType);
+  const billTotals = sumBillsByDay(ledger, transactionsByType.get("bill") ?? [], range);
+  const transactionTotals = sumEventsByDay(transactionsByType.get("transaction") ?? [], range);
 
   let balance = 0;
   let baseOffset = 0;

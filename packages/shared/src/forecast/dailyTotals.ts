@@ -19,9 +19,13 @@ export function sumEventsByDay(events: readonly CashflowEvent[], range: DayRange
   return totals;
 }
 
-/** `sumEventsByDay` for every bill, without building an event for a regular occurrence. */
-export function sumBillsByDay(ledger: Ledger, range: DayRange): Cents[] {
-  const totals = createTotals(range);
+/** Sums `linkedTransactions` and every bill, without building an event for a regular occurrence. */
+export function sumBillsByDay(
+  ledger: Ledger,
+  linkedTransactions: readonly CashflowEvent[],
+  range: DayRange,
+): Cents[] {
+  const totals = sumEventsByDay(linkedTransactions, range);
   ledger.billSources.forEach((source) => {
     source.periods.forEach((period) => {
       const { regularRanges, irregularDays } = expandSchedule(source, period, range);

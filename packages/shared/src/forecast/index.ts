@@ -22,5 +22,6 @@ export * from "./safeToSpend";
 export { listScheduleDates, type SourceTerms } from "./schedules";
 export { listSetAsideStates, type SetAsideState } from "./setAsideStates";
 export { listShifts, type Shift } from "./shifts";
+export * from "./summaryType";
 export * from "./timeline";
 export * from "./types";

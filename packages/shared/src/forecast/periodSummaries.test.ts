@@ -13,7 +13,13 @@ import {
 
 import { addDays } from "../calendar";
 import { negateCents } from "../money";
-import { listCategorySpending, listTimelineEntries, summarizePayCycles, summarizePeriod } from ".";
+import {
+  getSummaryType,
+  listCategorySpending,
+  listTimelineEntries,
+  summarizePayCycles,
+  summarizePeriod,
+} from ".";
 
 const week = { today: "2027-01-17", startDate: "2027-01-11", endDate: "2027-01-17" };
 const budgetData = buildBudgetData({
@@ -66,6 +72,19 @@ describe("listCategorySpending", () => {
   });
 });
 
+describe("a transaction that pays a bill", () => {
+  const payment = buildTransaction({ amount: 31_000, billOccurrenceId: "rent_2027-01-14" });
+  const linkedData = buildBudgetData({ bills: [buildBill()], transactions: [payment] });
+
+  it("counts under bills, not spending", () => {
+    expect(summarizePeriod(linkedData, week)).toMatchObject({ bills: 31_000, spending: 0 });
+  });
+
+  it("counts towards no category", () => {
+    expect(listCategorySpending(linkedData, week)).toEqual([]);
+  });
+});
+
 describe("summarizePayCycles", () => {
   const query = { today: TODAY, startDate: "2026-11-01", endDate: "2027-03-01" };
 
@@ -87,7 +106,7 @@ describe("summarizePayCycles", () => {
         for (const cycle of summarizePayCycles(randomData, query)) {
           const totals = { income: 0, bill: 0, transaction: 0, balanceUpdate: 0 };
           for (const { event } of listTimelineEntries(randomData, { ...cycle, today: TODAY })) {
-            totals[event.eventType] += event.amount;
+            totals[getSummaryType(event)] += event.amount;
           }
 
           expect(totals).toEqual({

@@ -12,7 +12,7 @@ export interface PeriodSummary extends DateRange {
   openingBalance: Cents;
   income: Cents;
   bills: Cents;
-  /** Transactions less refunds, those that replace a bill included. */
+  /** Transactions less refunds. One that pays a bill is in `bills` instead. */
   spending: Cents;
   /** Signed. */
   balanceUpdates: Cents;

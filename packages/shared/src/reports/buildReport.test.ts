@@ -31,6 +31,17 @@ describe("buildReport", () => {
     expect(report.pays).toHaveLength(27);
   });
 
+  it("adds a linked transaction to the total of its bill", () => {
+    const payment = buildTransaction({ amount: 31_000, billOccurrenceId: "rent_2027-01-14" });
+    const budgetData = buildBudgetData({ bills: [buildBill()], transactions: [payment] });
+
+    const report = buildReport(budgetData, JANUARY);
+
+    expect(report.billTotals).toMatchObject([
+      { name: "Rent", paymentCount: 3, shareAmount: 91_000 },
+    ]);
+  });
+
   it("marks the cycles that the range cuts as partial", () => {
     const budgetData = buildBudgetData({ incomeSources: [buildIncomeSource()] });
 

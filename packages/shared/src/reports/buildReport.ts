@@ -3,12 +3,12 @@ import {
   listSetAsideStates,
   listTimelineEntries,
   type BalancePoint,
-  type BillEvent,
   type TimelineEntry,
 } from "../forecast";
 import { REPORT_SECTIONS, type BudgetData } from "../model";
+import { sumBills } from "./sumBills";
 import { summarizeReport } from "./summarizeReport";
-import type { Report, ReportBill, ReportOptions, ReportSummary } from "./types";
+import type { Report, ReportOptions, ReportSummary } from "./types";
 
 export function buildReport(budgetData: BudgetData, options: ReportOptions): Report {
   const { today, sections = REPORT_SECTIONS, currencySymbol = "$", authorEmail = null } = options;
@@ -26,7 +26,7 @@ export function buildReport(budgetData: BudgetData, options: ReportOptions): Rep
     leavePeriods: budgetData.leavePeriods
       .filter(({ start, end }) => start <= summary.endDate && end >= summary.startDate)
       .sort((first, second) => compareDates(first.start, second.start)),
-    billTotals: sumBills(events.filter((event) => event.eventType === "bill")),
+    billTotals: sumBills(budgetData, events, today),
     setAsides: listSetAsideStates(budgetData, { today })
       .filter(({ status, dueDate }) => status === "open" || isDateInRange(dueDate, summary))
       .sort((first, second) => compareDates(first.dueDate, second.dueDate)),
@@ -45,21 +45,4 @@ function selectClosingBalances(
     balance = balancesByDate.get(date) ?? balance;
     return { date, balance };
   });
-}
-
-/** Returns the largest first. A bill whose share changed has a total for each share. */
-function sumBills(events: readonly BillEvent[]): ReportBill[] {
-  const totals = new Map<string, ReportBill>();
-  for (const { sourceId, name, category, sharePercent, fullAmount, shareAmount } of events) {
-    const key = `${sourceId} ${sharePercent}`;
-    const total = totals.get(key);
-    if (total) {
-      total.paymentCount++;
-      total.fullAmount += fullAmount;
-      total.shareAmount += shareAmount;
-    } else {
-      totals.set(key, { name, category, sharePercent, fullAmount, shareAmount, paymentCount: 1 });
-    }
-  }
-  return [...totals.values()].sort((first, second) => second.shareAmount - first.shareAmount);
 }

@@ -1,4 +1,9 @@
-import type { BillStatus, IncomeStatus, TimelineEntry } from "../forecast";
+import {
+  getSummaryType,
+  type BillStatus,
+  type IncomeStatus,
+  type TimelineEntry,
+} from "../forecast";
 import type { Cents, IsoDate } from "../model";
 import type { Report } from "./types";
 
@@ -48,7 +53,7 @@ export function sumByBasis({
     balanceUpdate: { ...zeroTotals },
   };
   for (const { event } of timeline) {
-    totals[event.eventType][getFigureBasis(event, today)] += event.amount;
+    totals[getSummaryType(event)][getFigureBasis(event, today)] += event.amount;
   }
   return totals;
 }

@@ -1,5 +1,5 @@
 import { renderCsv, type CsvCell } from "../documents";
-import type { TimelineEntry } from "../forecast";
+import { getSummaryType, type TimelineEntry } from "../forecast";
 import type { Cents, IsoDate } from "../model";
 import { formatCentsForInput } from "../money";
 import { BASIS_LABELS, getFigureBasis } from "./figureBasis";
@@ -46,7 +46,7 @@ function buildEntryRow({ event, balance }: TimelineEntry, today: IsoDate): CsvCe
   const notes = [getEventRemark(event), event.eventType === "income" && event.note];
   return [
     event.date,
-    EVENT_TYPE_LABELS[event.eventType],
+    EVENT_TYPE_LABELS[getSummaryType(event)],
     event.name,
     "category" in event ? event.category : null,
     BASIS_LABELS[getFigureBasis(event, today)],

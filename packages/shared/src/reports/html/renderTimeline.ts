@@ -7,7 +7,7 @@ import {
   type ColumnLayout,
   type HtmlContent,
 } from "../../documents";
-import { groupBy, type TimelineEntry } from "../../forecast";
+import { getSummaryType, groupBy, type TimelineEntry } from "../../forecast";
 import type { IsoDate } from "../../model";
 import { getFigureBasis } from "../figureBasis";
 import { EVENT_TYPE_LABELS, getEventRemark } from "../reportText";
@@ -66,7 +66,7 @@ function renderRowMarkup(
     `<tr><td>${formatDay(event.date)}</td>` +
     `<td>${toMarkup(renderWithRemark(event.name, getEventRemark(event)))}</td>` +
     `<td>${"category" in event ? toMarkup(event.category) : ""}</td>` +
-    `<td>${EVENT_TYPE_LABELS[event.eventType]}</td>` +
+    `<td>${EVENT_TYPE_LABELS[getSummaryType(event)]}</td>` +
     `<td>${BASIS_MARKUP[getFigureBasis(event, today)].markup}</td>` +
     `<td class="numeric">${event.amount > 0 ? `<b>${amountText}</b>` : amountText}</td>` +
     `<td class="numeric">${formatAmount(balance)}</td></tr>`
