@@ -1,5 +1,10 @@
+import { addDays } from "@paytide/shared";
+import type { Route } from "@playwright/test";
+
+import { buildBudgetData } from "../builders";
 import {
   expectRemainingCount,
+  getServerDate,
   openAssistant,
   sendQuestion,
   sendRemainingMessages,
@@ -23,6 +28,26 @@ test("a free user's 11th message opens the upgrade prompt and is not sent", asyn
   expect(requestUrls.filter((url) => url.endsWith("/assistantReply"))).toEqual([]);
 });
 
+test("an answer matches Home while a new expense is still being sent", async ({ app, page }) => {
+  const today = getServerDate();
+  const budget = { startingBalance: 100_000, balanceDate: addDays(today, -1) };
+  const settings = { bufferAmount: 10_000 };
+  await app.startWithAccount({ today, settings, budgetData: buildBudgetData({ budget }) });
+  const editRoute = new Promise<Route>((resolve) => void page.route("**/applyEdits", resolve));
+  await app.pressButton("Add expense");
+  await app.fillField("Amount", "40");
+  await app.pressButton("Save");
+  await expect(app.getText("about $28 a day")).toBeVisible();
+  await app.openTab("Assistant");
+
+  await sendQuestion(app, "What can I spend?");
+  await (await editRoute).continue();
+
+  await expect(app.getText(/^You can spend \$860 .* about \$28 a day/)).toBeVisible({
+    timeout: 30_000,
+  });
+});
+
 test("a savings answer prefills a set-aside", async ({ app }) => {
   await openAssistant(app);
 
@@ -30,7 +55,7 @@ test("a savings answer prefills a set-aside", async ({ app }) => {
   await app.pressButton("Create this set-aside");
   await app.pressButton("Save");
 
-  await app.openFromMore("Set-asides");
+  await app.pressButton("See this set-aside");
   await expect(app.getText("Holiday")).toBeVisible();
   await expect(app.getText(/of \$2,000/)).toBeVisible();
 });

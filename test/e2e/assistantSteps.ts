@@ -5,9 +5,13 @@ import { buildStudentAccount } from "@dev/seed/personas";
 
 import type { AppDriver } from "./support/AppDriver";
 
+export function getServerDate() {
+  return getLocalDate(new Date(), "Australia/Sydney");
+}
+
 /** Opens the tab as a free user. The device is on the real date, because the server is. */
 export async function openAssistant(app: AppDriver) {
-  const today = getLocalDate(new Date(), "Australia/Sydney");
+  const today = getServerDate();
   await app.startWithAccount({ ...buildStudentAccount(today), today });
   await app.openTab("Assistant");
   await expectRemainingCount(app, 10);

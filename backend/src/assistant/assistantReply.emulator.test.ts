@@ -169,6 +169,17 @@ it("gives back a message whose reply failed", async () => {
   expect(await getThread()).toMatchObject({ messages: [], usage: { messageCount: 0 } });
 });
 
+it("counts a day's 31st failed message", async () => {
+  const { sendMessage, getThread, createCompletion } = await createFixture();
+  createCompletion.mockRejectedValue(new Error("model request timed out"));
+
+  for (let index = 0; index < 31; index++) {
+    await expect(sendMessage()).rejects.toThrow();
+  }
+
+  expect((await getThread()).usage.messageCount).toBe(1);
+});
+
 it("returns the stored reply to a retry, without counting it again", async () => {
   const { owner, sendMessage } = await createFixture();
   const messageId = randomUUID();

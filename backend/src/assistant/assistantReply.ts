@@ -1,20 +1,13 @@
-import {
-  assistantReplyContract,
-  getDailyMessageLimit,
-  MESSAGE_LIMIT_REASON,
-} from "@paytide/shared";
-import type { Firestore } from "firebase-admin/firestore";
+import { assistantReplyContract, getDailyMessageLimit } from "@paytide/shared";
 
 import { defineCallable, type Callable } from "../callable/defineCallable";
-import { createRefusal } from "../callable/refusal";
 import { requireActiveUser } from "../callable/requireUser";
 import { requireBudgetAccess } from "../database/budgets";
-import { consumeUsage, refundUsage, type UsageCounter } from "../database/usageCounter";
 import type { AssistantDependencies } from "./AssistantDependencies";
 import { listLatestMessages, readExchange, writeExchange } from "./chatMessages";
 import { generateReply, MAX_HISTORY_MESSAGE_COUNT } from "./generateReply";
-import { getMessageCounter, readChatUsage } from "./messageCounter";
 import { loadToolContext } from "./loadToolContext";
+import { countMessage, getMessageCounter, readChatUsage, refundMessage } from "./messageCounter";
 import { runWithMessageLock } from "./runWithMessageLock";
 
 export function createAssistantReply({
@@ -54,7 +47,7 @@ export function createAssistantReply({
             const question = { id: messageId, text, createdAt: now.toISOString() };
             return await writeExchange(firestore, thread, question, reply);
           } catch (error) {
-            await refundUsage(firestore, counter);
+            await refundMessage(firestore, counter);
             throw error;
           }
         },
@@ -65,16 +58,4 @@ export function createAssistantReply({
     // A request holds a whole budget in memory.
     { memory: "1GiB", concurrency: 20, timeoutSeconds: 80 },
   );
-}
-
-async function countMessage(
-  firestore: Firestore,
-  counter: UsageCounter,
-  limit: number,
-): Promise<void> {
-  const { isAllowed } = await consumeUsage(firestore, counter, limit);
-  if (!isAllowed) {
-    const userMessage = `You've used today's ${limit} messages. You'll have more tomorrow.`;
-    throw createRefusal({ reason: MESSAGE_LIMIT_REASON, userMessage }, "resource-exhausted");
-  }
 }

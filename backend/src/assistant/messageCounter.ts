@@ -1,10 +1,14 @@
-import { getUsageDay, usageDaySchema, type ChatUsage } from "@paytide/shared";
+import { getUsageDay, MESSAGE_LIMIT_REASON, usageDaySchema, type ChatUsage } from "@paytide/shared";
 import type { Firestore } from "firebase-admin/firestore";
 
+import { createRefusal } from "../callable/refusal";
 import { loadBudgetData } from "../database/budgets";
 import { getUserReference } from "../database/references";
-import { readUsage, type UsageCounter } from "../database/usageCounter";
+import { consumeUsage, readUsage, refundUsage, type UsageCounter } from "../database/usageCounter";
 import type { ThreadKey } from "./chatMessages";
+
+/** A failed model call can still be billed, so a user's refunds in one day are bounded. */
+const MAX_REFUNDS_PER_DAY = 30;
 
 /** Returns today's counter, which all of a user's budgets share. `period` is when it resets. */
 export async function getMessageCounter(
@@ -31,4 +35,24 @@ export async function readChatUsage(
   counter: UsageCounter,
 ): Promise<ChatUsage> {
   return { messageCount: await readUsage(firestore, counter), resetsAt: counter.period };
+}
+
+export async function countMessage(
+  firestore: Firestore,
+  counter: UsageCounter,
+  limit: number,
+): Promise<void> {
+  const { isAllowed } = await consumeUsage(firestore, counter, limit);
+  if (!isAllowed) {
+    const userMessage = `You've used today's ${limit} messages. You'll have more tomorrow.`;
+    throw createRefusal({ reason: MESSAGE_LIMIT_REASON, userMessage }, "resource-exhausted");
+  }
+}
+
+export async function refundMessage(firestore: Firestore, counter: UsageCounter): Promise<void> {
+  const refundCounter = { ...counter, key: `${counter.key}:refunds` };
+  const { isAllowed } = await consumeUsage(firestore, refundCounter, MAX_REFUNDS_PER_DAY);
+  if (isAllowed) {
+    await refundUsage(firestore, counter);
+  }
 }

@@ -1,5 +1,5 @@
 import { assistantReplyContract, getChatThreadContract } from "@paytide/shared";
-import { expect, it } from "vitest";
+import { afterEach, beforeEach, describe, expect, it, vi } from "vitest";
 
 import { buildChatMessage, buildChatUsage, buildReplyResponse } from "@test/assistantBuilders";
 import { FakeBackendClient } from "@test/fakes/FakeBackendClient";
@@ -110,4 +110,30 @@ it("keeps the draft when the stored thread is corrupt", async () => {
   const { getState } = await openSession(storage);
 
   expect(getState()).toMatchObject({ messages: [], draft: "Hello" });
+});
+
+describe("with unsent edits", () => {
+  beforeEach(() => void vi.useFakeTimers());
+  afterEach(() => void vi.useRealTimers());
+
+  it("sends the message once they have synced", async () => {
+    const { session } = await openSession();
+    session.setHasUnsentEdits(true);
+    const outcome = session.sendMessage(message);
+
+    session.setHasUnsentEdits(false);
+
+    expect(await outcome).toBe("answered");
+  });
+
+  it("fails without a request when they do not sync before the timeout", async () => {
+    const { session, backend } = await openSession();
+    session.setHasUnsentEdits(true);
+    const outcome = session.sendMessage(message);
+
+    await vi.advanceTimersByTimeAsync(20_000);
+
+    expect(await outcome).toBe("failed");
+    expect(backend.calls).toEqual([]);
+  });
 });

@@ -12,15 +12,22 @@ import { BackendError, type BackendClient } from "@/services/backend/BackendClie
 import type { KeyValueStorage } from "@/services/storage/KeyValueStorage";
 
 import { EMPTY_CHAT, listChangedEntries, readStoredChat, type StoredChat } from "./chatStorage";
+import { waitForState } from "./waitForState";
 
 /** Longer than the server's own timeout for a reply. */
 const REPLY_TIMEOUT_MS = 70_000;
+const SYNC_TIMEOUT_MS = 20_000;
+
+export class UnsentEditsError extends Error {
+  override name = "UnsentEditsError";
+}
 
 interface ChatState extends StoredChat {
   isRestored: boolean;
   /** The unanswered message whose request is in flight. */
   pendingMessageId: string | null;
   hasRefreshFailed: boolean;
+  hasUnsentEdits: boolean;
   /** The cause of each unanswered message's last failure since the app started. */
   errorsByMessageId: Record<string, unknown>;
 }
@@ -45,6 +52,7 @@ export class ChatSession {
     isRestored: false,
     pendingMessageId: null,
     hasRefreshFailed: false,
+    hasUnsentEdits: false,
     errorsByMessageId: {},
   }));
 
@@ -68,6 +76,10 @@ export class ChatSession {
 
   setDraft(draft: string): void {
     this.store.setState({ draft });
+  }
+
+  setHasUnsentEdits(hasUnsentEdits: boolean): void {
+    this.store.setState({ hasUnsentEdits });
   }
 
   async refreshThread(): Promise<void> {
@@ -97,6 +109,7 @@ export class ChatSession {
       unansweredMessages: [...excludeMessages(unansweredMessages, [message]), message],
     });
     try {
+      await this.waitForSync();
       await this.requestReply(message);
       return "answered";
     } catch (error) {
@@ -126,6 +139,13 @@ export class ChatSession {
     const { backend, budgetId } = this.dependencies;
     await backend.callFunction(clearChatThreadContract, { budgetId });
     this.store.setState({ messages: [], unansweredMessages: [] });
+  }
+
+  /** The server answers from its own copy of the budget, which must match this phone's first. */
+  private async waitForSync(): Promise<void> {
+    if (!(await waitForState(this.store, (state) => !state.hasUnsentEdits, SYNC_TIMEOUT_MS))) {
+      throw new UnsentEditsError(`Edits were still unsent after ${SYNC_TIMEOUT_MS} ms`);
+    }
   }
 
   private async requestReply({ id: messageId, text }: ChatMessage): Promise<void> {

@@ -1,5 +1,5 @@
-import { getLocalDate, type ChatMessage } from "@paytide/shared";
-import { memo, useEffect, useRef, type ReactElement } from "react";
+import { formatDayHeading, getLocalDate, type ChatMessage } from "@paytide/shared";
+import { memo, useEffect, useRef, useState, type ReactElement } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
@@ -8,7 +8,7 @@ import { useBudgetData, useToday } from "@/store";
 import { spacing } from "@/theme";
 
 import { bubbleStyles } from "./bubbleStyles";
-import { describeSendFailure, formatChatDay } from "./chatDisplay";
+import { describeSendFailure } from "./chatDisplay";
 import type { ChatSession } from "./ChatSession";
 import { ReplyBubble } from "./ReplyBubble";
 import { TypingIndicator } from "./TypingIndicator";
@@ -28,7 +28,7 @@ const DayHeading = memo(function DayHeading({ createdAt, previousCreatedAt }: Da
   }
   return (
     <AppText variant="captionStrong" color="muted" align="center">
-      {formatChatDay(date, today)}
+      {formatDayHeading(date, today)}
     </AppText>
   );
 });
@@ -53,6 +53,20 @@ export function MessageList({ session, suggestions, onRetry }: MessageListProps)
       listRef.current?.scrollToOffset({ offset: 0 });
     }
   }, [pendingMessageId]);
+
+  // A reply that is taller than the list opens at its first line.
+  const [measuredReplyId, setMeasuredReplyId] = useState<string | null>(null);
+  useEffect(() => {
+    if (measuredReplyId !== null) {
+      listRef.current?.scrollToIndex({ index: 0, viewPosition: 1, animated: false });
+    }
+  }, [measuredReplyId]);
+
+  function recordLayout(message: ChatMessage): void {
+    if (message.role === "assistant" && message === newestFirstMessages[0]) {
+      setMeasuredReplyId(message.id);
+    }
+  }
 
   function renderStatus(message: ChatMessage): ReactElement {
     if (message.id === pendingMessageId) {
@@ -85,7 +99,7 @@ export function MessageList({ session, suggestions, onRetry }: MessageListProps)
       contentContainerStyle={styles.content}
       ListHeaderComponent={pendingMessageId === null ? suggestions : null}
       renderItem={({ item: message, index }) => (
-        <Column gap="md" style={styles.item}>
+        <Column gap="md" onLayout={() => recordLayout(message)} style={styles.item}>
           <DayHeading
             createdAt={message.createdAt}
             previousCreatedAt={newestFirstMessages[index + 1]?.createdAt}

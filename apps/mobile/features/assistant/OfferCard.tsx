@@ -13,7 +13,7 @@ interface OfferCardProps {
 }
 
 export function OfferCard({ offer, messageId }: OfferCardProps): ReactElement {
-  const { simulations } = useBudgetData();
+  const { setAsides, simulations } = useBudgetData();
   const today = useToday();
   const formatAmount = useFormatAmount();
   const saveChanges = useSaveChanges();
@@ -25,7 +25,9 @@ export function OfferCard({ offer, messageId }: OfferCardProps): ReactElement {
 
   /** The simulation takes the message's id, so that a second tap reopens it. */
   async function openSimulation(): Promise<void> {
-    const fields = buildPurchaseSimulation(offer, new Date().toISOString());
+    // A purchase that is dated before the latest balance would change nothing.
+    const date = offer.date < today ? today : offer.date;
+    const fields = buildPurchaseSimulation({ ...offer, date }, new Date().toISOString());
     const isSaved =
       simulations.some(({ id }) => id === messageId) ||
       (await saveChanges([
@@ -34,6 +36,25 @@ export function OfferCard({ offer, messageId }: OfferCardProps): ReactElement {
     if (isSaved) {
       router.navigate({ pathname: "/simulations/[id]", params: { id: messageId } });
     }
+  }
+
+  function renderButton(): ReactElement {
+    if (offer.type === "simulation") {
+      return <Button label="Try as a simulation" onPress={() => void openSimulation()} />;
+    }
+    const isCreated = setAsides.some(
+      ({ name, target, isClosed }) => name === offer.name && target === offer.amount && !isClosed,
+    );
+    return isCreated ? (
+      <Button
+        variant="outline"
+        icon="check"
+        label="See this set-aside"
+        onPress={() => router.navigate("/set-asides")}
+      />
+    ) : (
+      <Button label="Create this set-aside" onPress={openSetAsideForm} />
+    );
   }
 
   const isSetAside = offer.type === "setAside";
@@ -46,11 +67,7 @@ export function OfferCard({ offer, messageId }: OfferCardProps): ReactElement {
         title={offer.name}
         caption={`${amountText} ${isSetAside ? "by" : "on"} ${dateText}`}
       />
-      {isSetAside ? (
-        <Button label="Create this set-aside" onPress={openSetAsideForm} />
-      ) : (
-        <Button label="Try as a simulation" onPress={() => void openSimulation()} />
-      )}
+      {renderButton()}
     </View>
   );
 }

@@ -1,15 +1,14 @@
 import {
-  addDays,
   formatCount,
-  formatDateFromToday,
   getDailyMessageLimit,
   hasPaidFeature,
   removeReplyFooter,
-  type IsoDate,
   type Tier,
 } from "@paytide/shared";
 
 import { BackendError } from "@/services/backend/BackendClient";
+
+import { UnsentEditsError } from "./ChatSession";
 
 export interface ReplyLine {
   isListItem: boolean;
@@ -42,6 +41,9 @@ export function describeRemainingMessages(remainingCount: number | null, tier: T
 }
 
 export function describeSendFailure(error: unknown): string {
+  if (error instanceof UnsentEditsError) {
+    return "Your changes haven't synced yet";
+  }
   if (!(error instanceof BackendError)) {
     return "No reply arrived";
   }
@@ -49,11 +51,4 @@ export function describeSendFailure(error: unknown): string {
     return "Couldn't connect";
   }
   return error.refusal?.userMessage ?? "Couldn't get a reply";
-}
-
-export function formatChatDay(date: IsoDate, today: IsoDate): string {
-  if (date === today) {
-    return "Today";
-  }
-  return date === addDays(today, -1) ? "Yesterday" : formatDateFromToday(date, today);
 }

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useMemo } from "react";
 import { useStore } from "zustand";
 
 import { useServices } from "@/services/ServicesProvider";
-import { getBudgetKeyPrefix, useBudgetAccess, useForegroundEffect, useIsOnline } from "@/store";
+import { getBudgetKeyPrefix, useBudgetAccess, useForegroundEffect, useSyncStatus } from "@/store";
 
 import { ChatSession } from "./ChatSession";
 
@@ -21,8 +21,10 @@ export function useChatSession(userId: string): ChatSession {
     return session.persistChanges();
   }, [session]);
 
+  const { isOnline, unsentCount } = useSyncStatus();
+  useEffect(() => session.setHasUnsentEdits(unsentCount > 0), [session, unsentCount]);
+
   const isRestored = useStore(session.store, (state) => state.isRestored);
-  const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const refreshThread = useCallback(() => {
     if (isRestored && isOnline && isFocused) {

@@ -2,7 +2,7 @@ import { countRemainingMessages, type ChatMessage } from "@paytide/shared";
 import { AccessibilityInfo } from "react-native";
 import { useStore } from "zustand";
 
-import { createRecordId, useBudgetAccess, useIsOnline } from "@/store";
+import { createRecordId, useBudgetAccess, useSyncStatus } from "@/store";
 
 import type { ChatSession } from "./ChatSession";
 
@@ -16,7 +16,7 @@ interface MessageSender {
 
 export function useMessageSender(session: ChatSession, onLimitReached: () => void): MessageSender {
   const { tier } = useBudgetAccess();
-  const isOnline = useIsOnline();
+  const { isOnline, unsentCount, retrySync } = useSyncStatus();
   const usage = useStore(session.store, (state) => state.usage);
 
   function getRemainingCount(): number | null {
@@ -24,6 +24,9 @@ export function useMessageSender(session: ChatSession, onLimitReached: () => voi
   }
 
   async function sendMessage(message: ChatMessage): Promise<void> {
+    if (unsentCount > 0) {
+      retrySync();
+    }
     const outcome = await session.sendMessage(message);
     if (outcome === "limitReached") {
       onLimitReached();

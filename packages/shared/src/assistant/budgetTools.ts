@@ -30,9 +30,10 @@ export const safeToSpendTool = defineTool(
   (context) => {
     const { budgetData, formatAmount, formatDay } = context;
     const figures = computeSafeToSpend(budgetData, context);
+    const wholeDollarsPerDay = figures.amountPerDay - (figures.amountPerDay % 100);
     const result = {
       safeToSpend: formatAmount(figures.amount),
-      perDay: formatAmount(figures.amountPerDay),
+      perDay: formatAmount(wholeDollarsPerDay || figures.amountPerDay),
       deficit: formatNonZeroAmount(context, figures.deficitAmount),
       untilDate: formatDay(figures.nextPayday),
       nextPay: formatNonZeroAmount(context, figures.nextPayAmount),

@@ -16,6 +16,12 @@ it("returns safe-to-spend as formatted text", () => {
   expect(result).toMatchObject({ safeToSpend: "$600", perDay: "$150", untilDate: "Fri 15 Jan" });
 });
 
+it("rounds the daily amount down to whole dollars, as Home does", () => {
+  const { result } = callTool("get_safe_to_spend", {}, { transactions: [buildTransaction()] });
+
+  expect(result).toMatchObject({ safeToSpend: "$550", perDay: "$137" });
+});
+
 it("forecasts to a date", () => {
   const { result } = callTool("get_forecast", { endDate: "2027-01-22" });
 
