@@ -20,7 +20,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
       icon="exclamation-triangle"
       title="Something went wrong"
       message="Everything you saved is still on this phone."
-      action={{ label: "Try again", onPress: retry }}
+      action={{ label: "Retry", onPress: retry }}
     />
   );
 }

@@ -63,7 +63,7 @@ describe("the crash screen", () => {
     await renderApp("/");
     mockHomeScreen.mockReturnValue(<AppText>Home content</AppText>);
 
-    await pressButton("Try again");
+    await pressButton("Retry");
 
     expect(await screen.findByText("Home content")).toBeOnTheScreen();
   });
