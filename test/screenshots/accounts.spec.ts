@@ -1,3 +1,4 @@
+import { getEmulatorAdmin } from "@dev/seed/emulatorAdmin";
 import { buildFifoWorkerAccount } from "@dev/seed/personas";
 
 import { TODAY } from "../builders";
@@ -44,6 +45,16 @@ test("sign-in, help and registration", async ({ app, page, saveScreenshot }) => 
   await app.pressButton("Save");
   await app.getControl("button", /^Currency/).scrollIntoViewIfNeeded();
   await saveScreenshot("settings-long-values");
+});
+
+test("a first sync without an answer", async ({ app, page, saveScreenshot }) => {
+  const email = createEmailAddress();
+  await getEmulatorAdmin().auth.createUser({ email, password: TEST_PASSWORD });
+  await page.route(/Listen\/channel/, (route) => route.abort());
+  await page.goto("/");
+  await app.signIn(email);
+  await app.getText("Still connecting…").waitFor();
+  await saveScreenshot("sync-connecting");
 });
 
 test("settings and account deletion", async ({ app, saveScreenshot }) => {

@@ -24,5 +24,5 @@ export function formatHeldMessage(userMessage: string): string {
 }
 
 export function formatRevokedMessage(budgetName: string): string {
-  return `You no longer have access to “${budgetName}”, so it was removed from this phone.`;
+  return `You no longer have access to the shared budget “${budgetName}”, so it was removed from this phone.`;
 }

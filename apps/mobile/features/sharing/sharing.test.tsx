@@ -133,6 +133,6 @@ describe("a partner", () => {
     await pressButton("Leave");
 
     expect(backend.calls).toContainEqual({ name: "leaveBudget", request: { budgetId: "owner" } });
-    expect(screen.getByText("You've left “My budget”")).toBeOnTheScreen();
+    expect(screen.getByText("You've left the shared budget")).toBeOnTheScreen();
   });
 });

@@ -11,7 +11,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useConfirmation } from "@/components/ui";
 import { useServices } from "@/services/ServicesProvider";
 import { showToast } from "@/services/toast";
-import { useBudgetAccess, useBudgetData, useBudgetList, useSyncStatus } from "@/store";
+import { useBudgetAccess, useBudgetList, useSyncStatus } from "@/store";
 
 import { MEMBER_LIST_KEY } from "./sharingQueries";
 
@@ -26,7 +26,6 @@ interface MemberActions {
 export function useMemberActions(): MemberActions {
   const { backend } = useServices();
   const { budgetId } = useBudgetAccess();
-  const { name } = useBudgetData().budget;
   const { leaveBudget } = useBudgetList();
   const { unsentCount, heldCount } = useSyncStatus();
   const requestConfirmation = useConfirmation();
@@ -72,7 +71,7 @@ export function useMemberActions(): MemberActions {
       });
       if (isConfirmed) {
         await leaveBudget(budgetId, () => backend.callFunction(leaveBudgetContract, { budgetId }));
-        showToast({ type: "success", message: `You've left “${name}”` });
+        showToast({ type: "success", message: "You've left the shared budget" });
       }
     },
   };

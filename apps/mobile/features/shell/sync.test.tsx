@@ -115,6 +115,7 @@ it("opens the budget on Retry after the first sync has stalled", async () => {
   const services = createSyncServices({ budgetData });
   services.syncTransport.stalledConnectionCount = Infinity;
   await renderApp("/", { services });
+  await advanceTime(2_000);
   expect(screen.getByText("Still connecting…")).toBeOnTheScreen();
   services.syncTransport.stalledConnectionCount = 1;
 

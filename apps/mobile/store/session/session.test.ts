@@ -215,7 +215,7 @@ describe("a partner", () => {
     expect(await device.storage.listKeys(keyPrefix)).toEqual([]);
     expect(device.getState()).toMatchObject({ status: "needsSetup", budgetData: { bills: [] } });
     expect(device.shownErrors).toEqual([
-      "You no longer have access to “My budget”, so it was removed from this phone.",
+      "You no longer have access to the shared budget “My budget”, so it was removed from this phone.",
     ]);
   });
 

@@ -3,7 +3,7 @@ import { BackendError } from "@/services/backend/BackendClient";
 import { StorageWriteError } from "../local/storedValues";
 import { MESSAGES } from "../messages";
 
-export type FailureSource = "requests" | "budgetListener" | "profileListener";
+export type FailureSource = "requests" | "connection" | "budgetListener" | "profileListener";
 type FailureKind = "storage" | "token" | "server";
 
 /** A server failure has no toast, because the banner shows it for as long as it lasts. */

@@ -21,6 +21,14 @@ it("replaces a stalled connection after two seconds", async () => {
   expect(device.getState().status).toBe("ready");
 });
 
+it("does not report an interruption of under two seconds", async () => {
+  const { clock, device } = await startFirstSync({ stalledConnectionCount: Infinity });
+
+  await clock.advanceTime(1_999);
+
+  expect(device.getState().syncStatus.isServerUnreachable).toBe(false);
+});
+
 it("gives each later connection more time", async () => {
   const { clock, device } = await startFirstSync({ stalledConnectionCount: Infinity });
 

@@ -36,11 +36,7 @@ export class SyncLoop {
   ) {
     this.failures = new FailureTracker(context.showError, callbacks.onStatusChange);
     this.backoff = new Backoff(context.clock);
-    this.reconnectTimer = new ReconnectTimer(context.clock, () => {
-      if (callbacks.isOnline()) {
-        context.syncTransport.resetConnection();
-      }
-    });
+    this.reconnectTimer = new ReconnectTimer(context.clock, () => this.resetConnection());
   }
 
   start(): void {
@@ -88,12 +84,10 @@ export class SyncLoop {
       subscribe,
       storeValue: (value) => {
         this.reconnectTimer.stop();
+        this.failures.recordSuccess("connection");
         return this.context.database.runUpdate(() => storeValue(value));
       },
-      onDisconnect: () => {
-        this.reconnectTimer.start();
-        this.failures.recordFailure(source, new BackendError("unreachable"));
-      },
+      onDisconnect: () => this.reconnectTimer.start(),
       onFailure: (error) => this.failures.recordFailure(source, error),
       onSuccess: () => {
         this.failures.recordSuccess(source);
@@ -101,6 +95,13 @@ export class SyncLoop {
       },
     });
     this.unsubscribeCallbacks.push(unsubscribe);
+  }
+
+  private resetConnection(): void {
+    if (this.callbacks.isOnline()) {
+      this.failures.recordFailure("connection", new BackendError("unreachable"));
+      this.context.syncTransport.resetConnection();
+    }
   }
 
   private async storeHeaders(headers: BudgetHeader[]): Promise<void> {
