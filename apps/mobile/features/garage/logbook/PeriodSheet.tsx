@@ -86,6 +86,13 @@ export function PeriodSheet({
           hint={lastTrip && `Your last trip ended at ${formatKm(lastTrip.endOdo)}.`}
         />
       )}
+      <NumberField
+        control={control}
+        name="startOdo"
+        label="Opening reading"
+        unit="km"
+        hint="The odometer at the start of the first day."
+      />
       <DateField
         control={control}
         name="startDate"
@@ -93,13 +100,6 @@ export function PeriodSheet({
         hint={`The 12 weeks run to ${formatDate(endDate, "weekdayDayMonthYear")}.`}
         initialDate={today}
         maxDate={maxStartDate}
-      />
-      <NumberField
-        control={control}
-        name="startOdo"
-        label="Opening reading"
-        unit="km"
-        hint="The odometer at the start of the first day."
       />
     </FormSheet>
   );
