@@ -20,3 +20,7 @@ it("parses paragraphs, list items and bold text", () => {
 it.each(["-$20 today", "5 ** 2", "[Pay here](https://example.com)"])("keeps %j as text", (text) => {
   expect(parseReply(text)).toEqual([[{ isListItem: false, spans: [{ text, isBold: false }] }]]);
 });
+
+it("joins a minus sign to its amount", () => {
+  expect(parseReply("−$40")).toMatchObject([[{ spans: [{ text: "−\u2060$40" }] }]]);
+});

@@ -10,6 +10,9 @@ import { BackendError } from "@/services/backend/BackendClient";
 
 import { UnsentEditsError } from "./ChatSession";
 
+/** Prevents a line break after a minus sign, which would make its amount read as positive. */
+const WORD_JOINER = "\u2060";
+
 export interface ReplyLine {
   isListItem: boolean;
   spans: { text: string; isBold: boolean }[];
@@ -18,6 +21,7 @@ export interface ReplyLine {
 /** Splits a reply into paragraphs of lines. Only "- " and "**" are markup: links stay text. */
 export function parseReply(text: string): ReplyLine[][] {
   return removeReplyFooter(text)
+    .replaceAll("−", `−${WORD_JOINER}`)
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.split("\n").map(parseLine));
 }

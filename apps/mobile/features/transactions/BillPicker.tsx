@@ -67,7 +67,7 @@ export function BillPicker({ paymentDate, onSelect }: BillPickerProps): ReactEle
       {isOpen && (
         <Sheet
           title="Which bill does this pay?"
-          subtitle="Paytide then counts the payment once."
+          subtitle="Paytide then counts it once."
           onClose={() => setIsOpen(false)}
         >
           <Column>

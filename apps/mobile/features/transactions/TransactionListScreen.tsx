@@ -71,7 +71,7 @@ export function TransactionListScreen(): ReactElement {
           icon="shopping-basket"
           title="No spending logged yet"
           message="Type in an expense or scan its receipt, and what's safe to spend keeps up with you."
-          action={{ label: "Add your first expense", onPress: () => setIsAdding(true) }}
+          action={{ label: "Add an expense", onPress: () => setIsAdding(true) }}
         />
       ) : (
         <FilteredList />
