@@ -21,7 +21,7 @@ test("a set-aside that is $400 short has a reminder 7 days before it is due", as
   await app.fillField("Name", "Holiday");
   await app.fillField("Target", "600");
   await app.pickDate("Due date", "2027-01-21");
-  await app.fillField("Saved so far", "200");
+  await app.fillField("Put aside so far", "200");
   await app.getControl("radio", /this account/i).click();
   await app.pressButton("Save");
 

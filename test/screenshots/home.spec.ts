@@ -97,7 +97,24 @@ test("Set-asides of an empty budget", async ({ app, saveScreenshot }) => {
   await app.pressButton("See all set-asides");
   await saveScreenshot("set-asides-empty");
   await app.pressButton("Add a set-aside");
-  await app.fillField("Saved so far", "200");
+  await app.fillField("Put aside so far", "200");
   await app.pressButton("Save");
   await saveScreenshot("set-asides-errors");
+});
+
+test("Home of a contractor with invoices and no regular pay", async ({ app, saveScreenshot }) => {
+  const invoice = buildIncomeSource({ frequency: "once" });
+  await app.startWithAccount({
+    budgetData: buildBudgetData({
+      balanceSnapshots: [buildBalanceSnapshot({ balance: 600_000 })],
+      incomeSources: [
+        { ...invoice, id: "a", name: "Invoice 101", amount: 440_000, anchorDate: "2027-01-06" },
+        { ...invoice, id: "b", name: "Invoice 102", amount: 330_000, anchorDate: "2027-01-22" },
+      ],
+      bills: [buildBill()],
+    }),
+  });
+  await saveScreenshot("home-contractor");
+  await app.pressButton(/^Invoice 101/);
+  await saveScreenshot("home-late-invoice");
 });

@@ -65,7 +65,7 @@ export function SetAsideFields({ form }: SetAsideFieldsProps): ReactElement {
           minDate={today}
         />
       )}
-      <AmountField control={control} name="saved" label="Saved so far" />
+      <AmountField control={control} name="saved" label="Put aside so far" />
       {savedAmount > 0 && (
         <ChoiceField
           control={control}

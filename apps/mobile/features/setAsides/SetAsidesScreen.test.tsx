@@ -146,7 +146,7 @@ describe("managing set-asides", () => {
     await fillField("Name", "Holiday");
     await fillField("Target", "600");
     await pickDate("Due date", "2027-01-21");
-    await fillField("Saved so far", "200");
+    await fillField("Put aside so far", "200");
     await pressButton("Save");
     expect(screen.getByText("Choose where this money is kept.")).toBeOnTheScreen();
     await pressControl("radio", "Another account");

@@ -32,9 +32,13 @@ export function getPayCycleProgress(
 }
 
 export function describeSafeToSpendStatus(safeToSpend: SafeToSpend): string {
-  const { statusLevel, deficitAmount, bufferAmount } = safeToSpend;
-  if (statusLevel !== "red") {
-    return statusLevel === "green" ? "Covered to payday" : "Running low";
+  const { statusLevel, deficitAmount, bufferAmount, isPaydayAssumed, daysUntilPayday } =
+    safeToSpend;
+  if (statusLevel === "green") {
+    return isPaydayAssumed ? `Covered for ${daysUntilPayday} days` : "Covered to payday";
+  }
+  if (statusLevel === "amber") {
+    return "Running low";
   }
   if (deficitAmount === 0) {
     return "Nothing spare";
