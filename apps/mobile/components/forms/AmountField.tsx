@@ -1,4 +1,5 @@
-import { use, type ReactElement } from "react";
+import { groupInputDigits } from "@paytide/shared";
+import { use, useState, type ReactElement } from "react";
 import { useWatch, type FieldValues } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
@@ -7,7 +8,10 @@ import { fontFamilies, spacing, textVariants } from "@/theme";
 import { AppText, CurrencySymbolContext } from "../ui";
 import { TextField, type TextFieldProps } from "./TextField";
 
-interface AmountFieldProps<Values extends FieldValues> extends TextFieldProps<Values> {
+interface AmountFieldProps<Values extends FieldValues> extends Omit<
+  TextFieldProps<Values>,
+  "onChangeText"
+> {
   /** For the main figure of a form. */
   isLarge?: boolean;
 }
@@ -22,11 +26,16 @@ export function AmountField<Values extends FieldValues>({
 }: AmountFieldProps<Values>): ReactElement {
   const currencySymbol = use(CurrencySymbolContext);
   const amountText: string = useWatch({ control: fieldProps.control, name: fieldProps.name }) ?? "";
+  const [typedText, setTypedText] = useState("");
+  // Separators are for display only: deleting back to "3,69" would parse as $3.69.
+  const displayText = amountText === typedText ? amountText : groupInputDigits(amountText);
   return (
     <TextField
       inputMode="decimal"
       placeholder="0.00"
       selectTextOnFocus
+      unfocusedText={displayText === amountText ? undefined : displayText}
+      onChangeText={setTypedText}
       style={isLarge && styles.largeInput}
       leading={
         // Pasted text may bring its own symbol.

@@ -1,5 +1,5 @@
 import { use, useState, type ReactElement, type ReactNode, type Ref } from "react";
-import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { StyleSheet, Text, TextInput, View, type TextInputProps } from "react-native";
 
 import { useServices } from "@/services/ServicesProvider";
 import { colors, fontFamilies, MAX_FONT_SCALE, spacing, textVariants } from "@/theme";
@@ -13,6 +13,11 @@ export interface TextBoxProps extends TextInputProps {
   isInvalid?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /**
+   * Covers the input's text while it is not focused. Swapping `value` on focus instead would make
+   * iOS drop the selection of `selectTextOnFocus`.
+   */
+  unfocusedText?: string;
   ref?: Ref<TextInput>;
 }
 
@@ -22,6 +27,7 @@ export function TextBox({
   isInvalid,
   leading,
   trailing,
+  unfocusedText,
   style,
   onFocus,
   onBlur,
@@ -40,38 +46,59 @@ export function TextBox({
       ]}
     >
       {leading}
-      <Input
-        aria-label={label}
-        keyboardAppearance="dark"
-        placeholderTextColor={colors.muted}
-        cursorColor={colors.accent}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        {...inputProps}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
-        style={[styles.input, inputProps.multiline && styles.multiline, style]}
-      />
+      <View style={styles.inputFrame}>
+        <Input
+          aria-label={label}
+          keyboardAppearance="dark"
+          placeholderTextColor={colors.muted}
+          cursorColor={colors.accent}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.text, styles.input, inputProps.multiline && styles.multiline, style]}
+        />
+        {unfocusedText !== undefined && !isFocused && (
+          <View aria-hidden style={[StyleSheet.absoluteFill, styles.cover]}>
+            <Text
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={[styles.text, style]}
+            >
+              {unfocusedText}
+            </Text>
+          </View>
+        )}
+      </View>
       {trailing}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  inputFrame: { flex: 1, flexDirection: "row", alignSelf: "stretch" },
   input: {
     flex: 1,
     minWidth: 0,
-    alignSelf: "stretch",
     paddingHorizontal: 0,
     paddingVertical: spacing.md,
     // The surrounding box shows focus.
     outlineStyle: "solid",
     outlineWidth: 0,
+  },
+  cover: {
+    justifyContent: "center",
+    pointerEvents: "none",
+    backgroundColor: inputBoxStyles.box.backgroundColor,
+  },
+  text: {
     color: colors.text,
     fontFamily: fontFamilies.regular,
     fontSize: textVariants.body.fontSize,

@@ -5,9 +5,7 @@ import { FieldFrame, type FieldBinding } from "./FieldFrame";
 import { TextBox, type TextBoxProps } from "./TextBox";
 
 export interface TextFieldProps<Values extends FieldValues>
-  extends
-    FieldBinding<Values>,
-    Omit<TextBoxProps, "value" | "onChangeText" | "onBlur" | "isInvalid" | "ref"> {
+  extends FieldBinding<Values>, Omit<TextBoxProps, "value" | "onBlur" | "isInvalid" | "ref"> {
   hint?: string;
 }
 
@@ -15,6 +13,7 @@ export function TextField<Values extends FieldValues>({
   control,
   name,
   hint,
+  onChangeText,
   ...boxProps
 }: TextFieldProps<Values>): ReactElement {
   const { field, fieldState } = useController({ control, name });
@@ -24,7 +23,10 @@ export function TextField<Values extends FieldValues>({
         {...boxProps}
         ref={field.ref}
         value={field.value}
-        onChangeText={field.onChange}
+        onChangeText={(text) => {
+          field.onChange(text);
+          onChangeText?.(text);
+        }}
         onBlur={field.onBlur}
         isInvalid={fieldState.invalid}
       />

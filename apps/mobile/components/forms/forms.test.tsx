@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { buildBill, buildBudgetData } from "@test/builders";
 import { OWNER } from "@test/fakes/createSyncServices";
 import { advanceTime, fillField, pickDate, pressButton, renderApp } from "@test/jest/renderApp";
 
@@ -55,6 +56,41 @@ describe.each([
 
     expect(screen.queryByText("Discard your changes?")).not.toBeOnTheScreen();
     expect(screen.queryByLabelText("Amount")).not.toBeOnTheScreen();
+  });
+});
+
+describe("a prefilled amount", () => {
+  async function openAmountField() {
+    const budgetData = buildBudgetData({ bills: [buildBill({ amount: 369_000 })] });
+    await renderApp("/bill/rent/edit", { budgetData });
+    return screen.getByLabelText("Amount");
+  }
+
+  function queryGroupedText() {
+    return screen.queryByText(/^\d,\d{3}\.00$/, { includeHiddenElements: true });
+  }
+
+  it("shows thousands separators", async () => {
+    await openAmountField();
+
+    expect(queryGroupedText()).toHaveTextContent("3,690.00");
+  });
+
+  it("is edited without separators", async () => {
+    const field = await openAmountField();
+
+    fireEvent(field, "focus");
+
+    expect(queryGroupedText()).toBeNull();
+    expect(field).toHaveDisplayValue("3690.00");
+  });
+
+  it("stays as typed once it is replaced", async () => {
+    await openAmountField();
+
+    await fillField("Amount", "4100.00");
+
+    expect(queryGroupedText()).toBeNull();
   });
 });
 

@@ -54,7 +54,7 @@ export function BeforeAfterRow({ label, before, after }: BeforeAfterRowProps): R
       <AppText>{label}</AppText>
       <Row>
         {after !== before && (
-          <AppText variant="caption" color="muted">
+          <AppText variant="caption" color={before < 0 ? "red" : "muted"}>
             {formatAmount(before)} →
           </AppText>
         )}

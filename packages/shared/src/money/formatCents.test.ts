@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { formatCents, formatCompactCents } from ".";
+import { formatCents, formatCompactCents, groupInputDigits } from ".";
 
 describe("formatCents", () => {
   it.each([
@@ -21,5 +21,17 @@ describe("formatCompactCents", () => {
     [99_960_000, "$1m"],
   ])("formats %i as %s", (amount, expected) => {
     expect(formatCompactCents(amount)).toBe(expected);
+  });
+});
+
+describe("groupInputDigits", () => {
+  it.each([
+    ["3690.00", "3,690.00"],
+    ["99999999.99", "99,999,999.99"],
+    ["999.00", "999.00"],
+    ["1200,50", "1200,50"],
+    ["", ""],
+  ])("formats %j as %j", (text, expectedText) => {
+    expect(groupInputDigits(text)).toBe(expectedText);
   });
 });

@@ -42,6 +42,11 @@ export function formatCentsForInput(amount: Cents): string {
   return (amount / 100).toFixed(2);
 }
 
+/** Adds thousands separators to a result of `formatCentsForInput`. Other text is unchanged. */
+export function groupInputDigits(text: string): string {
+  return text.replace(/^[1-9]\d{3,7}(?=\.\d\d$)/, (dollars) => formatInteger(Number(dollars)));
+}
+
 function formatPrefix(amount: Cents, options: FormatCentsOptions): string {
   const prefix = PREFIXES[options.currencySymbol ?? "$"];
   if (amount < 0) {
