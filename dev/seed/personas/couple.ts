@@ -1,6 +1,7 @@
 import {
   addDays,
   addMonths,
+  buildPurchaseSimulation,
   parseBudgetData,
   type BudgetData,
   type IsoDate,
@@ -18,6 +19,8 @@ import { buildSeedBills } from "./seedBill";
 export function buildCoupleBudget(today: IsoDate): BudgetData {
   const balanceDate = addDays(today, -HISTORY_DAY_COUNT);
   const firstPayDate = addDays(getFirstWeekday(today, "wednesday"), 7);
+  const mortgageDate = addDays(firstPayDate, 2);
+  const createdAt = `${addDays(today, -3)}T00:00:00.000Z`;
 
   const budgetData = parseBudgetData({
     budget: {
@@ -40,12 +43,13 @@ export function buildCoupleBudget(today: IsoDate): BudgetData {
         name: "Council salary",
         amount: 515_000,
         frequency: "monthly",
-        anchorDate: `${balanceDate.slice(0, 7)}-15`,
+        // Just paid, so that part of the balance is needed for bills after the next payday.
+        anchorDate: addMonths(addDays(today, -4), -4),
         businessDayAdjustment: "previous",
       },
     ],
     bills: buildSeedBills([
-      ["Mortgage", "Housing", 178_000, "fortnightly", addDays(firstPayDate, 2)],
+      ["Mortgage", "Housing", 178_000, "fortnightly", mortgageDate],
       ["Childcare", "Kids", 23_600, "weekly", getFirstWeekday(today, "tuesday")],
       ["Savings", "Transfer", 50_000, "fortnightly", addDays(firstPayDate, 1)],
       ["Car loan", "Loans", 52_000, "monthly", addMonths(addDays(today, 17), -4)],
@@ -53,7 +57,7 @@ export function buildCoupleBudget(today: IsoDate): BudgetData {
       ["Internet", "Phone and internet", 9_500, "monthly", addMonths(addDays(today, 3), -4)],
       ["Phones", "Phone and internet", 11_000, "monthly", addMonths(addDays(today, 9), -4)],
       ["Swimming lessons", "Kids", 8_800, "monthly", addMonths(addDays(today, 25), -4)],
-      ["Electricity", "Utilities", 56_230, "quarterly", addMonths(addDays(today, 12), -3)],
+      ["Electricity", "Utilities", 56_230, "quarterly", addMonths(addDays(today, 16), -3)],
       ["Water", "Utilities", 29_075, "quarterly", addMonths(addDays(today, 33), -3)],
       ["Council rates", "Housing", 52_000, "quarterly", addMonths(addDays(today, 48), -3)],
       ["Home insurance", "Insurance", 198_000, "yearly", addDays(today, 75)],
@@ -75,6 +79,36 @@ export function buildCoupleBudget(today: IsoDate): BudgetData {
         target: 420_000,
         saved: 135_000,
         dueDate: addDays(today, 240),
+      },
+    ],
+    simulations: [
+      {
+        id: "solar",
+        ...buildPurchaseSimulation(
+          { name: "Solar panels", amount: 640_000, date: addDays(today, 45) },
+          createdAt,
+        ),
+      },
+      {
+        id: "rate-rise",
+        name: "Rates go up again",
+        createdAt,
+        notes: "We could manage it. Ring the bank about fixing half.",
+        changes: [
+          {
+            type: "bill",
+            action: "edit",
+            sourceId: "mortgage",
+            date: addDays(today, 30),
+            editedFields: ["amount"],
+            terms: {
+              name: "Mortgage",
+              amount: 189_000,
+              frequency: "fortnightly",
+              nextDue: mortgageDate,
+            },
+          },
+        ],
       },
     ],
     categoryCaps: [{ category: "Groceries", amount: 65_000 }],
@@ -106,5 +140,5 @@ export function buildCoupleBudget(today: IsoDate): BudgetData {
       },
     ]),
   });
-  return addBalanceSnapshots(budgetData, today, 205_000);
+  return addBalanceSnapshots(budgetData, today, 60_000);
 }

@@ -113,5 +113,5 @@ export function buildFifoWorkerBudget(today: IsoDate): BudgetData {
       { category: "Transport", vendors: ["Uber"], intervalDays: 11, averageAmount: 4_600 },
     ]),
   });
-  return addBalanceSnapshots(budgetData, today, 228_000);
+  return addBalanceSnapshots(budgetData, today, 75_000);
 }

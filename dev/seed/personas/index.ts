@@ -4,7 +4,7 @@ import type { AccountContent } from "../buildServerDocuments";
 import { buildCoupleBudget } from "./couple";
 import { buildFifoWorkerBudget } from "./fifoWorker";
 import { addGarage } from "./garage";
-import { buildStudentBudget } from "./student";
+import { buildStudentBudget, STUDENT_BUFFER_AMOUNT } from "./student";
 
 export function buildFifoWorkerAccount(today: IsoDate): AccountContent {
   return {
@@ -19,5 +19,9 @@ export function buildCoupleAccount(today: IsoDate): AccountContent {
 }
 
 export function buildStudentAccount(today: IsoDate): AccountContent {
-  return { tier: "free", settings: { bufferAmount: 5_000 }, budgetData: buildStudentBudget(today) };
+  return {
+    tier: "free",
+    settings: { bufferAmount: STUDENT_BUFFER_AMOUNT },
+    budgetData: buildStudentBudget(today),
+  };
 }

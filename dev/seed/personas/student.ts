@@ -1,7 +1,9 @@
 import {
   addDays,
   addMonths,
+  computeSafeToSpend,
   parseBudgetData,
+  roundToDollars,
   type BudgetData,
   type IsoDate,
 } from "@paytide/shared";
@@ -14,6 +16,10 @@ import {
 } from "./history";
 import { buildSeedBills } from "./seedBill";
 
+export const STUDENT_BUFFER_AMOUNT = 5_000;
+
+/** Under a fifth of either pay, so that the meter is amber. */
+const SAFE_TO_SPEND_AMOUNT = 6_400;
 const USUAL_PAY = 43_000;
 const PAST_PAYS = [38_450, 51_220, 29_870, 46_100, 55_640, 33_900, 41_780, 47_350];
 
@@ -66,17 +72,8 @@ export function buildStudentBudget(today: IsoDate): BudgetData {
       ["Phone", "Phone and internet", 3_500, "fourWeekly", addDays(today, -106)],
       ["Spotify", "Subscriptions", 799, "monthly", addMonths(addDays(today, 2), -4)],
       ["Electricity", "Utilities", 39_000, "quarterly", addMonths(addDays(today, 16), -3), 33],
-      ["Summer school", "Education", 98_000, "once", addDays(today, 9)],
+      ["Course fees", "Education", 98_000, "once", addDays(today, 44)],
     ]),
-    setAsides: [
-      {
-        id: "laptop",
-        name: "New laptop",
-        target: 140_000,
-        saved: 35_000,
-        dueDate: addDays(today, 170),
-      },
-    ],
     categoryCaps: [{ category: "Eating out", amount: 5_000 }],
     transactions: generateTransactions(today, [
       {
@@ -100,5 +97,20 @@ export function buildStudentBudget(today: IsoDate): BudgetData {
       },
     ]),
   });
-  return addBalanceSnapshots(budgetData, today, 16_000);
+  return addLaptopSetAside(addBalanceSnapshots(budgetData, today, 16_000), today);
+}
+
+/** Reserves everything that is safe to spend above `SAFE_TO_SPEND_AMOUNT`. */
+function addLaptopSetAside(budgetData: BudgetData, today: IsoDate): BudgetData {
+  const { amount } = computeSafeToSpend(budgetData, { today, bufferAmount: STUDENT_BUFFER_AMOUNT });
+  const saved = roundToDollars(amount - SAFE_TO_SPEND_AMOUNT);
+  const setAside = {
+    id: "laptop",
+    name: "New laptop",
+    target: 140_000,
+    saved,
+    savedInAccountAmount: saved,
+    dueDate: addDays(today, 170),
+  };
+  return parseBudgetData({ ...budgetData, setAsides: [setAside] });
 }
