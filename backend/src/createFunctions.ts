@@ -12,7 +12,6 @@ import type { BackendDependencies } from "./BackendDependencies";
 import { createRefreshSubscriptions } from "./billing/refreshSubscriptions";
 import { createVerifyPurchase } from "./billing/verifyPurchase";
 import type { Callable } from "./callable/defineCallable";
-import { createApplyEdits } from "./functions/applyEdits";
 import { createRemoveUnusedMedia } from "./media/removeUnusedMedia";
 import { createReadReceipt } from "./receipts/readReceipt";
 import { createAnswerInvite } from "./sharing/answerInvite";
@@ -22,6 +21,7 @@ import { createListInvites } from "./sharing/listInvites";
 import { createListMembers } from "./sharing/listMembers";
 import { createOpenInvite } from "./sharing/openInvite";
 import { createLeaveBudget, createRevokeMember } from "./sharing/removeMember";
+import { createApplyEdits } from "./sync/applyEdits";
 
 /** Returns each Cloud Function under its contract's name. Both entry points export every key. */
 export function createFunctions(

@@ -1,11 +1,11 @@
 import { getEmulatorAdmin } from "@dev/seed/emulatorAdmin";
 
-import { enterMailedCode, submitRegistration } from "./sharingSteps";
-import { createEmailAddress, TEST_PASSWORD } from "./support/AppDriver";
+import { createUniqueEmail, TEST_PASSWORD } from "../credentials";
+import { enterMailedCode, submitRegistration } from "./support/accountSteps";
 import { expect, test } from "./support/fixtures";
 
 test("a new user signs in with an e-mailed code and reaches Setup", async ({ app, page }) => {
-  const email = createEmailAddress();
+  const email = createUniqueEmail();
   await page.goto("/");
 
   await app.fillField("E-mail", email);
@@ -24,7 +24,7 @@ test("the identity provider signs in", async ({ app, page }) => {
 });
 
 test("a sign-in that takes 15 seconds times out, and Retry completes it", async ({ app, page }) => {
-  const email = createEmailAddress();
+  const email = createUniqueEmail();
   await getEmulatorAdmin().auth.createUser({ email, password: TEST_PASSWORD });
   await page.route(/signInWithPassword/, () => undefined, { times: 1 });
   await page.goto("/");
@@ -37,7 +37,7 @@ test("a sign-in that takes 15 seconds times out, and Retry completes it", async 
 });
 
 test("a registered user verifies their address in Settings", async ({ app, page }) => {
-  const email = createEmailAddress();
+  const email = createUniqueEmail();
   await page.goto("/register");
   await submitRegistration(app, email);
   await page.waitForURL("**/setup");

@@ -8,7 +8,7 @@ import {
   openAssistant,
   sendQuestion,
   sendRemainingMessages,
-} from "./assistantSteps";
+} from "./support/assistantSteps";
 import { expect, test } from "./support/fixtures";
 
 test("a free user's 11th message opens the upgrade prompt and is not sent", async ({
@@ -69,11 +69,7 @@ test("a purchase answer opens as a simulation", async ({ app }) => {
   await expect(app.getControl("heading", "Laptop")).toBeVisible();
 });
 
-test("the thread and the draft survive a restart without a connection", async ({
-  app,
-  page,
-  context,
-}) => {
+test("the thread and the draft survive a restart without a connection", async ({ app, page }) => {
   await openAssistant(app);
   await sendQuestion(app, "Which bills are due?");
   await expectRemainingCount(app, 9);
@@ -82,7 +78,7 @@ test("the thread and the draft survive a restart without a connection", async ({
   await page.route("**/getChatThread", (route) => route.abort());
   await page.reload();
   await app.openTab("Assistant");
-  await context.setOffline(true);
+  await app.setOffline(true);
 
   await expect(app.getText("Needs connection")).toBeVisible();
   await expect(app.getText(/^You have .* due by/)).toBeVisible();

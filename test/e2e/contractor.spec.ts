@@ -1,8 +1,10 @@
-import { addSuggestedBill, expectHomeFigures, restartOn } from "./rosterWorkerSteps";
-import { submitRegistration } from "./sharingSteps";
-import { setSubscriptionExpiry } from "./subscriptionSteps";
-import { createEmailAddress, type AppDriver } from "./support/AppDriver";
+import { createUniqueEmail } from "../credentials";
+import { registerAccount } from "./support/accountSteps";
+import type { AppDriver } from "./support/AppDriver";
+import { addSuggestedBill } from "./support/billSteps";
+import { expectHomeFigures } from "./support/figureAssertions";
 import { expect, test } from "./support/fixtures";
+import { setSubscriptionExpiry } from "./support/subscriptionSteps";
 
 // Amounts are in dollars. Rent is due each Friday from 15 Jan. Without regular pay, safe to spend
 // covers the next 30 days, which hold four rents on each date that is checked.
@@ -40,12 +42,10 @@ test("a contractor with late invoices keeps a logbook through to its export", as
   page,
 }) => {
   test.slow();
-  const email = createEmailAddress();
+  const email = createUniqueEmail();
 
   await test.step("11 Jan: registers, and enters a balance, rent and two invoices", async () => {
-    await app.setDate("2027-01-11");
-    await page.goto("/register");
-    await submitRegistration(app, email);
+    await registerAccount(app, { email, today: "2027-01-11" });
     await app.fillField("Bank balance", "6,000");
     await app.fillField("Buffer", "500");
     await app.pressButton("Continue");
@@ -65,7 +65,7 @@ test("a contractor with late invoices keeps a logbook through to its export", as
   });
 
   await test.step("12 Jan: adds a car, buys Plus and starts a logbook", async () => {
-    await restartOn(app, "2027-01-12");
+    await app.launchOnDate("2027-01-12");
 
     await app.openFromMore("Garage");
     await app.pressButton("Add a vehicle");
@@ -82,7 +82,7 @@ test("a contractor with late invoices keeps a logbook through to its export", as
   });
 
   await test.step("15 Feb: a late invoice counts only once it is received", async () => {
-    await restartOn(app, "2027-02-15");
+    await app.launchOnDate("2027-02-15");
     await expectBalance(app, 6000 - 5 * RENT);
 
     await app.openFromMore("Income");
@@ -106,7 +106,7 @@ test("a contractor with late invoices keeps a logbook through to its export", as
   });
 
   await test.step("5 Apr: a fill-up that is logged as an expense lowers the balance", async () => {
-    await restartOn(app, "2027-04-05");
+    await app.launchOnDate("2027-04-05");
 
     await app.pressButton(/^Work car/);
     await app.selectChip("Fuel");
@@ -133,7 +133,7 @@ test("a contractor with late invoices keeps a logbook through to its export", as
   });
 
   await test.step("5 Jul: the export has the logbook's figures and the year's", async () => {
-    await restartOn(app, "2027-07-05");
+    await app.launchOnDate("2027-07-05");
 
     await app.openFromMore("Garage");
     await app.pressButton(/^Work car/);

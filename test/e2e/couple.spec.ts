@@ -1,45 +1,21 @@
-import { getEmulatorAdmin } from "@dev/seed/emulatorAdmin";
-
-import { TODAY } from "../builders";
-import { addSuggestedBill, expectHomeFigures, restartOn } from "./rosterWorkerSteps";
-import {
-  editBill,
-  enterMailedCode,
-  submitInvite,
-  submitRegistration,
-  verifyAddress,
-} from "./sharingSteps";
-import { createEmailAddress, type AppDriver } from "./support/AppDriver";
+import { createUniqueEmail } from "../credentials";
+import { enterMailedCode, registerAccount, verifyAddress } from "./support/accountSteps";
+import { addSuggestedBill, editBill } from "./support/billSteps";
+import { expectHomeFigures } from "./support/figureAssertions";
 import { expect, test } from "./support/fixtures";
-
-async function registerAccount(app: AppDriver, email: string) {
-  await app.setDate(TODAY);
-  await app.page.goto("/register");
-  await submitRegistration(app, email);
-}
-
-function setOffline(app: AppDriver, isOffline: boolean) {
-  return app.page.context().setOffline(isOffline);
-}
-
-async function expireSubscription(email: string) {
-  const { auth, firestore } = getEmulatorAdmin();
-  const { uid } = await auth.getUserByEmail(email);
-  const expiresAt = "2020-01-01T00:00:00.000Z";
-  await firestore.doc(`users/${uid}`).update({ tierExpiresAt: expiresAt });
-  await firestore.doc(`budgets/${uid}`).update({ ownerTierExpiresAt: expiresAt });
-}
+import { submitInvite } from "./support/sharingSteps";
+import { setSubscriptionExpiry } from "./support/subscriptionSteps";
 
 test("a couple shares two pay cycles on two phones for three months", async ({
   app: owner,
   secondApp: partner,
 }) => {
   test.slow();
-  const ownerEmail = createEmailAddress();
-  const partnerEmail = createEmailAddress();
+  const ownerEmail = createUniqueEmail();
+  const partnerEmail = createUniqueEmail();
 
   await test.step("the owner sets up $2,000, $2,400 a fortnight and $600 rent", async () => {
-    await registerAccount(owner, ownerEmail);
+    await registerAccount(owner, { email: ownerEmail });
     await owner.fillField("Bank balance", "2,000");
     await owner.fillField("Buffer", "200");
     await owner.pressButton("Continue");
@@ -65,7 +41,7 @@ test("a couple shares two pay cycles on two phones for three months", async ({
     await enterMailedCode(owner, ownerEmail);
     await submitInvite(owner, partnerEmail);
     await owner.pressButton("Back");
-    await registerAccount(partner, partnerEmail);
+    await registerAccount(partner, { email: partnerEmail });
     await verifyAddress(partner, partnerEmail);
     await partner.pressButton("Join budget");
 
@@ -87,20 +63,20 @@ test("a couple shares two pay cycles on two phones for three months", async ({
   });
 
   await test.step("offline edits of one bill on both phones are merged", async () => {
-    await Promise.all([setOffline(owner, true), setOffline(partner, true)]);
+    await Promise.all([owner.setOffline(true), partner.setOffline(true)]);
     await editBill(owner, "Rent", { label: "Amount", text: "650" });
     await editBill(partner, "Rent", { label: "Name", text: "Unit" });
-    await Promise.all([setOffline(owner, false), setOffline(partner, false)]);
+    await Promise.all([owner.setOffline(false), partner.setOffline(false)]);
 
     await expect(owner.getControl("button", /^Unit/)).toContainText("$650.00");
     await expect(partner.getControl("button", /^Unit/)).toContainText("$650.00");
   });
 
   await test.step("a lapse holds the partner's offline edit until the owner renews", async () => {
-    await setOffline(partner, true);
+    await partner.setOffline(true);
     await editBill(partner, "Unit", { label: "Amount", text: "700" });
-    await expireSubscription(ownerEmail);
-    await setOffline(partner, false);
+    await setSubscriptionExpiry(ownerEmail, "2020-01-01T00:00:00.000Z");
+    await partner.setOffline(false);
     await expect(partner.getText(/^1 change on hold/)).toBeVisible();
     await expect(partner.getControl("button", /^Unit/)).toContainText("$650.00");
 
@@ -115,8 +91,8 @@ test("a couple shares two pay cycles on two phones for three months", async ({
   });
 
   await test.step("by April, nine pays and thirteen rents have gone through", async () => {
-    await restartOn(owner, "2027-04-12");
-    await restartOn(partner, "2027-04-12");
+    await owner.launchOnDate("2027-04-12");
+    await partner.launchOnDate("2027-04-12");
 
     await expectHomeFigures(owner, { balance: 16_300, safeToSpend: 16_100 });
     await expectHomeFigures(partner, { balance: 16_300, safeToSpend: 16_300 });

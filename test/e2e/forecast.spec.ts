@@ -55,14 +55,13 @@ test("an offline override counts at once and reaches a second phone later", asyn
   secondApp,
 }) => {
   const { email } = await openForecast(app);
-  await app.page.context().setOffline(true);
+  await app.setOffline(true);
 
   await overrideFridayPay(app);
   await expect(getSelectedDay(app)).toContainText("$1,900.00");
-  await app.page.context().setOffline(false);
+  await app.setOffline(false);
 
-  await secondApp.setDate(TODAY);
-  await secondApp.page.goto("/");
+  await secondApp.launchOnDate(TODAY);
   await secondApp.signIn(email);
   await secondApp.openTab("Forecast");
   await expect(getSelectedDay(secondApp)).toContainText("$1,900.00");

@@ -27,11 +27,11 @@ test("a trip that ends below its start reading shows an error and is not saved",
   await expect(app.getText("No trips yet")).toBeVisible();
 });
 
-test("a trip that is added offline is in the exported PDF", async ({ app, page, context }) => {
+test("a trip that is added offline is in the exported PDF", async ({ app, page }) => {
   await app.startWithAccount({ tier: "plus", budgetData: buildGarageData() });
   await app.openFromMore("Garage");
   await app.pressButton(/^Work ute/);
-  await context.setOffline(true);
+  await app.setOffline(true);
 
   await app.pressButton("Add trip");
   await app.fillField("End reading", "50400");

@@ -2,8 +2,8 @@ import { EMULATOR_PORTS } from "@dev/emulatorConfig";
 import { getEmulatorAdmin } from "@dev/seed/emulatorAdmin";
 
 import { buildBill, buildBudgetData } from "../builders";
-import { editBill } from "./sharingSteps";
-import { createEmailAddress, TEST_PASSWORD } from "./support/AppDriver";
+import { createUniqueEmail, TEST_PASSWORD } from "../credentials";
+import { editBill } from "./support/billSteps";
 import { expect, test } from "./support/fixtures";
 
 function isEmulatorUrl({ port }: URL) {
@@ -42,7 +42,7 @@ test("the last sign-in and an unsent edit survive a restart without the server",
 });
 
 test("the first sync recovers from a handshake that is never answered", async ({ app, page }) => {
-  const email = createEmailAddress();
+  const email = createUniqueEmail();
   await getEmulatorAdmin().auth.createUser({ email, password: TEST_PASSWORD });
   await page.route(/Listen\/channel/, () => undefined, { times: 1 });
   await page.goto("/");

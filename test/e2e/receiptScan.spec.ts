@@ -41,13 +41,10 @@ test("a clear receipt prefills the review form, and appears in Transactions afte
   await expect(page.getByTestId("receipt-thumbnail")).toBeVisible();
 });
 
-test("a scan in airplane mode says Needs connection and creates no record", async ({
-  app,
-  context,
-}) => {
+test("a scan in airplane mode says Needs connection and creates no record", async ({ app }) => {
   await app.startWithAccount();
   await app.openFromMore("Transactions");
-  await context.setOffline(true);
+  await app.setOffline(true);
 
   await openScanner(app);
 

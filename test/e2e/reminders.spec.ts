@@ -1,6 +1,6 @@
 import { buildBalanceSnapshot, buildBudgetData, buildIncomeSource } from "../builders";
-import { getNextNotification, setPushPermission, tapNextNotification } from "./pushSteps";
 import { expect, test } from "./support/fixtures";
+import { getNextNotification, setPushPermission, tapNextNotification } from "./support/pushSteps";
 
 const budgetData = buildBudgetData({
   balanceSnapshots: [buildBalanceSnapshot()],

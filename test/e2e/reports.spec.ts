@@ -6,7 +6,6 @@ import { expect, test } from "./support/fixtures";
 test("a free user exports a range of pay cycles as PDF and CSV while offline", async ({
   app,
   page,
-  context,
 }) => {
   const budgetData = buildBudgetData({
     balanceSnapshots: [buildBalanceSnapshot()],
@@ -15,7 +14,7 @@ test("a free user exports a range of pay cycles as PDF and CSV while offline", a
   });
   await app.startWithAccount({ tier: "free", budgetData });
   await app.openFromMore("Reports");
-  await context.setOffline(true);
+  await app.setOffline(true);
 
   await app.pressButton(/^To cycle/);
   await app.selectChip("22 Jan");

@@ -1,12 +1,11 @@
+import { registerAccount } from "./support/accountSteps";
+import { addSuggestedBill } from "./support/billSteps";
 import {
-  addSuggestedBill,
   expectCycleFigures,
   expectHomeFigures,
   formatDollars,
-  registerOn,
-  restartOn,
   type CycleFigures,
-} from "./rosterWorkerSteps";
+} from "./support/figureAssertions";
 import { expect, test } from "./support/fixtures";
 
 // Every expected value is in dollars, and is arithmetic on this calendar instead of an engine call.
@@ -67,7 +66,7 @@ test("a roster worker's figures stay right through three months of changes", asy
   test.slow();
 
   await test.step("11 Jan: registers, and enters a balance, a roster and three bills", async () => {
-    await registerOn(app, "2027-01-11");
+    await registerAccount(app, { today: "2027-01-11" });
     await app.fillField("Bank balance", "3,000");
     await app.fillField("Buffer", "500");
     await app.pressButton("Continue");
@@ -92,7 +91,7 @@ test("a roster worker's figures stay right through three months of changes", asy
   });
 
   await test.step("18 Jan: two overtime shifts raise the next pay", async () => {
-    await restartOn(app, "2027-01-18");
+    await app.launchOnDate("2027-01-18");
     await expectHomeFigures(app, { balance: 3000 - RENT - GYM, safeToSpend: 2360 - BUFFER });
 
     await app.openTab("Forecast");
@@ -108,7 +107,7 @@ test("a roster worker's figures stay right through three months of changes", asy
   });
 
   await test.step("21 Jan: a balance entered on payday counts that pay once", async () => {
-    await restartOn(app, "2027-01-21");
+    await app.launchOnDate("2027-01-21");
 
     await app.pressButton("Update balance");
     await app.fillField("Bank balance", "8,500");
@@ -122,7 +121,7 @@ test("a roster worker's figures stay right through three months of changes", asy
   });
 
   await test.step("1 Feb: flights for a holiday lower the balance", async () => {
-    await restartOn(app, "2027-02-01");
+    await app.launchOnDate("2027-02-01");
 
     await app.pressButton("Add expense");
     await app.fillField("Amount", "1,850.50");
@@ -153,7 +152,7 @@ test("a roster worker's figures stay right through three months of changes", asy
   });
 
   await test.step("22 Feb: a rent rise leaves the rent already paid unchanged", async () => {
-    await restartOn(app, "2027-02-22");
+    await app.launchOnDate("2027-02-22");
 
     await app.openTab("Bills");
     await app.pressButton(/^Rent/);
@@ -171,7 +170,7 @@ test("a roster worker's figures stay right through three months of changes", asy
   });
 
   await test.step("24 Feb: a balance that includes Friday's rent, paid early", async () => {
-    await restartOn(app, "2027-02-24");
+    await app.launchOnDate("2027-02-24");
 
     await app.pressButton("Update balance");
     await app.fillField("Bank balance", "6,000");
@@ -184,7 +183,7 @@ test("a roster worker's figures stay right through three months of changes", asy
   });
 
   await test.step("8 Mar: payday moves to Tuesday, and each shift is still paid once", async () => {
-    await restartOn(app, "2027-03-08");
+    await app.launchOnDate("2027-03-08");
 
     await app.openFromMore("Income");
     await app.pressButton(/^Mine site/);
@@ -207,7 +206,7 @@ test("a roster worker's figures stay right through three months of changes", asy
   });
 
   await test.step("22 Mar: the deleted gym bill keeps its past payments only", async () => {
-    await restartOn(app, "2027-03-22");
+    await app.launchOnDate("2027-03-22");
 
     await app.openTab("Bills");
     await app.pressButton(/^Gym/);
@@ -221,7 +220,7 @@ test("a roster worker's figures stay right through three months of changes", asy
   });
 
   await test.step("11 Apr: the balance matches the bank's", async () => {
-    await restartOn(app, "2027-04-11");
+    await app.launchOnDate("2027-04-11");
 
     await app.pressButton("Update balance");
     await app.fillField("Bank balance", String(9530 + 9 * SHIFT_RATE - 3 * NEW_RENT - PHONE));

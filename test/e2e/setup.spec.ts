@@ -1,5 +1,6 @@
 import { TODAY } from "../builders";
-import { createEmailAddress, TEST_PASSWORD, type AppDriver } from "./support/AppDriver";
+import { registerAccount } from "./support/accountSteps";
+import type { AppDriver } from "./support/AppDriver";
 import { expect, test } from "./support/fixtures";
 
 async function waitForStep(app: AppDriver, stepNumber: number) {
@@ -7,11 +8,7 @@ async function waitForStep(app: AppDriver, stepNumber: number) {
 }
 
 test.beforeEach(async ({ app }) => {
-  await app.setDate(TODAY);
-  await app.page.goto("/register");
-  await app.fillField("E-mail", createEmailAddress());
-  await app.fillField("Password", TEST_PASSWORD);
-  await app.pressButton("Create account");
+  await registerAccount(app);
 });
 
 test("a new account that skips every step sees $0 and Finish setup", async ({ app }) => {
@@ -58,9 +55,8 @@ test("$1,000, a $300 bill before payday and a $100 buffer leave $600", async ({ 
 });
 
 test("a casual worker's figures stay right through three months of uneven pay", async ({ app }) => {
-  async function expectHomeOn(date: string, balanceText: string, meterText: string) {
-    await app.setDate(date);
-    await app.page.goto("/");
+  async function expectHomeOnDate(date: string, balanceText: string, meterText: string) {
+    await app.launchOnDate(date);
     await expect(app.getText(/^Balance /)).toContainText(balanceText);
     await expect(app.getControl("button", /^Safe to spend/)).toContainText(meterText);
   }
@@ -95,10 +91,10 @@ test("a casual worker's figures stay right through three months of uneven pay", 
     await app.pressButton("Save");
     await expect(app.getField("New amount")).toBeHidden();
 
-    await expectHomeOn("2027-01-19", "$490.50", "$260.50");
+    await expectHomeOnDate("2027-01-19", "$490.50", "$260.50");
   });
 
   await test.step("twelve pays and thirteen rents have gone through by April", async () => {
-    await expectHomeOn("2027-04-12", "$1,370.50", "$1,140.50");
+    await expectHomeOnDate("2027-04-12", "$1,370.50", "$1,140.50");
   });
 });

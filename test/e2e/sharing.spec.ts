@@ -1,7 +1,8 @@
 import { buildBill, buildBudgetData, TODAY } from "../builders";
-import { openMailedLink, submitInvite, submitRegistration, verifyAddress } from "./sharingSteps";
-import { createEmailAddress } from "./support/AppDriver";
+import { createUniqueEmail } from "../credentials";
+import { submitRegistration, verifyAddress } from "./support/accountSteps";
 import { expect, test } from "./support/fixtures";
+import { openMailedLink, submitInvite } from "./support/sharingSteps";
 
 const budgetData = buildBudgetData({ bills: [buildBill()] });
 
@@ -10,7 +11,7 @@ test("an invited partner shares the bills live, until the owner revokes them", a
   secondApp: partner,
 }) => {
   test.slow();
-  const email = createEmailAddress();
+  const email = createUniqueEmail();
   const { budgetId } = await owner.startWithAccount({ tier: "pro", budgetData });
 
   await test.step("the owner sends an invite", async () => {

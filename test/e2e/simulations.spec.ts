@@ -44,8 +44,7 @@ test("a simulation kept as notes syncs and stays out of the real forecast", asyn
   await app.pressButton("Keep as notes");
   await app.pressButton("Save");
 
-  await secondApp.setDate("2027-01-11");
-  await secondApp.page.goto("/");
+  await secondApp.launchOnDate("2027-01-11");
   await secondApp.signIn(email);
   await secondApp.openFromMore("Simulations");
   await expect(secondApp.getControl("heading", "Kept as notes")).toBeVisible();

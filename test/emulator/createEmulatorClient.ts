@@ -11,11 +11,7 @@ import { EMULATOR_PORTS, EMULATOR_PROJECT_ID, LOOPBACK_HOST } from "@dev/emulato
 import type { AccountContent } from "@dev/seed/buildServerDocuments";
 import { createSeededAccount } from "@dev/seed/writeBudget";
 
-import { TEST_PASSWORD } from "../fakes/createSyncServices";
-
-export function createUniqueEmail() {
-  return `${randomUUID()}@example.com`;
-}
+import { createUniqueEmail, TEST_PASSWORD } from "../credentials";
 
 /** Returns a signed-out client of the emulators, in a Firebase app of its own. */
 export function createEmulatorClient() {
@@ -39,3 +35,5 @@ export async function createSignedInClient(content: AccountContent = {}) {
   await signInWithEmailAndPassword(client.auth, email, TEST_PASSWORD);
   return { ...client, userId, email };
 }
+
+export { createUniqueEmail };

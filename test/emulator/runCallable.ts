@@ -4,8 +4,7 @@ import type { AccountContent } from "@dev/seed/buildServerDocuments";
 import { createSeededAccount } from "@dev/seed/writeBudget";
 
 import type { Callable } from "../../backend/src/callable/defineCallable";
-import { TEST_PASSWORD } from "../fakes/createSyncServices";
-import { createUniqueEmail } from "./createEmulatorClient";
+import { createUniqueEmail, TEST_PASSWORD } from "../credentials";
 
 export interface TestUser {
   id: string;

@@ -2,6 +2,7 @@ import type { AuthUser } from "@/services/auth/AuthService";
 import type { AccountContent } from "@dev/seed/buildServerDocuments";
 
 import { buildBudgetData } from "../builders";
+import { TEST_PASSWORD } from "../credentials";
 import { FakeAuthService } from "./FakeAuthService";
 import { FakeBackendClient } from "./FakeBackendClient";
 import { FakeNetworkMonitor } from "./FakeNetworkMonitor";
@@ -16,7 +17,6 @@ export const PARTNER: AuthUser = {
   email: "alex@example.com",
   isEmailVerified: true,
 };
-export const TEST_PASSWORD = "correct-horse-battery";
 
 export interface SyncServicesOptions extends AccountContent {
   isSignedIn?: boolean;
@@ -49,3 +49,5 @@ export function createSyncServices(options: SyncServicesOptions = {}) {
     server,
   };
 }
+
+export { TEST_PASSWORD };

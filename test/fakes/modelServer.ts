@@ -1,9 +1,10 @@
 import { once } from "node:events";
 import { createServer, type IncomingHttpHeaders } from "node:http";
-import type { AddressInfo } from "node:net";
 import { json } from "node:stream/consumers";
 
 import type { ChatCompletionCreateParams, ChatCompletionMessage } from "openai/resources";
+
+import { listenOnLoopback } from "../listenOnLoopback";
 
 /** "noResponse" leaves the request open, so that the client times out. */
 type ModelResponse = { status: number; body: string } | "noResponse";
@@ -36,10 +37,10 @@ export async function startModelServer(): Promise<ModelServer> {
       response.writeHead(nextResponse.status, headers).end(nextResponse.body);
     }
   });
-  await once(server.listen(0, "127.0.0.1"), "listening");
+  const host = await listenOnLoopback(server);
 
   return {
-    baseUrl: `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`,
+    baseUrl: `http://${host}/v1`,
     requests,
     enqueueResponses(...responses) {
       responseQueue.push(...responses);

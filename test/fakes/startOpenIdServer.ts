@@ -1,8 +1,8 @@
 import { createHash, randomUUID } from "node:crypto";
-import { once } from "node:events";
 import { createServer } from "node:http";
-import type { AddressInfo } from "node:net";
 import { text } from "node:stream/consumers";
+
+import { listenOnLoopback } from "../listenOnLoopback";
 
 /** Starts an OpenID provider on loopback that enforces PKCE and single-use codes. */
 export async function startOpenIdServer() {
@@ -38,8 +38,7 @@ export async function startOpenIdServer() {
       sendJson(400, { error: "invalid_grant" });
     }
   });
-  await once(server.listen(0, "127.0.0.1"), "listening");
-  const issuer: string = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const issuer: string = `http://${await listenOnLoopback(server)}`;
 
   return {
     issuer,

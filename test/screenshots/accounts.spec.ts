@@ -2,7 +2,7 @@ import { getEmulatorAdmin } from "@dev/seed/emulatorAdmin";
 import { buildFifoWorkerAccount } from "@dev/seed/personas";
 
 import { TODAY } from "../builders";
-import { createEmailAddress, TEST_PASSWORD } from "../e2e/support/AppDriver";
+import { createUniqueEmail, TEST_PASSWORD } from "../credentials";
 import { test } from "../e2e/support/fixtures";
 
 test("sign-in, help and registration", async ({ app, page, saveScreenshot }) => {
@@ -10,7 +10,7 @@ test("sign-in, help and registration", async ({ app, page, saveScreenshot }) => 
   await app.getField("E-mail").waitFor();
   await saveScreenshot("auth-sign-in");
 
-  await app.signIn(createEmailAddress());
+  await app.signIn(createUniqueEmail());
   await app.getText(/don't match/).waitFor();
   await saveScreenshot("auth-refused");
   await app.pressButton("E-mail me a code");
@@ -27,7 +27,7 @@ test("sign-in, help and registration", async ({ app, page, saveScreenshot }) => 
 
   await app.pressButton("Create account");
   await saveScreenshot("auth-register");
-  await app.fillField("E-mail", `a-rather-long-name.${createEmailAddress()}`);
+  await app.fillField("E-mail", `a-rather-long-name.${createUniqueEmail()}`);
   await app.fillField("Password", TEST_PASSWORD);
   await app.pressButton("Create account");
   await page.waitForURL("**/setup");
@@ -48,7 +48,7 @@ test("sign-in, help and registration", async ({ app, page, saveScreenshot }) => 
 });
 
 test("a first sync without an answer", async ({ app, page, saveScreenshot }) => {
-  const email = createEmailAddress();
+  const email = createUniqueEmail();
   await getEmulatorAdmin().auth.createUser({ email, password: TEST_PASSWORD });
   await page.route(/Listen\/channel/, (route) => route.abort());
   await page.goto("/");

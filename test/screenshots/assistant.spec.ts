@@ -3,10 +3,10 @@ import {
   openAssistant,
   sendQuestion,
   sendRemainingMessages,
-} from "../e2e/assistantSteps";
+} from "../e2e/support/assistantSteps";
 import { test } from "../e2e/support/fixtures";
 
-test("a student's conversation", async ({ app, page, context, saveScreenshot }) => {
+test("a student's conversation", async ({ app, page, saveScreenshot }) => {
   test.slow();
   await openAssistant(app);
   await saveScreenshot("assistant-empty");
@@ -37,9 +37,9 @@ test("a student's conversation", async ({ app, page, context, saveScreenshot }) 
   await saveScreenshot("assistant-failed");
   await app.pressButton("Retry");
   await expectRemainingCount(app, 6);
-  await context.setOffline(true);
+  await app.setOffline(true);
   await saveScreenshot("assistant-offline");
-  await context.setOffline(false);
+  await app.setOffline(false);
 
   await sendRemainingMessages(app, 6);
   await saveScreenshot("assistant-limit");

@@ -1,8 +1,8 @@
 import { buildFifoWorkerAccount } from "@dev/seed/personas";
 
 import { buildBill, buildBudgetData, buildSetAside, TODAY } from "../builders";
-import { setPushPermission } from "../e2e/pushSteps";
 import { test } from "../e2e/support/fixtures";
+import { setPushPermission } from "../e2e/support/pushSteps";
 
 test("Reminders of a roster worker", async ({ app, page, saveScreenshot }) => {
   await app.startWithAccount(buildFifoWorkerAccount(TODAY));

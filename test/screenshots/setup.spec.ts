@@ -1,14 +1,13 @@
 import { createSeededAccount } from "@dev/seed/writeBudget";
 
 import { TODAY } from "../builders";
-import { createEmailAddress, TEST_PASSWORD } from "../e2e/support/AppDriver";
+import { createUniqueEmail, TEST_PASSWORD } from "../credentials";
 import { test } from "../e2e/support/fixtures";
 
 test.beforeEach(async ({ app }) => {
-  const email = createEmailAddress();
+  const email = createUniqueEmail();
   await createSeededAccount({ email, password: TEST_PASSWORD });
-  await app.setDate(TODAY);
-  await app.page.goto("/");
+  await app.launchOnDate(TODAY);
   await app.signIn(email);
 });
 

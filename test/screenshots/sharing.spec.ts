@@ -2,14 +2,10 @@ import { getEmulatorAdmin } from "@dev/seed/emulatorAdmin";
 import { buildCoupleAccount } from "@dev/seed/personas";
 
 import { TODAY } from "../builders";
-import {
-  openMailedLink,
-  submitInvite,
-  submitRegistration,
-  verifyAddress,
-} from "../e2e/sharingSteps";
-import { createEmailAddress } from "../e2e/support/AppDriver";
+import { createUniqueEmail } from "../credentials";
+import { submitRegistration, verifyAddress } from "../e2e/support/accountSteps";
 import { expect, test } from "../e2e/support/fixtures";
+import { openMailedLink, submitInvite } from "../e2e/support/sharingSteps";
 
 test("an owner's plans and sharing", async ({ app, saveScreenshot }) => {
   await app.startWithAccount({ ...buildCoupleAccount(TODAY), tier: "free" });
@@ -25,7 +21,7 @@ test("an owner's plans and sharing", async ({ app, saveScreenshot }) => {
   await app.pressButton("Subscribe to Pro");
   await expect(app.getField("E-mail")).toBeVisible();
   await saveScreenshot("sharing-invite-sheet");
-  await submitInvite(app, `alexandra.papadopoulos-montgomery.${createEmailAddress()}`);
+  await submitInvite(app, `alexandra.papadopoulos-montgomery.${createUniqueEmail()}`);
   await saveScreenshot("sharing-invited");
 
   await app.pressButton("Back");
@@ -35,7 +31,7 @@ test("an owner's plans and sharing", async ({ app, saveScreenshot }) => {
 
 test("a partner's invite and sharing", async ({ app, secondApp: owner, saveScreenshot }) => {
   test.slow();
-  const email = createEmailAddress();
+  const email = createUniqueEmail();
   const { budgetId } = await owner.startWithAccount(buildCoupleAccount(TODAY));
   await owner.openFromMore("Sharing");
   await owner.pressButton("Invite a partner");

@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import { buildDeleteChange, type Edit, type RecordChange } from "@paytide/shared";
 
 import { OWNER, PARTNER } from "../fakes/createSyncServices";
+import { createRandomIntegerSource, type RandomIntegerSource } from "../randomIntegers";
 import { buildExpenseChange, buildRentChange } from "./changeBuilders";
 import { TestEnvironment, type TestDevice } from "./TestDevice";
 import { UnreliableTransport } from "./UnreliableTransport";
@@ -13,23 +14,13 @@ const YEAR_MS = 365 * 24 * HOUR_MS;
 const CLOCK_SKEWS_MS = [0, HOUR_MS, -HOUR_MS, YEAR_MS, -YEAR_MS];
 const SETTLING_TIME_MS = 4 * 60_000;
 
-type RandomIntegerSource = (limit: number) => number;
-
-/** A Lehmer generator. Each call returns an integer from 0 to `limit` - 1. */
-function createRandomSource(seed: number): RandomIntegerSource {
-  let state = (seed * 7_919 + 1) % 2_147_483_647;
-  return (limit) => {
-    state = (state * 48_271) % 2_147_483_647;
-    return state % limit;
-  };
-}
-
 /**
  * Runs two of an owner's devices and a partner's through random edits and faults. Throws unless
  * they all converge on the server's data, and that data holds every saved edit.
  */
 export async function runSyncSimulation(seed: number): Promise<void> {
-  const getRandomInteger = createRandomSource(seed);
+  // Consecutive seeds would otherwise start with correlated values, and 0 would yield only zeros.
+  const getRandomInteger = createRandomIntegerSource(seed * 7_919 + 1);
   const environment = new TestEnvironment({ tier: "pro" });
   environment.server.setPartners(OWNER.id, [PARTNER.id]);
   const devices: TestDevice[] = [];

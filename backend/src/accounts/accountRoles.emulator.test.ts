@@ -12,13 +12,10 @@ import { describe, expect, it } from "vitest";
 import { getEmulatorAdmin } from "@dev/seed/emulatorAdmin";
 import { addBudgetMember } from "@dev/seed/writeBudget";
 import { buildBudgetData } from "@test/builders";
-import { getOutcome } from "@test/emulator/createAccountHandlers";
-import {
-  createEmulatorClient,
-  createSignedInClient,
-  createUniqueEmail,
-} from "@test/emulator/createEmulatorClient";
+import { createUniqueEmail } from "@test/credentials";
+import { createEmulatorClient, createSignedInClient } from "@test/emulator/createEmulatorClient";
 import { findLatestCode, listDevMail } from "@test/emulator/devMailbox";
+import { getOutcome } from "@test/emulator/requestOutcomes";
 
 const { firestore } = getEmulatorAdmin();
 

@@ -7,14 +7,11 @@ import { beforeAll, describe, expect, it } from "vitest";
 
 import { createAuthService } from "@/services/auth/createAuthService";
 import { getEmulatorAdmin } from "@dev/seed/emulatorAdmin";
-import { createAccountHandlers, getOutcome } from "@test/emulator/createAccountHandlers";
-import {
-  createEmulatorClient,
-  createSignedInClient,
-  createUniqueEmail,
-} from "@test/emulator/createEmulatorClient";
+import { createUniqueEmail, TEST_PASSWORD } from "@test/credentials";
+import { createAccountHandlers } from "@test/emulator/createAccountHandlers";
+import { createEmulatorClient, createSignedInClient } from "@test/emulator/createEmulatorClient";
 import { findLatestCode } from "@test/emulator/devMailbox";
-import { TEST_PASSWORD } from "@test/fakes/createSyncServices";
+import { getOutcome } from "@test/emulator/requestOutcomes";
 import { MemoryStorage } from "@test/fakes/MemoryStorage";
 
 const admin = getEmulatorAdmin();

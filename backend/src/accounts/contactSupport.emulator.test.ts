@@ -1,11 +1,8 @@
 import { expect, it } from "vitest";
 
-import {
-  createAccountHandlers,
-  getOutcome,
-  repeatRequest,
-} from "@test/emulator/createAccountHandlers";
-import { createUniqueEmail } from "@test/emulator/createEmulatorClient";
+import { createUniqueEmail } from "@test/credentials";
+import { createAccountHandlers } from "@test/emulator/createAccountHandlers";
+import { getOutcome, repeatRequest } from "@test/emulator/requestOutcomes";
 
 const message = "My code <b>never</b> arrives.";
 

@@ -5,8 +5,8 @@ import { afterEach, expect, it, vi } from "vitest";
 import { getEmulatorAdmin } from "@dev/seed/emulatorAdmin";
 import { addBudgetMember } from "@dev/seed/writeBudget";
 import { buildBill, buildBudgetData } from "@test/builders";
-import { getOutcome } from "@test/emulator/createAccountHandlers";
 import { createSignedInClient } from "@test/emulator/createEmulatorClient";
+import { getOutcome } from "@test/emulator/requestOutcomes";
 
 import { consumeUsage, readUsage } from "../database/usageCounter";
 import { createDeleteAccount } from "./deleteAccount";

@@ -1,13 +1,10 @@
 import { expect, it } from "vitest";
 
 import { getEmulatorAdmin } from "@dev/seed/emulatorAdmin";
-import {
-  createAccountHandlers,
-  getOutcome,
-  repeatRequest,
-} from "@test/emulator/createAccountHandlers";
-import { createUniqueEmail } from "@test/emulator/createEmulatorClient";
+import { createUniqueEmail } from "@test/credentials";
+import { createAccountHandlers } from "@test/emulator/createAccountHandlers";
 import { findLatestCode } from "@test/emulator/devMailbox";
+import { getOutcome, repeatRequest } from "@test/emulator/requestOutcomes";
 
 import { getSignInCodeReference } from "./signInCodes";
 

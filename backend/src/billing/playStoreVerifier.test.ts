@@ -1,9 +1,9 @@
-import { once } from "node:events";
 import { createServer } from "node:http";
-import type { AddressInfo } from "node:net";
 
 import { androidpublisher } from "@googleapis/androidpublisher";
 import { expect, it, onTestFinished } from "vitest";
+
+import { listenOnLoopback } from "@test/listenOnLoopback";
 
 import { createPlayStoreVerifier } from "./playStoreVerifier";
 
@@ -21,11 +21,11 @@ async function startVerifier(body: object, statusCode = 200) {
     response
       .writeHead(statusCode, { "content-type": "application/json" })
       .end(JSON.stringify(body));
-  }).listen(0, "127.0.0.1");
-  await once(server, "listening");
+  });
+  const host = await listenOnLoopback(server);
   onTestFinished(() => void server.close());
 
-  const rootUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const rootUrl = `http://${host}`;
   const client = androidpublisher({ version: "v3", rootUrl, retry: false, noProxy: [rootUrl] });
   return { requestPaths, verifier: createPlayStoreVerifier(client, "au.paytide.app") };
 }

@@ -5,7 +5,7 @@ import { beforeEach, describe, expect, it, onTestFinished, vi } from "vitest";
 
 import { getEmulatorAdmin } from "@dev/seed/emulatorAdmin";
 import { buildBudgetData } from "@test/builders";
-import { getOutcome } from "@test/emulator/createAccountHandlers";
+import { getOutcome } from "@test/emulator/requestOutcomes";
 import { createTestUser, runCallable, type TestUser } from "@test/emulator/runCallable";
 
 import { deleteUserData } from "../accounts/deleteUserData";

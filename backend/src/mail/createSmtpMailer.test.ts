@@ -1,8 +1,9 @@
-import type { AddressInfo } from "node:net";
 import { text } from "node:stream/consumers";
 
 import { SMTPServer } from "smtp-server";
 import { expect, it, onTestFinished } from "vitest";
+
+import { listenOnLoopback } from "@test/listenOnLoopback";
 
 import { createSmtpMailer } from "./createSmtpMailer";
 
@@ -24,11 +25,10 @@ async function startMailServer() {
       onComplete();
     },
   });
-  await new Promise<void>((resolve) => server.listen(0, "127.0.0.1", resolve));
+  const host = await listenOnLoopback(server.server);
   onTestFinished(() => new Promise<void>((resolve) => server.close(resolve)));
 
-  const { port } = server.server.address() as AddressInfo;
-  const settings = { smtpUrl: `smtp://127.0.0.1:${port}`, fromAddress: "paytide@example.com" };
+  const settings = { smtpUrl: `smtp://${host}`, fromAddress: "paytide@example.com" };
   return { deliveries, mailer: createSmtpMailer(() => settings) };
 }
 

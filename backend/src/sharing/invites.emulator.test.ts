@@ -2,8 +2,8 @@ import { beforeEach, describe, expect, it, vi } from "vitest";
 
 import { getEmulatorAdmin } from "@dev/seed/emulatorAdmin";
 import { buildBudgetData } from "@test/builders";
-import { getOutcome, repeatRequest } from "@test/emulator/createAccountHandlers";
-import { createUniqueEmail } from "@test/emulator/createEmulatorClient";
+import { createUniqueEmail } from "@test/credentials";
+import { getOutcome, repeatRequest } from "@test/emulator/requestOutcomes";
 import { createTestUser, runCallable, type TestUser } from "@test/emulator/runCallable";
 
 import type { Callable } from "../callable/defineCallable";

@@ -14,11 +14,8 @@ import { beforeEach, expect, it } from "vitest";
 import { getEmulatorAdmin } from "@dev/seed/emulatorAdmin";
 import { addBudgetMember } from "@dev/seed/writeBudget";
 import { buildBudgetData } from "@test/builders";
-import {
-  createEmulatorClient,
-  createSignedInClient,
-  createUniqueEmail,
-} from "@test/emulator/createEmulatorClient";
+import { createUniqueEmail } from "@test/credentials";
+import { createEmulatorClient, createSignedInClient } from "@test/emulator/createEmulatorClient";
 
 async function createClients() {
   const [owner, member, revoked, stranger] = await Promise.all([

@@ -1,17 +1,10 @@
-import { randomUUID } from "node:crypto";
-
 import { expect, type Page } from "@playwright/test";
 
 import type { AccountContent } from "@dev/seed/buildServerDocuments";
 import { createSeededAccount } from "@dev/seed/writeBudget";
 
 import { buildBudgetData, TODAY } from "../../builders";
-
-export const TEST_PASSWORD = "correct-horse-9";
-
-export function createEmailAddress() {
-  return `user-${randomUUID().slice(0, 8)}@paytide.test`;
-}
+import { createUniqueEmail, TEST_PASSWORD } from "../../credentials";
 
 /** Operates the app in one browser context through its accessible names, as a user would. */
 export class AppDriver {
@@ -22,17 +15,26 @@ export class AppDriver {
     await this.page.clock.setSystemTime(new Date(`${date}T02:00:00Z`));
   }
 
+  /** Starts the app anew with the device clock on `date`. Local storage is kept. */
+  async launchOnDate(date: string) {
+    await this.setDate(date);
+    await this.page.goto("/");
+  }
+
+  async setOffline(isOffline: boolean) {
+    await this.page.context().setOffline(isOffline);
+  }
+
   /** Creates an account in the emulators and signs in to it with the device clock on `today`. */
   async startWithAccount({ today = TODAY, ...content }: AccountContent & { today?: string } = {}) {
-    const email = createEmailAddress();
+    const email = createUniqueEmail();
     const account = await createSeededAccount({
       email,
       password: TEST_PASSWORD,
       budgetData: buildBudgetData(),
       ...content,
     });
-    await this.setDate(today);
-    await this.page.goto("/");
+    await this.launchOnDate(today);
     await this.signIn(email);
     await expect(this.getTab("Home")).toBeVisible({ timeout: 60_000 });
     return { email, ...account };
@@ -102,3 +104,5 @@ export class AppDriver {
     await expect(sheet).toBeHidden();
   }
 }
+
+export { createUniqueEmail as createEmailAddress, TEST_PASSWORD };

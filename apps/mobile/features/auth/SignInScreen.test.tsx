@@ -7,7 +7,8 @@ import {
 import { screen } from "@testing-library/react-native";
 
 import type { IdentityProvider } from "@/services/identity/IdentityProvider";
-import { OWNER, TEST_PASSWORD } from "@test/fakes/createSyncServices";
+import { TEST_PASSWORD } from "@test/credentials";
+import { OWNER } from "@test/fakes/createSyncServices";
 import { fillField, pressButton, renderApp } from "@test/jest/renderApp";
 
 async function renderSignedOut(

@@ -3,7 +3,8 @@ import { act, screen } from "@testing-library/react-native";
 
 import { createMemoryMediaStore, MemoryRemoteMedia } from "@dev/fakes/createMemoryMediaStore";
 import { buildBalanceSnapshot, buildBill, buildBudgetData } from "@test/builders";
-import { OWNER, TEST_PASSWORD } from "@test/fakes/createSyncServices";
+import { TEST_PASSWORD } from "@test/credentials";
+import { OWNER } from "@test/fakes/createSyncServices";
 import { fillField, pressButton, pressControl, renderApp } from "@test/jest/renderApp";
 
 async function enterBuffer(text: string) {

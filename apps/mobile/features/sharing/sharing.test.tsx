@@ -7,7 +7,8 @@ import {
 } from "@paytide/shared";
 import { screen } from "@testing-library/react-native";
 
-import { OWNER, PARTNER, TEST_PASSWORD } from "@test/fakes/createSyncServices";
+import { TEST_PASSWORD } from "@test/credentials";
+import { OWNER, PARTNER } from "@test/fakes/createSyncServices";
 import { advanceTime, fillField, pressButton, renderApp } from "@test/jest/renderApp";
 
 const INVITE: Invite = {

@@ -1,34 +1,11 @@
-import { submitRegistration } from "./sharingSteps";
-import { createEmailAddress, type AppDriver } from "./support/AppDriver";
-import { expect } from "./support/fixtures";
+import type { AppDriver } from "./AppDriver";
+import { expect } from "./fixtures";
 
 const dollarFormat = new Intl.NumberFormat("en-AU", { style: "currency", currency: "AUD" });
 
 /** Independent of the app's formatter, so that no expected value passes through the code under test. */
 export function formatDollars(dollars: number) {
   return dollarFormat.format(dollars).replace("-", "−");
-}
-
-export async function registerOn(app: AppDriver, date: string) {
-  await app.setDate(date);
-  await app.page.goto("/register");
-  await submitRegistration(app, createEmailAddress());
-}
-
-export async function restartOn(app: AppDriver, date: string) {
-  await app.setDate(date);
-  await app.page.goto("/");
-}
-
-export async function addSuggestedBill(
-  app: AppDriver,
-  bill: { name: string; amount: string; nextDue: string },
-) {
-  await app.pressButton(bill.name);
-  await app.fillField("Amount", bill.amount);
-  await app.pickDate("Next due date", bill.nextDue);
-  await app.pressButton("Save");
-  await expect(app.getControl("dialog", bill.name)).toBeHidden();
 }
 
 export async function expectHomeFigures(

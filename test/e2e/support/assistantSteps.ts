@@ -3,7 +3,7 @@ import { expect } from "@playwright/test";
 
 import { buildStudentAccount } from "@dev/seed/personas";
 
-import type { AppDriver } from "./support/AppDriver";
+import type { AppDriver } from "./AppDriver";
 
 export function getServerDate() {
   return getLocalDate(new Date(), "Australia/Sydney");
