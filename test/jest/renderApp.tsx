@@ -21,12 +21,11 @@ export async function advanceTime(durationMs = 100) {
 
 /** Renders the whole app at `route`, signed in and synced with an in-memory server. */
 export async function renderApp(route: string, options: RenderAppOptions = {}) {
-  const { today = TODAY, services: overrides, ...account } = options;
+  const { today = TODAY, services: overrides = {}, ...account } = options;
   jest.useFakeTimers({ now: new Date(`${today}T02:00:00Z`) });
-  const services = {
-    ...createFakeServices({ budgetData: buildBudgetData(), ...account }),
-    ...overrides,
-  };
+  const fakeServices = createFakeServices({ budgetData: buildBudgetData(), ...account });
+  // A spread would widen each fake to its interface, and hide the methods that tests call.
+  const services = Object.assign(fakeServices, overrides);
 
   renderRouter("apps/mobile/app", {
     initialUrl: route,

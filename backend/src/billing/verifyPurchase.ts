@@ -17,7 +17,7 @@ export type BillingDependencies = Pick<
 /** Stops one user from spending the project's quota at the stores. */
 const VERIFICATIONS_PER_DAY = 100;
 
-const REFUSALS = {
+const PURCHASE_REFUSALS = {
   dailyLimitReached: {
     reason: "dailyLimitReached",
     userMessage: "That's too many tries for today. Your purchase is safe: restore it tomorrow.",
@@ -44,11 +44,11 @@ export function createVerifyPurchase({
     const now = getNow();
     const counter = { key: `verifications:${userId}`, period: getLocalDate(now, "UTC"), userId };
     if (!(await consumeUsage(firestore, counter, VERIFICATIONS_PER_DAY)).isAllowed) {
-      throw createRefusal(REFUSALS.dailyLimitReached, "resource-exhausted");
+      throw createRefusal(PURCHASE_REFUSALS.dailyLimitReached, "resource-exhausted");
     }
     const subscription = await getPurchaseVerifier(store).fetchSubscription(token);
     if (!subscription) {
-      throw createRefusal(REFUSALS.invalidPurchase);
+      throw createRefusal(PURCHASE_REFUSALS.invalidPurchase);
     }
 
     const reference = getPurchasesCollection(firestore).doc(createHashedId(store, subscription.id));
@@ -59,7 +59,7 @@ export function createVerifyPurchase({
         .parse((await transaction.get(reference)).data());
       // A lapse ends the binding, because Apple reuses the id when a store account resubscribes.
       if (stored && stored.userId !== userId && new Date(stored.expiresAt) > now) {
-        throw createRefusal(REFUSALS.purchaseInUse, "permission-denied");
+        throw createRefusal(PURCHASE_REFUSALS.purchaseInUse, "permission-denied");
       }
       return { tier: await writePurchase(transaction, reference, purchase, now) };
     });

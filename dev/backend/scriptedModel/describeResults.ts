@@ -138,7 +138,7 @@ function describePurchase(result: ToolResult<"check_purchase">): Paragraphs {
   ];
 }
 
-const DESCRIBERS: { [Name in ToolName]: (result: ToolResult<Name>) => Paragraphs } = {
+const FORMATTERS_BY_TOOL: { [Name in ToolName]: (result: ToolResult<Name>) => Paragraphs } = {
   get_safe_to_spend: describeSafeToSpend,
   get_forecast: describeForecast,
   get_spending_by_category: describeSpending,
@@ -153,5 +153,5 @@ export function describeResult(toolName: ToolName, resultJson: string): string {
   if ("error" in result) {
     return "I couldn't work that one out. Try an amount like $1,200 and a date in the next five years.";
   }
-  return DESCRIBERS[toolName](result).filter(Boolean).join("\n\n");
+  return FORMATTERS_BY_TOOL[toolName](result).filter(Boolean).join("\n\n");
 }

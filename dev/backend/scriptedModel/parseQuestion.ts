@@ -9,18 +9,19 @@ const MONTH_DATE = new RegExp(
   "i",
 );
 const COUNT_WORDS = "one two three four five six seven eight nine ten eleven twelve".split(" ");
-const DURATION = new RegExp(
+const DURATION_PATTERN = new RegExp(
   `\\b(\\d{1,3}|a|next|this|${COUNT_WORDS.join("|")}) (day|week|fortnight|month|year)s?\\b`,
   "i",
 );
 const DAYS_BY_UNIT: Record<string, number> = { day: 1, week: 7, fortnight: 14 };
-const AMOUNT = /(\d[\d,]*\d(?:\.\d+)?|\d(?:\.\d+)?)(k\b)?/i;
+const AMOUNT_PATTERN = /(\d[\d,]*\d(?:\.\d+)?|\d(?:\.\d+)?)(k\b)?/i;
 
 /** Finds "$1,200", "2k" or a bare number that is not part of a date. */
 export function findDollars(question: string): string | undefined {
   const [, textAfterDollarSign] = question.split("$");
-  const text = textAfterDollarSign ?? question.replace(MONTH_DATE, "").replace(DURATION, "");
-  const [, digits, thousandsSuffix] = AMOUNT.exec(text) ?? [];
+  const text =
+    textAfterDollarSign ?? question.replace(MONTH_DATE, "").replace(DURATION_PATTERN, "");
+  const [, digits, thousandsSuffix] = AMOUNT_PATTERN.exec(text) ?? [];
   return thousandsSuffix ? (Number(digits) * 1_000).toFixed(2) : digits;
 }
 
@@ -57,7 +58,7 @@ function findMonthDate(text: string, today: IsoDate): IsoDate | undefined {
 }
 
 function findDurationEnd(text: string, today: IsoDate): IsoDate | undefined {
-  const [, countText = "", unit] = DURATION.exec(text) ?? [];
+  const [, countText = "", unit] = DURATION_PATTERN.exec(text) ?? [];
   if (!unit) {
     return undefined;
   }

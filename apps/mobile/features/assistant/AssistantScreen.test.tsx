@@ -8,7 +8,6 @@ import {
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
-import type { FakeBackendClient } from "@test/fakes/FakeBackendClient";
 import { buildChatMessage, buildChatUsage, buildReplyResponse } from "@test/assistantBuilders";
 import { advanceTime, fillField, pressButton, renderApp } from "@test/jest/renderApp";
 
@@ -17,7 +16,7 @@ async function openAssistant({
   messageCount = 0,
   tier = "free",
 }: { messages?: ChatMessage[]; messageCount?: number; tier?: Tier } = {}) {
-  const backend = (await renderApp("/more", { tier })).backend as FakeBackendClient;
+  const { backend } = await renderApp("/more", { tier });
   backend.setHandler(getChatThreadContract, () => ({
     messages,
     usage: buildChatUsage(messageCount),

@@ -2,6 +2,7 @@ import { chatMessageSchema, chatUsageSchema } from "@paytide/shared";
 import { z } from "zod";
 
 import type { KeyValueStorage, StorageEntry } from "@/services/storage/KeyValueStorage";
+import { readStoredJson } from "@/services/storage/readStoredJson";
 
 /** Each field has its own key, so that typing does not rewrite the thread. A corrupt one resets. */
 const storedChatSchema = z.object({
@@ -32,12 +33,8 @@ export async function readStoredChat(
   return storedChatSchema.parse(Object.fromEntries(entries));
 }
 
-async function readField(storage: KeyValueStorage, key: string): Promise<unknown> {
-  try {
-    return JSON.parse((await storage.getItem(key)) ?? "null");
-  } catch {
-    return null;
-  }
+function readField(storage: KeyValueStorage, key: string): Promise<unknown> {
+  return readStoredJson(storage, key).catch(() => null);
 }
 
 export function listChangedEntries(

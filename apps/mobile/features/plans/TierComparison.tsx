@@ -12,7 +12,7 @@ interface ComparisonItem {
 
 const TIERS = tierSchema.options;
 
-const ITEMS: ComparisonItem[] = [
+const COMPARISON_ITEMS: ComparisonItem[] = [
   { label: "Every budgeting tool", getValue: () => true },
   {
     label: "Assistant messages a day",
@@ -64,7 +64,7 @@ export function TierComparison({ highlightedTier }: { highlightedTier: Tier }): 
           </AppText>
         ))}
       </Row>
-      {ITEMS.map((item) => (
+      {COMPARISON_ITEMS.map((item) => (
         <Row
           key={item.label}
           gap="xs"

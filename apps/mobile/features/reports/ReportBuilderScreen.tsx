@@ -13,11 +13,11 @@ import { useMemo, useState, type ReactElement } from "react";
 import { AppText, EmptyState, IconButton, Notice, Screen, Section } from "@/components/ui";
 import { useBudgetData, useToday } from "@/store";
 
-import { CategorySection } from "./CategorySection";
-import { ComparisonSection } from "./ComparisonSection";
+import { CategorySpendingSection } from "./CategorySpendingSection";
 import { CycleChartCard } from "./CycleChartCard";
 import { ExportButtons } from "./ExportButtons";
 import { ExportProgressBar } from "./ExportProgressBar";
+import { PreviousRangeSection } from "./PreviousRangeSection";
 import { RangePicker } from "./RangePicker";
 import { getInitialSelection, getSelectedRange } from "./rangeSelection";
 import { ReportTotals } from "./ReportTotals";
@@ -77,8 +77,8 @@ export function ReportBuilderScreen(): ReactElement {
           {forecastNotice}
         </AppText>
       )}
-      <ComparisonSection summary={summary} />
-      <CategorySection summary={summary} />
+      <PreviousRangeSection summary={summary} />
+      <CategorySpendingSection summary={summary} />
       <SectionSwitches sections={sections} onChange={setSections} />
       <Section title="For a spreadsheet">
         <AppText variant="caption" color="muted">

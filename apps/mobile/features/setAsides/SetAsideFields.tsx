@@ -7,7 +7,7 @@ import { optionalAmountTextSchema } from "@/components/forms/formSchemas";
 import { Notice, useFormatAmount } from "@/components/ui";
 import { useBudgetData, useToday } from "@/store";
 
-import { BillLinkField } from "./BillLinkField";
+import { SetAsideBillField } from "./SetAsideBillField";
 import { describeContribution } from "./setAsideDisplay";
 import {
   findBillOccurrence,
@@ -54,7 +54,7 @@ export function SetAsideFields({ form }: SetAsideFieldsProps): ReactElement {
         label="Name"
         placeholder="Car rego, Christmas, a holiday"
       />
-      <BillLinkField form={form} linkedBill={linkedBill} />
+      <SetAsideBillField form={form} linkedBill={linkedBill} />
       <AmountField isLarge control={control} name="target" label="Target" />
       {!linkedBill && (
         <DateField

@@ -13,7 +13,7 @@ import {
 import { ReauthenticationSheet, RequestFailureNotice } from "@/features/auth";
 import { useCurrentUser, useOwnSubscription } from "@/store";
 
-import { ExportSheet } from "./ExportSheet";
+import { BudgetExportSheet } from "./BudgetExportSheet";
 import { useAccountDeletion } from "./useAccountDeletion";
 
 const DELETED_ITEMS = [
@@ -89,7 +89,7 @@ export function DeleteAccountScreen(): ReactElement {
         message="You may need your records at tax time."
         action={{ label: "Export", onPress: () => setOpenSheet("export") }}
       />
-      {openSheet === "export" && <ExportSheet onClose={closeSheet} />}
+      {openSheet === "export" && <BudgetExportSheet onClose={closeSheet} />}
       {openSheet === "reauthentication" && user && (
         <ReauthenticationSheet
           email={user.email}

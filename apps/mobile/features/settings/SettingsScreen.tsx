@@ -9,9 +9,9 @@ import { useCurrentUser } from "@/store";
 
 import { AccountRows } from "./AccountRows";
 import { BudgetDetailsRow } from "./BudgetDetailsRow";
+import { BudgetExportSheet } from "./BudgetExportSheet";
 import { BufferSettingRow } from "./BufferSettingRow";
 import { CurrencyDisplayRow } from "./CurrencyDisplayRow";
-import { ExportSheet } from "./ExportSheet";
 import { SheetRow } from "./SheetRow";
 import { SignOutRow } from "./SignOutRow";
 
@@ -39,7 +39,7 @@ export function SettingsScreen(): ReactElement | null {
             icon="download"
             title="Export"
             caption="Your budget as CSV or JSON"
-            renderSheet={(closeSheet) => <ExportSheet onClose={closeSheet} />}
+            renderSheet={(closeSheet) => <BudgetExportSheet onClose={closeSheet} />}
           />
           <SheetRow
             icon="life-ring"

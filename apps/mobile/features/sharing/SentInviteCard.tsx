@@ -10,7 +10,7 @@ import { spacing } from "@/theme";
 
 import { useMemberActions } from "./useMemberActions";
 
-const BUTTONS = [
+const INVITE_ACTIONS = [
   { label: "Remove", actionName: "cancelInvite" },
   { label: "Resend", actionName: "sendInvite" },
 ] as const;
@@ -41,7 +41,7 @@ export function SentInviteCard({ invite }: { invite: Invite }): ReactElement {
         caption={describeStatus(invite, timezone)}
       />
       <Row>
-        {BUTTONS.map(({ label, actionName }) => (
+        {INVITE_ACTIONS.map(({ label, actionName }) => (
           <Button
             key={actionName}
             fill

@@ -10,7 +10,7 @@ import { colors, radius, spacing, type ColorName } from "@/theme";
 /** Clears a tab bar or a form's Save button. */
 const BOTTOM_CLEARANCE = 80;
 
-const ICONS: Record<ToastContent["type"], { name: IconName; color: ColorName }> = {
+const ICONS_BY_TYPE: Record<ToastContent["type"], { name: IconName; color: ColorName }> = {
   success: { name: "check-circle", color: "green" },
   error: { name: "exclamation-circle", color: "red" },
   info: { name: "info-circle", color: "accent" },
@@ -19,7 +19,7 @@ const ICONS: Record<ToastContent["type"], { name: IconName; color: ColorName }> 
 function ToastCard({ type, message, action }: ToastContent): ReactElement {
   return (
     <Row gap="md" role="status" style={styles.card}>
-      <Icon {...ICONS[type]} size={18} />
+      <Icon {...ICONS_BY_TYPE[type]} size={18} />
       <AppText variant="label" style={styles.message}>
         {message}
       </AppText>

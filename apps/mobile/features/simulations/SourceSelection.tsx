@@ -10,7 +10,7 @@ import { SourceChangeForm } from "./SourceChangeForm";
 import { SourceRow } from "./SourceRow";
 import type { ChangeSubmission } from "./useChangeSubmission";
 
-const TEXTS = {
+const TEXTS_BY_RECORD_TYPE = {
   bill: {
     heading: "Which bill?",
     emptyTitle: "No bills to change",
@@ -43,7 +43,7 @@ export function SourceSelection({
     sources.length === 1 ? sources[0] : undefined,
   );
   const { type, action, raisePercent = 0 } = preset;
-  const { heading, emptyTitle, addLabel, addRoute } = TEXTS[type];
+  const { heading, emptyTitle, addLabel, addRoute } = TEXTS_BY_RECORD_TYPE[type];
 
   if (source) {
     return (

@@ -5,6 +5,7 @@ import {
   getAnchorDate,
   getBillShareAmount,
   getSimulatedTerms,
+  joinCaptionParts,
   type BudgetData,
   type Cents,
   type IsoDate,
@@ -96,13 +97,11 @@ export function getSourceIcon(terms: SourceTerms): IconName {
 /** Says what `getUnitAmount` is the amount of: "Weekly · your share". */
 export function describeUnit(terms: SourceTerms): string {
   const isShared = "shared" in terms && terms.shared;
-  return [
+  return joinCaptionParts([
     describeSchedule(terms),
     terms.frequency === "roster" && "per shift",
     isShared && "your share",
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  ]);
 }
 
 /** Returns this account's share of a bill, the rate of a roster's shift or the amount of a pay. */

@@ -1,4 +1,9 @@
-import { formatDayHeading, type Transaction, type TransactionDay } from "@paytide/shared";
+import {
+  formatDayHeading,
+  joinCaptionParts,
+  type Transaction,
+  type TransactionDay,
+} from "@paytide/shared";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -33,13 +38,12 @@ function DayHeading({ day }: { day: TransactionDay }): ReactElement {
 }
 
 function formatCaption(transaction: Transaction): string {
-  const parts = [
+  return joinCaptionParts([
     transaction.vendor && transaction.category,
     transaction.amount < 0 && (transaction.category === "Transfer" ? "Money in" : "Refund"),
     transaction.billOccurrenceId && "Bill",
     transaction.receiptPath && "Receipt",
-  ];
-  return parts.filter(Boolean).join(" · ");
+  ]);
 }
 
 export function EntryRow({ transaction, day }: TransactionEntry): ReactElement {

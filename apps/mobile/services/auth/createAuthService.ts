@@ -15,6 +15,7 @@ import {
 import { z } from "zod";
 
 import type { KeyValueStorage } from "../storage/KeyValueStorage";
+import { readStoredJson } from "../storage/readStoredJson";
 import {
   AuthError,
   hasAuthErrorReason,
@@ -37,8 +38,7 @@ function toAuthUser(user: User): AuthUser {
 }
 
 async function readLastUser(storage: KeyValueStorage): Promise<AuthUser | null> {
-  const json = await storage.getItem(LAST_USER_KEY);
-  return json === null ? null : authUserSchema.parse(JSON.parse(json));
+  return authUserSchema.nullable().parse(await readStoredJson(storage, LAST_USER_KEY));
 }
 
 function writeLastUser(storage: KeyValueStorage, user: AuthUser | null): Promise<void> {

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { registerWidgetTaskHandler, requestWidgetUpdate } from "react-native-android-widget";
 
 import { createKeyValueStorage } from "../storage/createKeyValueStorage";
+import { readStoredJson } from "../storage/readStoredJson";
 import { AndroidWidgetLayout } from "./AndroidWidgetLayout";
 import { WIDGET_NAME, type WidgetService } from "./WidgetService";
 
@@ -14,8 +15,8 @@ export function createWidgetService(): WidgetService {
   const storage = createKeyValueStorage();
 
   async function renderCurrentEntry(): Promise<ReactElement> {
-    const storedText = (await storage.getItem(STORAGE_KEY)) ?? "[]";
-    const entries = widgetEntrySchema.array().catch([]).parse(JSON.parse(storedText));
+    const storedValue = await readStoredJson(storage, STORAGE_KEY);
+    const entries = widgetEntrySchema.array().catch([]).parse(storedValue);
     return <AndroidWidgetLayout content={selectWidgetContent(entries, new Date())} />;
   }
 

@@ -20,8 +20,11 @@ function listRunningExtremes(
  * search takes linear time.
  */
 export function flagTrips(logbook: Logbook, trips: readonly Trip[]): Map<string, TripViolation> {
-  const highestSoFar = listRunningExtremes(trips, (trip, extreme) => trip.endOdo > extreme.endOdo);
-  const latestSoFar = listRunningExtremes(
+  const runningHighest = listRunningExtremes(
+    trips,
+    (trip, extreme) => trip.endOdo > extreme.endOdo,
+  );
+  const runningLatest = listRunningExtremes(
     trips,
     (trip, extreme) => getTripEndDate(trip) > getTripEndDate(extreme),
   );
@@ -33,8 +36,8 @@ export function flagTrips(logbook: Logbook, trips: readonly Trip[]): Map<string,
   const violationsByTripId = new Map<string, TripViolation>();
   trips.forEach((trip, index) => {
     const candidates = [
-      highestSoFar[index - 1],
-      latestSoFar[index - 1],
+      runningHighest[index - 1],
+      runningLatest[index - 1],
       trips[index + 1],
       earliestRemaining[index + 1],
     ].filter((candidate) => candidate !== undefined);

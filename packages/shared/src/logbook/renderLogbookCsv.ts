@@ -14,7 +14,11 @@ import {
 import type { LogbookReport } from "./logbookReport";
 import { getTripEndDate, getTripKm } from "./logbooks";
 
-const FORMATS = { formatNumber: String, formatAmount: formatCentsForInput, formatDay: String };
+const VALUE_FORMATTERS = {
+  formatNumber: String,
+  formatAmount: formatCentsForInput,
+  formatDay: String,
+};
 
 const JOURNEY_HEADINGS = [
   "Began",
@@ -41,7 +45,7 @@ export function renderLogbookCsv(report: LogbookReport): string {
     buildPeriodSection,
     buildYearSection,
     buildCostSection,
-  ].map((buildSection) => buildSection(report, FORMATS));
+  ].map((buildSection) => buildSection(report, VALUE_FORMATTERS));
   return renderCsv([
     ["Vehicle logbook", vehicle.name],
     ["Status", STATUS_LABELS[logbook.status]],

@@ -32,7 +32,7 @@ function formatDay(date: IsoDate): string {
   return formatDate(date, "dayMonthYear");
 }
 
-const FORMATS = { formatNumber: formatInteger, formatAmount: formatCents, formatDay };
+const VALUE_FORMATTERS = { formatNumber: formatInteger, formatAmount: formatCents, formatDay };
 
 /** Returns the document that is printed as the PDF. Throws while a trip is flagged. */
 export function renderLogbookHtml(report: LogbookReport): string {
@@ -57,11 +57,14 @@ export function renderLogbookHtml(report: LogbookReport): string {
         { label: "Journeys recorded", value: formatInteger(report.trips.length) },
       ]),
       renderColumns([
-        renderFacts(buildPeriodSection(report, FORMATS)),
-        [buildVehicleSection(report, FORMATS), buildYearSection(report, FORMATS)].map(renderFacts),
+        renderFacts(buildPeriodSection(report, VALUE_FORMATTERS)),
+        [
+          buildVehicleSection(report, VALUE_FORMATTERS),
+          buildYearSection(report, VALUE_FORMATTERS),
+        ].map(renderFacts),
       ]),
       renderColumns([
-        renderFacts(buildCostSection(report, FORMATS)),
+        renderFacts(buildCostSection(report, VALUE_FORMATTERS)),
         renderSection({ title: "Notes" }, notes),
       ]),
       renderSection({ title: "Journeys" }, renderJourneys(report)),

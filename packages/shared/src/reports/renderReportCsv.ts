@@ -11,12 +11,21 @@ import {
 } from "./reportText";
 import type { Report } from "./types";
 
-const HEADINGS = ["Date", "Type", "Description", "Category", "Basis", "Amount", "Balance", "Note"];
+const COLUMN_HEADINGS = [
+  "Date",
+  "Type",
+  "Description",
+  "Category",
+  "Basis",
+  "Amount",
+  "Balance",
+  "Note",
+];
 
 /** Returns the timeline between an opening and a closing row. Amounts are signed dollars. */
 export function renderReportCsv(report: Report): string {
   return renderCsv([
-    HEADINGS,
+    COLUMN_HEADINGS,
     buildBalanceRow(
       report.startDate,
       "Opening balance",

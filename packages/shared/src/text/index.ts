@@ -1,2 +1,3 @@
 export * from "./formatCount";
+export * from "./joinCaptionParts";
 export * from "./notices";

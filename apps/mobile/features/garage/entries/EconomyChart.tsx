@@ -13,8 +13,8 @@ import { formatEconomy } from "./entryDisplay";
 
 const PLOT_HEIGHT = 104;
 /** Centres the outer tick labels on their grid lines, and lets edge markers draw in full. */
-const INSET = textVariants.small.lineHeight / 2;
-const OUTER_HEIGHT = PLOT_HEIGHT + 2 * INSET;
+const PLOT_INSET = textVariants.small.lineHeight / 2;
+const OUTER_HEIGHT = PLOT_HEIGHT + 2 * PLOT_INSET;
 
 function describeInterval(interval: FuelInterval): string {
   return `${formatEconomy(interval)} on ${formatDate(interval.date)}`;
@@ -23,14 +23,14 @@ function describeInterval(interval: FuelInterval): string {
 /** The trend of fuel use. Renders nothing for fewer than two intervals. */
 export function EconomyChart({ intervals }: { intervals: FuelInterval[] }): ReactElement | null {
   const today = useToday();
-  const [outerWidth, setOuterWidth] = useState(2 * INSET);
+  const [outerWidth, setOuterWidth] = useState(2 * PLOT_INSET);
   const firstInterval = intervals.at(0);
   const lastInterval = intervals.at(-1);
   if (!firstInterval || !lastInterval || firstInterval === lastInterval) {
     return null;
   }
 
-  const width = outerWidth - 2 * INSET;
+  const width = outerWidth - 2 * PLOT_INSET;
   const { ticks, points } = buildEconomyChartGeometry(intervals, { width, height: PLOT_HEIGHT });
   const linePath = `M${points.map(({ x, y }) => `${x} ${y}`).join("L")}`;
   const gridPath = [0, PLOT_HEIGHT / 2, PLOT_HEIGHT].map((y) => `M0 ${y}H${width}`).join("");
@@ -55,7 +55,7 @@ export function EconomyChart({ intervals }: { intervals: FuelInterval[] }): Reac
           <Svg
             width={outerWidth}
             height={OUTER_HEIGHT}
-            viewBox={`${-INSET} ${-INSET} ${outerWidth} ${OUTER_HEIGHT}`}
+            viewBox={`${-PLOT_INSET} ${-PLOT_INSET} ${outerWidth} ${OUTER_HEIGHT}`}
             fill="none"
           >
             <Path d={gridPath} stroke={colors.border} />

@@ -17,13 +17,13 @@ import { amountTextSchema } from "@/components/forms/formSchemas";
 import { addViolationIssue, odometerTextSchema } from "../fieldSchemas";
 
 /** A pump shows up to three decimals. "1,200" does not match, because it could mean 1.2 or 1200. */
-const LITRES = /^(?!\d,\d{3})(?:\d+[.,]?|\d*[.,]\d{1,3}) ?(?:l|litres?)?$/i;
+const LITRES_PATTERN = /^(?!\d,\d{3})(?:\d+[.,]?|\d*[.,]\d{1,3}) ?(?:l|litres?)?$/i;
 
 const litresTextSchema = z
   .string()
   .normalize("NFKC")
   .trim()
-  .regex(LITRES, "Enter the litres, such as 52.4.")
+  .regex(LITRES_PATTERN, "Enter the litres, such as 52.4.")
   .transform((text) => Number(text.replace(",", ".").replace(/[^\d.]/g, "")))
   .pipe(fuelEntrySchema.shape.litres);
 

@@ -25,10 +25,10 @@ import { useBudgetData, useToday } from "@/store";
 
 import { useRouteVehicle } from "../vehicles/useRouteVehicle";
 import { BusinessUseHeadline } from "./BusinessUseHeadline";
-import { ExportSheet } from "./ExportSheet";
 import { FlaggedTripsNotice } from "./FlaggedTripsNotice";
 import { IncomeYearSection } from "./IncomeYearSection";
 import { LogbookActions } from "./LogbookActions";
+import { LogbookExportSheet } from "./LogbookExportSheet";
 import { useLogbookGate } from "./useLogbookGate";
 
 const TITLE = "Logbook summary";
@@ -97,7 +97,7 @@ function LogbookSummaryContent({
         </AppText>
       ))}
       {isExporting && canExport && (
-        <ExportSheet report={report} onClose={() => setIsExporting(false)} />
+        <LogbookExportSheet report={report} onClose={() => setIsExporting(false)} />
       )}
       {paywall}
     </Screen>

@@ -1,4 +1,10 @@
-import { ELECTRIC_FUEL_TYPE, shortTextSchema, vehicleSchema, type Vehicle } from "@paytide/shared";
+import {
+  ELECTRIC_FUEL_TYPE,
+  joinCaptionParts,
+  shortTextSchema,
+  vehicleSchema,
+  type Vehicle,
+} from "@paytide/shared";
 import { z } from "zod";
 
 import { integerTextSchema } from "@/components/forms/formSchemas";
@@ -42,5 +48,5 @@ export function getVehicleFormValues(vehicle?: Vehicle): z.input<typeof vehicleF
 
 /** Returns "Toyota HiLux · 1HKT482", or "" without those details. */
 export function describeVehicle({ make, model, plate }: Vehicle): string {
-  return [`${make} ${model}`.trim(), plate].filter(Boolean).join(" · ");
+  return joinCaptionParts([`${make} ${model}`.trim(), plate]);
 }

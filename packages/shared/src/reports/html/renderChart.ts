@@ -5,9 +5,9 @@ import { formatCompactCents } from "../../money";
 import type { Report } from "../types";
 import type { Formatters } from "./formatters";
 
-const PLOT = { width: 622, height: 130 };
+const PLOT_SIZE = { width: 622, height: 130 };
 /** The plot plus room for the labels around it. */
-const VIEW_BOX = `-56 -26 ${PLOT.width + 64} ${PLOT.height + 48}`;
+const VIEW_BOX = `-56 -26 ${PLOT_SIZE.width + 64} ${PLOT_SIZE.height + 48}`;
 const DATE_LABEL_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
 const MAX_THICK_LINE_DAY_COUNT = 400;
 const LOWEST_LABEL_WIDTH = 52;
@@ -17,7 +17,7 @@ const { text, muted, accent, border, fill } = PRINT_COLORS;
 export function renderChart(report: Report, formatters: Formatters): HtmlContent {
   const geometry = buildBalanceChartGeometry({
     balances: report.days.map((day) => day.balance),
-    ...PLOT,
+    ...PLOT_SIZE,
   });
   const { date, balance } = report.minBalancePoint;
   const lowestText = `Lowest end-of-day balance: ${formatters.formatAmount(balance)} on ${formatters.formatDay(date)}.`;
@@ -48,7 +48,7 @@ function renderAmountAxis({ ticks, getY }: BalanceChartGeometry): HtmlContent {
     const y = getY(amount);
     const label = formatCompactCents(amount);
     return [
-      html`<path d="M0 ${y}H${PLOT.width}" stroke="${amount === 0 ? muted : border}" />`,
+      html`<path d="M0 ${y}H${PLOT_SIZE.width}" stroke="${amount === 0 ? muted : border}" />`,
       html`<text x="-8" y="${y + 3}" text-anchor="end" fill="${muted}">${label}</text>`,
     ];
   });
@@ -63,7 +63,7 @@ function renderDateAxis(
     Math.round(fraction * (days.length - 1)),
   );
   return [...new Set(dayIndexes)].map((dayIndex) =>
-    renderDateLabel(formatDay(addDays(startDate, dayIndex)), getX(dayIndex), PLOT.height + 18),
+    renderDateLabel(formatDay(addDays(startDate, dayIndex)), getX(dayIndex), PLOT_SIZE.height + 18),
   );
 }
 
@@ -85,7 +85,7 @@ function renderTodayMarker(report: Report, { getX }: BalanceChartGeometry): Html
   const x = getX(countDaysBetween(report.startDate, report.today));
   return (
     isDateInRange(report.today, report) && [
-      html`<path d="M${x} -10V${PLOT.height}" stroke="${muted}" stroke-dasharray="1 2" />`,
+      html`<path d="M${x} -10V${PLOT_SIZE.height}" stroke="${muted}" stroke-dasharray="1 2" />`,
       renderDateLabel("Date made", x, -14),
     ]
   );
@@ -99,7 +99,7 @@ function renderLowestMarker(
   const y = getY(minBalancePoint.balance);
   const halfWidth = LOWEST_LABEL_WIDTH / 2;
   // The line never passes below its lowest point, so the label goes there when it fits.
-  const labelY = y + 18 < PLOT.height ? y + 17 : y - 17;
+  const labelY = y + 18 < PLOT_SIZE.height ? y + 17 : y - 17;
   return html`<circle cx="${x}" cy="${y}" r="4" fill="white" stroke="${text}" stroke-width="2" />
     <g transform="translate(${clampToPlot(x, halfWidth)} ${labelY})">
       <rect
@@ -121,5 +121,5 @@ function renderDateLabel(label: string, x: number, y: number): HtmlContent {
 }
 
 function clampToPlot(x: number, inset: number): number {
-  return Math.min(Math.max(x, inset), PLOT.width - inset);
+  return Math.min(Math.max(x, inset), PLOT_SIZE.width - inset);
 }

@@ -28,7 +28,7 @@ import { spacing } from "@/theme";
 
 const CAP_PHRASES = { over: "over", left: "left of", under: "under" };
 
-export function CategorySection({ summary }: { summary: ReportSummary }): ReactElement {
+export function CategorySpendingSection({ summary }: { summary: ReportSummary }): ReactElement {
   const { categories } = summary;
   // A category of net refunds has no share of the spending.
   const totalAmount = sumCents(categories, ({ spentAmount }) => Math.max(spentAmount, 0));
@@ -42,7 +42,7 @@ export function CategorySection({ summary }: { summary: ReportSummary }): ReactE
       ) : (
         <RowGroup>
           {categories.map((spending) => (
-            <CategoryRow
+            <CategorySpendingRow
               key={spending.category}
               spending={spending}
               summary={summary}
@@ -55,13 +55,17 @@ export function CategorySection({ summary }: { summary: ReportSummary }): ReactE
   );
 }
 
-interface CategoryRowProps {
+interface CategorySpendingRowProps {
   spending: ReportCategory;
   summary: ReportSummary;
   totalAmount: Cents;
 }
 
-function CategoryRow({ spending, summary, totalAmount }: CategoryRowProps): ReactElement {
+function CategorySpendingRow({
+  spending,
+  summary,
+  totalAmount,
+}: CategorySpendingRowProps): ReactElement {
   const { category, spentAmount, transactionCount, rangeCap } = spending;
   const fraction = spentAmount > 0 ? spentAmount / totalAmount : 0;
   const isOverCap = rangeCap !== null && rangeCap.remainingAmount < 0;

@@ -15,13 +15,13 @@ import {
   type ExportDestination,
 } from "@/features/reports";
 
-const RENDERERS = { pdf: renderLogbookHtml, csv: renderLogbookCsv };
+const RENDERERS_BY_FORMAT = { pdf: renderLogbookHtml, csv: renderLogbookCsv };
 const FORMAT_OPTIONS = [
   { value: "pdf", label: "PDF", icon: "file-pdf-o" },
   { value: "csv", label: "CSV", icon: "table" },
 ] as const;
 
-export function ExportSheet({
+export function LogbookExportSheet({
   report,
   onClose,
 }: {
@@ -29,7 +29,7 @@ export function ExportSheet({
   onClose: () => void;
 }): ReactElement {
   const { exportDocument, progress } = useDocumentExport();
-  const [format, setFormat] = useState<keyof typeof RENDERERS>("pdf");
+  const [format, setFormat] = useState<keyof typeof RENDERERS_BY_FORMAT>("pdf");
   const yearLabel = formatIncomeYear(report.incomeYear);
   const missingDetails = listMissingDetails(report);
 
@@ -39,7 +39,7 @@ export function ExportSheet({
       destination,
       baseName,
       format,
-      buildContent: () => RENDERERS[format](report),
+      buildContent: () => RENDERERS_BY_FORMAT[format](report),
     });
   }
 

@@ -21,7 +21,7 @@ const FORMAT_DESCRIPTIONS = {
   },
 };
 
-export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement {
+export function BudgetExportSheet({ onClose }: { onClose: () => void }): ReactElement {
   const budgetData = useBudgetData();
   const settings = useUserSettings();
   const today = useToday();

@@ -15,13 +15,16 @@ import type { SetAsideFormOutput, SetAsideFormValues } from "./setAsideForm";
 
 const UNLINKED_OPTION: SelectOption<null> = { value: null, label: "No bill", icon: "unlink" };
 
-interface BillLinkFieldProps {
+interface SetAsideBillFieldProps {
   form: UseFormReturn<SetAsideFormValues, unknown, SetAsideFormOutput>;
   linkedBill: BillEvent | undefined;
 }
 
 /** Links the set-aside to a bill's next occurrence, which fills in the fields that are empty. */
-export function BillLinkField({ form, linkedBill }: BillLinkFieldProps): ReactElement | null {
+export function SetAsideBillField({
+  form,
+  linkedBill,
+}: SetAsideBillFieldProps): ReactElement | null {
   const budgetData = useBudgetData();
   const today = useToday();
   const formatAmount = useFormatAmount();

@@ -21,7 +21,7 @@ import {
 } from "@/components/ui";
 import { useBudgetData } from "@/store";
 
-export function ComparisonSection({ summary }: { summary: ReportSummary }): ReactElement {
+export function PreviousRangeSection({ summary }: { summary: ReportSummary }): ReactElement {
   const budgetData = useBudgetData();
   const previous = useMemo(
     () => summarizePreviousRange(budgetData, summary),
