@@ -53,3 +53,14 @@ export async function renderPhoto(scan: Buffer, tiltDegrees: number): Promise<Bu
     .jpeg({ quality: 75 })
     .toBuffer();
 }
+
+/** Returns `scan` enlarged, with its print broken into separate dots by a white grid. */
+export function renderDotMatrix(scan: Buffer): Promise<Buffer> {
+  const gridTile = `<svg xmlns="http://www.w3.org/2000/svg" width="6" height="6">
+    <path d="M0 5H5V0" fill="none" stroke="white" stroke-width="2"/></svg>`;
+  return sharp(scan)
+    .resize(1_920)
+    .composite([{ input: Buffer.from(gridTile), tile: true }])
+    .png()
+    .toBuffer();
+}

@@ -1,31 +1,13 @@
 import { dirname } from "node:path";
 
 import type { ReceiptFields } from "@paytide/shared";
-import { createWorker, OEM, PSM, type Worker } from "tesseract.js";
+import { createWorker, OEM, type Worker } from "tesseract.js";
 
-import { extractTextRegion, type TextRegion } from "./image/extractTextRegion";
+import { extractTextRegion } from "./image/extractTextRegion";
 import type { GrayscaleImage } from "./image/grayscaleImage";
-import { isolateRows, renderForOcr, type RenderOptions, type RowRange } from "./image/renderForOcr";
-import type { TextLine } from "./parsing/candidates";
+import { recognizePages } from "./ocr/recognizePages";
 import { extractFields } from "./parsing/extractFields";
 import type { ReceiptReader } from "./ReceiptReader";
-
-const FIRST_RENDERING: RenderOptions = {
-  glyphHeight: 24,
-  blurSigma: 0.8,
-  widthFactor: 1.3,
-  gamma: 1.4,
-};
-/** Renderings that differ widely make different mistakes, which a vote can then remove. */
-const FURTHER_RENDERINGS: RenderOptions[] = [
-  { glyphHeight: 26, blurSigma: 1, widthFactor: 1, gamma: 1 },
-  { glyphHeight: 24, blurSigma: 1, widthFactor: 1.5, gamma: 1 },
-  { glyphHeight: 32, blurSigma: 0.5, widthFactor: 1.2, gamma: 0.7 },
-  { glyphHeight: 22, blurSigma: 0.5, widthFactor: 1.2, gamma: 2 },
-];
-
-/** The rereads of one field stop once they add up to this fraction of the receipt's height. */
-const REREAD_BUDGET = 0.7;
 
 interface TesseractReader extends ReceiptReader {
   /** Ends the worker thread, which otherwise keeps the process alive. */
@@ -60,8 +42,7 @@ async function recognizeFields(worker: Worker, image: GrayscaleImage): Promise<R
   if (!region) {
     return { vendor: null, date: null, total: null };
   }
-  const lines = await recognizeLines(worker, region, FIRST_RENDERING);
-  return extractFields(lines, (rowRanges) => rereadRows(worker, region, rowRanges));
+  return extractFields(recognizePages(worker, region));
 }
 
 async function startWorker(): Promise<Worker> {
@@ -73,45 +54,9 @@ async function startWorker(): Promise<Worker> {
     errorHandler: (error) => console.error("Tesseract job failed", error),
   });
   await worker.setParameters({
-    // One block keeps each label on the same line as its amount.
-    tessedit_pageseg_mode: PSM.SINGLE_BLOCK,
-    preserve_interword_spaces: "1",
     tessedit_do_invert: "0",
     user_defined_dpi: "300",
     debug_file: "/dev/null",
   });
   return worker;
-}
-
-async function* rereadRows(
-  worker: Worker,
-  region: TextRegion,
-  rowRanges: readonly RowRange[],
-): AsyncIterable<TextLine[]> {
-  if (rowRanges.length === 0) {
-    return;
-  }
-  const excerpt = isolateRows(region, rowRanges);
-  const readingCount = Math.ceil((REREAD_BUDGET * region.image.height) / excerpt.image.height);
-  for (const options of FURTHER_RENDERINGS.slice(0, readingCount)) {
-    yield recognizeLines(worker, excerpt, options);
-  }
-}
-
-async function recognizeLines(
-  worker: Worker,
-  region: TextRegion,
-  options: RenderOptions,
-): Promise<(TextLine & RowRange)[]> {
-  const { png, height } = await renderForOcr(region, options);
-  const { data } = await worker.recognize(png, {}, { blocks: true, text: false });
-  return (data.blocks ?? [])
-    .flatMap(({ paragraphs }) => paragraphs)
-    .flatMap(({ lines }) => lines)
-    .map(({ text, confidence, bbox }) => ({
-      text: text.trim(),
-      confidence: confidence / 100,
-      top: bbox.y0 / height,
-      bottom: bbox.y1 / height,
-    }));
 }

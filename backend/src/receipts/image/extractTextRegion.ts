@@ -1,8 +1,7 @@
-import type { Region } from "sharp";
-
+import { expandBox, getBoundingBox, getHeight, type Box } from "./box";
+import { eraseStrayMarks } from "./eraseStrayMarks";
 import { findGlyphs } from "./findGlyphs";
-import { getHeight, type Box } from "./findInkComponents";
-import { toGrayscaleImage, toSharp, type GrayscaleImage } from "./grayscaleImage";
+import { cropImage, toGrayscaleImage, toSharp, type GrayscaleImage } from "./grayscaleImage";
 import { normalizeLighting } from "./normalizeLighting";
 
 export interface TextRegion {
@@ -12,25 +11,49 @@ export interface TextRegion {
 }
 
 const MIN_GLYPH_COUNT = 5;
+/** Rotation blurs small print, and Tesseract tolerates a smaller skew. */
+const MIN_SKEW_DEGREES = 0.5;
 const MAX_SKEW_DEGREES = 20;
 const SKEW_STEP_DEGREES = 0.2;
 const MARGIN_IN_GLYPHS = 3;
+const DOT_MERGING_SCALE = 0.4;
+const DOT_MERGING_BLUR_SIGMA = 1;
 
 /** Returns the print in `photo`, evenly lit, level and cropped, or null when there is none. */
 export async function extractTextRegion(photo: GrayscaleImage): Promise<TextRegion | null> {
-  const normalizedImage = await normalizeLighting(photo);
-  const skewDegrees = estimateSkewDegrees(findGlyphs(normalizedImage));
-  const levelImage = await toGrayscaleImage(
-    toSharp(normalizedImage).rotate(-skewDegrees, { background: "white" }),
-  );
+  return (await locateText(photo)) ?? locateText(await mergeDots(photo));
+}
 
-  const glyphs = findGlyphs(levelImage);
+/** In a close-up, dot-matrix print has only dots and no glyphs. They merge at a smaller size. */
+function mergeDots(photo: GrayscaleImage): Promise<GrayscaleImage> {
+  const width = Math.ceil(photo.width * DOT_MERGING_SCALE);
+  return toGrayscaleImage(toSharp(photo).resize(width).blur(DOT_MERGING_BLUR_SIGMA));
+}
+
+async function locateText(photo: GrayscaleImage): Promise<TextRegion | null> {
+  const { image: levelImage, glyphs } = await deskewImage(await normalizeLighting(photo));
   if (glyphs.length < MIN_GLYPH_COUNT) {
     return null;
   }
   const glyphHeight = getMedianHeight(glyphs);
-  const bounds = getBounds(glyphs, glyphHeight * MARGIN_IN_GLYPHS, levelImage);
-  return { image: await toGrayscaleImage(toSharp(levelImage).extract(bounds)), glyphHeight };
+  const margin = glyphHeight * MARGIN_IN_GLYPHS;
+  const bounds = expandBox(getBoundingBox(glyphs), { x: margin, y: margin }, levelImage);
+  const croppedImage = await cropImage(levelImage, bounds);
+  return { image: await eraseStrayMarks(croppedImage, glyphHeight), glyphHeight };
+}
+
+async function deskewImage(
+  image: GrayscaleImage,
+): Promise<{ image: GrayscaleImage; glyphs: Box[] }> {
+  const glyphs = findGlyphs(image);
+  const skewDegrees = estimateSkewDegrees(glyphs);
+  if (Math.abs(skewDegrees) < MIN_SKEW_DEGREES) {
+    return { image, glyphs };
+  }
+  const levelImage = await toGrayscaleImage(
+    toSharp(image).rotate(-skewDegrees, { background: "white" }),
+  );
+  return { image: levelImage, glyphs: findGlyphs(levelImage) };
 }
 
 /** Returns the clockwise angle at which the baselines of `glyphs` align best. */
@@ -43,8 +66,7 @@ function estimateSkewDegrees(glyphs: readonly Box[]): number {
       best = { degrees, score };
     }
   }
-  // Resampling blurs small print, and Tesseract tolerates a skew of under one degree.
-  return Math.abs(best.degrees) < 1 ? 0 : best.degrees;
+  return best.degrees;
 }
 
 /** Returns the sum of squared glyph counts per row, with rows tilted by `degrees`. */
@@ -61,12 +83,4 @@ function scoreAlignment(glyphs: readonly Box[], degrees: number, rowHeight: numb
 function getMedianHeight(glyphs: readonly Box[]): number {
   const heights = glyphs.map(getHeight).sort((first, second) => first - second);
   return heights[Math.floor(heights.length / 2)] ?? 0;
-}
-
-function getBounds(glyphs: readonly Box[], margin: number, image: GrayscaleImage): Region {
-  const left = Math.max(0, Math.min(...glyphs.map((box) => box.left)) - margin);
-  const top = Math.max(0, Math.min(...glyphs.map((box) => box.top)) - margin);
-  const right = Math.min(image.width, Math.max(...glyphs.map((box) => box.right)) + margin);
-  const bottom = Math.min(image.height, Math.max(...glyphs.map((box) => box.bottom)) + margin);
-  return { left, top, width: right - left, height: bottom - top };
 }

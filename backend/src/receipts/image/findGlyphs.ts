@@ -1,5 +1,6 @@
+import { getHeight, getWidth, type Box } from "./box";
 import type { GrayscaleImage } from "./grayscaleImage";
-import { findInkComponents, getHeight, getWidth, type Box } from "./findInkComponents";
+import { findInkComponents } from "./findInkComponents";
 
 const MIN_GLYPH_HEIGHT = 6;
 const MAX_GLYPH_HEIGHT = 200;
