@@ -22,6 +22,19 @@ export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
   return toDayNumber(endDate) - toDayNumber(startDate);
 }
 
+/** Counts both `startDate` and `endDate`. */
+export function countRangeDays({ startDate, endDate }: DateRange): number {
+  return countDaysBetween(startDate, endDate) + 1;
+}
+
+export function getEarlierDate(first: IsoDate, second: IsoDate): IsoDate {
+  return first < second ? first : second;
+}
+
+export function getLaterDate(first: IsoDate, second: IsoDate): IsoDate {
+  return first > second ? first : second;
+}
+
 export function isDateInRange(date: IsoDate, range: DateRange): boolean {
   return date >= range.startDate && date <= range.endDate;
 }

@@ -1,6 +1,6 @@
 import type { DateRange, IsoDate } from "../model";
+import { DAY_MS } from "./durations";
 
-const MILLISECONDS_PER_DAY = 86_400_000;
 const AVERAGE_MONTH_DAYS = 365.2425 / 12;
 const EPOCH_YEAR = 1970;
 /** 1970-01-01 was a Thursday. */
@@ -22,7 +22,7 @@ export interface DayRange {
 /** Returns the number of days from 1970-01-01 to `date`. */
 export function toDayNumber(date: IsoDate): number {
   // Math.floor yields a small integer, which indexes an array faster than a boxed quotient.
-  return Math.floor(Date.parse(date) / MILLISECONDS_PER_DAY);
+  return Math.floor(Date.parse(date) / DAY_MS);
 }
 
 export function fromDayNumber(dayNumber: number): IsoDate {
@@ -59,9 +59,7 @@ export function toMonthNumber(dayNumber: number): number {
 }
 
 export function getMonthStartDay(monthNumber: number): number {
-  return (monthStartDays[monthNumber] ??= Math.floor(
-    Date.UTC(EPOCH_YEAR, monthNumber) / MILLISECONDS_PER_DAY,
-  ));
+  return (monthStartDays[monthNumber] ??= Math.floor(Date.UTC(EPOCH_YEAR, monthNumber) / DAY_MS));
 }
 
 /** Returns 0 for Monday to 6 for Sunday. */

@@ -1,4 +1,4 @@
-import { addMonths } from "../calendar";
+import { addMonths, getEarlierDate } from "../calendar";
 import type { BudgetData, Cents, IsoDate } from "../model";
 import { computeDailyFigures } from "./dailyFigures";
 import { buildLedger } from "./ledger";
@@ -26,7 +26,7 @@ export function computeForecast(
   const days = listDailyBalances(budgetData, {
     today,
     startDate: today,
-    endDate: endDate < horizonDate ? endDate : horizonDate,
+    endDate: getEarlierDate(endDate, horizonDate),
   });
   return { days, minBalancePoint: getMinBalancePoint(days) };
 }

@@ -2,17 +2,15 @@ import { adjustToBusinessDay, fromDayNumber } from "../calendar";
 import {
   getOccurrenceId,
   type BillOverride,
+  type BillTerms,
   type Cents,
   type IsoDate,
-  type RecordFields,
 } from "../model";
 import { applyPercent, negateCents } from "../money";
 import { isInRecordedBalance, type Ledger } from "./ledger";
 import type { BillSource } from "./sources";
 import type { TermsPeriod } from "./termsPeriods";
 import type { BillEvent, BillStatus } from "./types";
-
-type BillTerms = RecordFields<"bill">;
 
 /** Returns the part of the bill's amount that leaves this account. */
 export function getBillShareAmount(bill: Pick<BillTerms, "amount" | "shared" | "myShare">): Cents {

@@ -7,6 +7,8 @@ import { indexPaySources } from "./sources";
 export interface CyclePeriod extends PayPeriod {
   sourceId: string;
   lastStartDay: number;
+  /** Whether the terms start from the source's first pay, before which cycles are extrapolated. */
+  isExtrapolated: boolean;
 }
 
 /**
@@ -30,8 +32,13 @@ export function listCyclePeriods(budgetData: BudgetData): CyclePeriod[] {
     .filter((source) => source !== primarySource)
     .sort((first, second) => first.firstDay - second.firstDay || (first.id < second.id ? -1 : 1));
   return (primarySource ? [primarySource, ...otherSources] : otherSources).flatMap(
-    ({ id, periods }) =>
-      periods.map((period) => ({ ...period, sourceId: id, lastStartDay: getLastStartDay(period) })),
+    ({ id, periods, firstDay }) =>
+      periods.map((period) => ({
+        ...period,
+        sourceId: id,
+        lastStartDay: getLastStartDay(period),
+        isExtrapolated: period.schedule.firstDay === firstDay,
+      })),
   );
 }
 

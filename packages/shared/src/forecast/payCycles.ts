@@ -1,6 +1,7 @@
 import {
   adjustToBusinessDay,
   countDaysBetween,
+  countRangeDays,
   fromDayRange,
   listRecurrenceDays,
   toDayRange,
@@ -52,7 +53,7 @@ export function getCurrentPayCycle(
   const cycle = getPayCycle(budgetData, { today, date: today });
   return {
     ...cycle,
-    dayCount: countDaysBetween(cycle.startDate, cycle.endDate) + 1,
+    dayCount: countRangeDays(cycle),
     elapsedDayCount: countDaysBetween(cycle.startDate, today),
   };
 }
@@ -82,17 +83,16 @@ function listBoundaries(periods: readonly CyclePeriod[], range: DayRange): numbe
   return [...new Set([...payDays, ...monthStartDays])].sort((first, second) => first - second);
 }
 
-/** Lists adjusted pay days. A source's first terms are extrapolated before their first pay. */
+/** Lists adjusted pay days, extrapolated ones included. */
 function listPayDays(period: CyclePeriod, range: DayRange): number[] {
   const { recurrence, adjustment, firstDay } = period.schedule;
   const { startDay, endDay } = toUnadjustedRange(
     { startDay: Math.max(range.startDay, period.startDay), endDay: range.endDay },
     adjustment,
   );
-  const isFirstPeriod = period.startDay === -Infinity;
   return listRecurrenceDays(
     recurrence,
-    isFirstPeriod ? startDay : Math.max(startDay, firstDay),
+    period.isExtrapolated ? startDay : Math.max(startDay, firstDay),
     endDay,
   )
     .filter((day) => isCycleStart(period, day))

@@ -1,4 +1,4 @@
-import { countDaysBetween } from "../calendar";
+import { countDaysBetween, countRangeDays } from "../calendar";
 import type { BudgetData, Cents, DateRange, IsoDate } from "../model";
 import { negateCents } from "../money";
 import { getMinBalancePoint } from "./balances";
@@ -53,7 +53,7 @@ function buildSummary(
   startIndex: number,
   { startDate, endDate }: DateRange,
 ): PeriodSummary {
-  const endIndex = startIndex + countDaysBetween(startDate, endDate) + 1;
+  const endIndex = startIndex + countRangeDays({ startDate, endDate });
 
   function sumTotals(totals: readonly Cents[]): Cents {
     return totals.slice(startIndex, endIndex).reduce((sum, total) => sum + total, 0);

@@ -1,7 +1,5 @@
 import { toDayNumber } from "../calendar";
-import type { Cents, RecordFields, RosterBlock } from "../model";
-
-type IncomeTerms = RecordFields<"incomeSource">;
+import type { Cents, IncomeTerms, RosterBlock } from "../model";
 
 export interface PatternShift {
   day: number;

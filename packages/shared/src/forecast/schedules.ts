@@ -8,11 +8,9 @@ import {
   toUnadjustedRange,
   type Recurrence,
 } from "../calendar";
-import type { BusinessDayAdjustment, IsoDate, RecordFields } from "../model";
+import type { BillTerms, BusinessDayAdjustment, IncomeTerms, IsoDate } from "../model";
 import { countPatternDays } from "./rosterPattern";
 
-type BillTerms = RecordFields<"bill">;
-type IncomeTerms = RecordFields<"incomeSource">;
 export type SourceTerms = BillTerms | IncomeTerms;
 
 /** The unadjusted occurrences are the days of `recurrence` from `firstDay` to `lastDay`. */

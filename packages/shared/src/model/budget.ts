@@ -20,7 +20,6 @@ export const budgetSchema = z.object({
   /** The source whose pay dates define pay cycles. Null selects the first active recurring one. */
   primaryIncomeSourceId: idSchema.nullable().default(null),
 });
-export type Budget = WithId<z.infer<typeof budgetSchema>>;
 
 export const balanceSnapshotSchema = z.object({
   date: isoDateSchema,

@@ -68,3 +68,6 @@ export const COLLECTION_NAMES = {
   logbook: "logbooks",
   trip: "trips",
 } as const satisfies Record<Exclude<RecordType, "budget">, string>;
+
+export type BillTerms = RecordFields<"bill">;
+export type IncomeTerms = RecordFields<"incomeSource">;

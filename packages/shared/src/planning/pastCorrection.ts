@@ -2,14 +2,12 @@ import {
   buildDeleteChange,
   incomeSourceSchema,
   type BudgetData,
+  type IncomeTerms,
   type RecordChange,
-  type RecordFields,
   type ScheduleVersion,
 } from "../model";
 import { pickChangedFields } from "./changedFields";
 import { listVersions } from "./sourceHistory";
-
-type IncomeTerms = RecordFields<"incomeSource">;
 
 /** A correction of dates applies only to the current terms: earlier terms had dates of their own. */
 const RETROACTIVE_FIELDS = ["name", "category", "amount", "shared", "myShare", "ratePerShift"];

@@ -6,87 +6,108 @@ import {
   toDayNumber,
 } from "../calendar";
 import type { Occurrence } from "../forecast";
-import { buildSchedule, type SourceTerms } from "../forecast/schedules";
-import { compareVersions } from "../forecast/termsPeriods";
-import type { IsoDate, RecordFields, ScheduleVersion } from "../model";
+import { buildSchedule } from "../forecast/schedules";
+import type { Cents, IsoDate, RecordFields, ScheduleVersion } from "../model";
+import { applyPercent } from "../money";
 import { isSettled } from "./sourceHistory";
-
-/** A change of terms from `today`, with the boundary occurrences of each side. */
-interface Transition {
-  today: IsoDate;
-  oldTerms: SourceTerms;
-  /** Undefined for a deletion. */
-  newTerms: SourceTerms | undefined;
-  oldOccurrences: Occurrence[];
-  /** As the new terms alone would schedule them. */
-  newOccurrences: Occurrence[];
-  earlierVersions: ScheduleVersion[];
-}
+import type { DateComparison, Transition } from "./transition";
 
 type VersionBoundary = Pick<ScheduleVersion, "retainedDates" | "releasedDates" | "lastShiftDate">;
 
 /** Returns the exceptions to "the old terms govern every unadjusted date before today". */
-export function computeVersionBoundary(transition: Transition): VersionBoundary {
-  const { today, oldTerms } = transition;
-  const pendingDays =
-    oldTerms.frequency === "roster"
-      ? listOwedPayDays(transition, oldTerms)
-      : listBridgingDays(transition);
-  // Retaining a date that only the new terms have stops them from adding an event to the past.
-  const retainedDates = [...listSettledDates(transition), ...pendingDays.map(fromDayNumber)];
+export function computeVersionBoundary(
+  transition: Transition,
+  earlierVersions: readonly ScheduleVersion[],
+): VersionBoundary {
+  const { today, oldTerms, newTerms, comparisons } = transition;
+  const retainedDates = listRetainedDates(transition);
+  const newFirstDate = newTerms && fromDayNumber(buildSchedule(newTerms).firstDay);
+  const releasedDates = comparisons
+    .filter((comparison) => {
+      const { date, actual } = comparison;
+      const wasRetained = earlierVersions.some((version) => version.retainedDates.includes(date));
+      if (actual) {
+        return (date < today || wasRetained) && shouldFollowEdit(actual, comparison, transition);
+      }
+      // A retained date without an occurrence was suppressed, and returns only as a first date.
+      return wasRetained
+        ? date === newFirstDate && isAffectedByEdit(comparison, transition)
+        : date < today;
+    })
+    .map(({ date }) => date);
   return {
-    retainedDates: [...new Set(retainedDates)].filter((date) => date >= today).sort(),
-    releasedDates: [...new Set(listReleasedDates(transition))].sort(),
+    retainedDates: retainedDates.filter((date) => date >= today),
+    releasedDates: releasedDates.filter((date) => !retainedDates.includes(date)),
     lastShiftDate:
       oldTerms.frequency === "roster" ? fromDayNumber(getLastShiftDay(transition)) : null,
   };
 }
 
-/** Lists the pending occurrences that a version would govern, but that must follow the change. */
-function listReleasedDates(transition: Transition): IsoDate[] {
-  const { today, newTerms, oldOccurrences, newOccurrences, earlierVersions } = transition;
-  const lastSettledDay = getLastSettledDay(transition);
-  // Removing a roster pay would pass its shifts to the next one, which may already be settled.
-  const owedDates = selectDates(
-    oldOccurrences,
-    ({ frequency, unadjustedDate }) =>
-      frequency === "roster" &&
-      (newTerms !== undefined || toDayNumber(unadjustedDate) < lastSettledDay),
-  );
-  const fixedDates = [
-    ...listSettledDates(transition),
-    ...listEarlierTermsDates(transition),
-    ...owedDates,
-  ];
-  const oldDates = selectDates(
-    oldOccurrences,
-    ({ id, frequency }) =>
-      !newTerms?.active || frequency === "once" || newOccurrences.some((other) => other.id === id),
-  );
-  const newFirstDate = newTerms && fromDayNumber(buildSchedule(newTerms).firstDay);
-  const newDates = selectDates(
-    newOccurrences,
-    ({ unadjustedDate }) => unadjustedDate < today || unadjustedDate === newFirstDate,
-  );
-  const retainedDates = earlierVersions.flatMap((version) => version.retainedDates);
-  return [...oldDates, ...newDates].filter(
-    (date) => !fixedDates.includes(date) && (date < today || retainedDates.includes(date)),
+/** Lists the boundary dates that the new terms must not govern. */
+function listRetainedDates(transition: Transition): IsoDate[] {
+  const { today, oldTerms, comparisons } = transition;
+  // Retaining a date that the new terms would settle stops them from adding an event to the past.
+  const settledDates = comparisons
+    .filter(({ actual, afterEdit }) =>
+      [actual, afterEdit].some((occurrence) => occurrence && isSettled(occurrence, today)),
+    )
+    .map(({ date }) => date);
+  const pendingDays =
+    oldTerms.frequency === "roster"
+      ? listOwedPayDays(transition, oldTerms)
+      : listBridgingDays(transition);
+  return [...new Set([...settledDates, ...pendingDays.map(fromDayNumber)])].sort();
+}
+
+/** Returns whether the new terms replace, or remove, the pending `occurrence`. */
+function shouldFollowEdit(
+  occurrence: Occurrence,
+  comparison: DateComparison,
+  transition: Transition,
+): boolean {
+  const { date, beforeEdit, afterEdit } = comparison;
+  const { today, oldTerms, newTerms } = transition;
+  if (occurrence.frequency === "roster") {
+    // Removing a roster pay would pass its shifts to the next one, which may already be settled.
+    return !newTerms && toDayNumber(date) > getLastSettledDay(transition);
+  }
+  if (!newTerms?.active) {
+    // A deletion or a pause removes it. An edit during a pause does not.
+    return !newTerms || oldTerms.active;
+  }
+  // An occurrence of earlier terms keeps them once it is owed, and until then unless the edit
+  // changes its date or amount.
+  const hasLatestTerms = hasSameTerms(occurrence, beforeEdit);
+  const isOwed =
+    occurrence.frequency !== "once" && (date < today || occurrence.scheduledDate < today);
+  return isOwed
+    ? hasLatestTerms && afterEdit !== null
+    : hasLatestTerms || isAffectedByEdit(comparison, transition);
+}
+
+function isAffectedByEdit(
+  { beforeEdit, afterEdit }: DateComparison,
+  transition: Transition,
+): boolean {
+  return transition.isRescheduled || !hasSameTerms(beforeEdit, afterEdit);
+}
+
+/** Compares what the terms decide about two occurrences, and ignores overrides. */
+function hasSameTerms(first: Occurrence | null, second: Occurrence | null): boolean {
+  if (!first || !second) {
+    return first === second;
+  }
+  return (
+    first.frequency === second.frequency &&
+    first.scheduledDate === second.scheduledDate &&
+    getScheduledAmount(first) === getScheduledAmount(second)
   );
 }
 
-/** A postponed occurrence of earlier terms is still owed on those terms, until a deletion. */
-function listEarlierTermsDates({
-  newTerms,
-  oldOccurrences,
-  earlierVersions,
-}: Transition): IsoDate[] {
-  const lastVersion = [...earlierVersions].sort(compareVersions).pop();
-  if (!newTerms || !lastVersion) {
-    return [];
-  }
-  return selectDates(oldOccurrences, ({ frequency }) => frequency !== "once").filter(
-    (date) => date <= lastVersion.endDate && !lastVersion.releasedDates.includes(date),
-  );
+function getScheduledAmount(occurrence: Occurrence): Cents {
+  return occurrence.eventType === "bill"
+    ? applyPercent(occurrence.expectedAmount, occurrence.sharePercent)
+    : occurrence.baseAmount;
 }
 
 /**
@@ -132,28 +153,19 @@ function listOwedPayDays(transition: Transition, oldTerms: RecordFields<"incomeS
 }
 
 /** Shifts that are already worked or already paid keep the old terms. */
-function getLastShiftDay({ oldOccurrences, today }: Transition): number {
-  const paidThroughDates = oldOccurrences
+function getLastShiftDay(transition: Transition): number {
+  const paidThroughDates = listSettledOccurrences(transition)
     .filter((occurrence) => occurrence.eventType === "income")
-    .filter((pay) => isSettled(pay, today))
     .flatMap((pay) => pay.roster?.coveredDates?.endDate ?? []);
-  return Math.max(toDayNumber(today) - 1, ...paidThroughDates.map(toDayNumber));
+  return Math.max(toDayNumber(transition.today) - 1, ...paidThroughDates.map(toDayNumber));
 }
 
-function listSettledDates({ oldOccurrences, newOccurrences, today }: Transition): IsoDate[] {
-  return selectDates([...oldOccurrences, ...newOccurrences], (occurrence) =>
-    isSettled(occurrence, today),
+function getLastSettledDay(transition: Transition): number {
+  return Math.max(
+    ...listSettledOccurrences(transition).map(({ unadjustedDate }) => toDayNumber(unadjustedDate)),
   );
 }
 
-function getLastSettledDay({ oldOccurrences, today }: Transition): number {
-  const dates = selectDates(oldOccurrences, (occurrence) => isSettled(occurrence, today));
-  return Math.max(...dates.map(toDayNumber));
-}
-
-function selectDates(
-  occurrences: readonly Occurrence[],
-  predicate: (occurrence: Occurrence) => boolean,
-): IsoDate[] {
-  return occurrences.filter(predicate).map(({ unadjustedDate }) => unadjustedDate);
+function listSettledOccurrences({ comparisons, today }: Transition): Occurrence[] {
+  return comparisons.flatMap(({ actual }) => (actual && isSettled(actual, today) ? [actual] : []));
 }
