@@ -2,7 +2,7 @@ import type { CashflowEvent, Cents } from "@paytide/shared";
 import type { ReactElement } from "react";
 
 import { getCategoryIcon, ItemRow, useFormatAmount } from "@/components/ui";
-import { getOccurrenceBadge } from "@/features/schedules";
+import { getDisplayAmount, getOccurrenceBadge } from "@/features/schedules";
 import { useToday } from "@/store";
 
 import { EventAmount } from "./EventAmount";
@@ -27,13 +27,17 @@ export function CashflowEventRow({
 }: CashflowEventRowProps): ReactElement {
   const today = useToday();
   const formatAmount = useFormatAmount();
+  const isOwed = event.eventType === "income" && event.status === "late";
+  const amount = isOwed ? getDisplayAmount(event) : event.amount;
   return (
     <ItemRow
       icon={event.eventType === "income" ? "briefcase" : getCategoryIcon(event.category)}
       title={event.name}
       badge={event.eventType === "transaction" ? undefined : getOccurrenceBadge(event)}
       caption={describeEvent(event, { today, showDate, formatAmount })}
-      trailing={<EventAmount amount={event.amount} hideSign={hideSign} balance={balance} />}
+      trailing={
+        <EventAmount amount={amount} hideSign={hideSign} isOwed={isOwed} balance={balance} />
+      }
       onPress={onPress && (() => onPress(event))}
     />
   );

@@ -6,18 +6,21 @@ import { Column, MoneyText, useFormatAmount } from "@/components/ui";
 interface EventAmountProps {
   amount: Cents;
   hideSign?: boolean;
+  /** For late income, which is owed but not in the balance. */
+  isOwed?: boolean;
   /** The running balance, shown under the amount. */
   balance?: Cents;
 }
 
-export function EventAmount({ amount, hideSign, balance }: EventAmountProps): ReactElement {
+export function EventAmount({ amount, hideSign, isOwed, balance }: EventAmountProps): ReactElement {
   const formatAmount = useFormatAmount();
+  const signColor = amount > 0 ? "green" : "text";
   return (
     <Column align="flex-end">
       <MoneyText
         amount={hideSign ? Math.abs(amount) : amount}
-        showPlusSign={!hideSign}
-        color={amount > 0 ? "green" : "text"}
+        showPlusSign={!hideSign && !isOwed}
+        color={isOwed ? "amber" : signColor}
       />
       {balance !== undefined && (
         <MoneyText

@@ -51,7 +51,7 @@ it.each([
     { incomeSources: [wages], payOverrides: [buildPayOverride({ actualDate: "2027-01-14" })] },
   ],
   [
-    "Waiting for $800.00",
+    "Not counted yet",
     { incomeSources: [buildIncomeSource({ frequency: "once", anchorDate: "2027-01-08" })] },
   ],
   ["Bill · your share", { bills: [buildBill({ shared: true, myShare: 50 })] }],
@@ -65,4 +65,10 @@ it("dates an overdue bill by its due date", () => {
   const bills = [buildBill({ frequency: "once", nextDue: "2027-01-08" })];
 
   expect(describeFirstEvent({ bills }, true)).toBe("Fri 8 Jan");
+});
+
+it("dates a bill that is due today as Today", () => {
+  const bills = [buildBill({ nextDue: today })];
+
+  expect(describeFirstEvent({ bills }, true)).toBe("Today");
 });

@@ -2,7 +2,7 @@ import {
   DEFAULT_CATEGORY,
   formatCount,
   formatDate,
-  formatDateFromToday,
+  formatDayHeading,
   type BillEvent,
   type CashflowEvent,
   type IncomeEvent,
@@ -24,7 +24,7 @@ interface CaptionOptions {
 /** Returns "Fri 15 Jan · your share", or "Housing · your share" without the date. */
 export function describeEvent(event: CashflowEvent, options: CaptionOptions): string {
   const date = event.eventType === "bill" ? event.dueDate : event.date;
-  const dateText = options.showDate ? formatDateFromToday(date, options.today) : null;
+  const dateText = options.showDate ? formatDayHeading(date, options.today) : null;
   switch (event.eventType) {
     case "income":
       return joinParts([dateText, ...listPayDetails(event, options.formatAmount)]);
@@ -53,7 +53,7 @@ function getNoteExcerpt(note: string): string {
 
 function describePayBasis(pay: IncomeEvent, formatAmount: AmountFormatter): string {
   if (pay.status === "late") {
-    return `Waiting for ${formatAmount(pay.overrideAmount ?? pay.expectedAmount)}`;
+    return "Not counted yet";
   }
   if (pay.amount !== pay.expectedAmount) {
     return `Expected ${formatAmount(pay.expectedAmount)}`;

@@ -1,4 +1,4 @@
-import type { BillEvent, CashflowEvent, Occurrence } from "@paytide/shared";
+import type { BillEvent, CashflowEvent, IncomeEvent, Occurrence } from "@paytide/shared";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
@@ -20,6 +20,29 @@ export function LateEventsSection({
         {events.map((event) => (
           <CashflowEventRow key={event.id} showDate event={event} onPress={onOpenEvent} />
         ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function ExpectedIncomeSection({
+  event,
+  onOpenEvent,
+}: {
+  event: IncomeEvent;
+  onOpenEvent: (event: CashflowEvent) => void;
+}): ReactElement {
+  return (
+    <Section
+      title="Expected income"
+      action={{
+        label: "See all",
+        accessibilityLabel: "See all income",
+        onPress: () => router.navigate("/income"),
+      }}
+    >
+      <RowGroup>
+        <CashflowEventRow showDate event={event} onPress={onOpenEvent} />
       </RowGroup>
     </Section>
   );

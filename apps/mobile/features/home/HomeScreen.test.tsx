@@ -86,6 +86,62 @@ describe("prompts", () => {
   });
 });
 
+describe("with invoices and no regular pay", () => {
+  function renderInvoices() {
+    const invoice = buildIncomeSource({ frequency: "once" });
+    return renderHome(
+      {
+        bills: [],
+        incomeSources: [
+          { ...invoice, id: "a", name: "Invoice 101", amount: 440_000, anchorDate: "2027-01-06" },
+          { ...invoice, id: "b", name: "Invoice 102", amount: 330_000, anchorDate: "2027-03-01" },
+        ],
+      },
+      "2027-01-12",
+    );
+  }
+
+  it("says how long the amount has to last, without asking for pay", async () => {
+    await renderInvoices();
+
+    expect(screen.getByText(/has to last until Thu 11 Feb/)).toBeOnTheScreen();
+    expect(screen.queryByText("Add pay")).toBeNull();
+  });
+
+  it("shows the next expected invoice", async () => {
+    await renderInvoices();
+
+    expect(screen.getByRole("button", { name: /^Invoice 102/ })).toHaveTextContent(/\+\$3,300\.00/);
+  });
+
+  it("shows what a late invoice owes", async () => {
+    await renderInvoices();
+
+    expect(screen.getByRole("button", { name: /^Invoice 101/ })).toHaveTextContent(/\$4,400\.00$/);
+  });
+
+  it("adds a late invoice to the balance with Received today", async () => {
+    await renderInvoices();
+
+    await pressButton(/^Invoice 101/);
+    await pressButton("Received today");
+
+    expect(screen.getByText("Balance $5,400.00 · checked yesterday")).toBeOnTheScreen();
+  });
+
+  it("keeps an invoice late when only its amount is saved", async () => {
+    await renderInvoices();
+
+    await pressButton(/^Invoice 101/);
+    await fillField("Amount", "4000");
+    await pressButton("Save");
+
+    expect(screen.getByRole("button", { name: /^Invoice 101/ })).toHaveTextContent(
+      /Late.*\$4,000\.00/,
+    );
+  });
+});
+
 describe("Update balance", () => {
   it("shows the difference as the balance is typed", async () => {
     await renderHome();

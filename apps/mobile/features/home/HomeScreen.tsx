@@ -13,7 +13,7 @@ import { FinishSetupCard } from "@/features/setup";
 import { SharingNotices } from "@/features/sharing";
 import { useBudgetData, useToday, useUserSettings } from "@/store";
 
-import { LateEventsSection, NextBillsSection } from "./EventSections";
+import { ExpectedIncomeSection, LateEventsSection, NextBillsSection } from "./EventSections";
 import { ExplanationSheet } from "./ExplanationSheet";
 import { listHomeEvents } from "./listHomeEvents";
 import { PayCycleTrack } from "./PayCycleTrack";
@@ -35,9 +35,9 @@ export function HomeScreen(): ReactElement {
     () => computeSafeToSpend(budgetData, { today, bufferAmount }),
     [budgetData, today, bufferAmount],
   );
-  const { lateEvents, nextBills } = useMemo(
-    () => listHomeEvents(budgetData, today),
-    [budgetData, today],
+  const { lateEvents, nextOneOffIncome, nextBills } = useMemo(
+    () => listHomeEvents(budgetData, { safeToSpend, today }),
+    [budgetData, safeToSpend, today],
   );
   const latestBalance = useMemo(() => getLatestBalance(budgetData, { today }), [budgetData, today]);
   // No-break spaces make the age wrap as one phrase.
@@ -67,6 +67,7 @@ export function HomeScreen(): ReactElement {
     >
       <SharingNotices />
       <SafeToSpendMeter safeToSpend={safeToSpend} onExplain={() => setOpenSheet("explanation")} />
+      <LateEventsSection events={lateEvents} onOpenEvent={openEvent} />
       {isBalanceStale(latestBalance, today) && (
         <Notice
           icon="clock-o"
@@ -77,8 +78,10 @@ export function HomeScreen(): ReactElement {
       <TransferPrompts />
       <FinishSetupCard />
       <PayCycleTrack safeToSpend={safeToSpend} />
-      <LateEventsSection events={lateEvents} onOpenEvent={openEvent} />
       <HomeReminders />
+      {nextOneOffIncome && (
+        <ExpectedIncomeSection event={nextOneOffIncome} onOpenEvent={openEvent} />
+      )}
       <NextBillsSection events={nextBills} onOpenEvent={openEvent} />
       <SetAsideTiles />
       <ActiveLogbooksSection />

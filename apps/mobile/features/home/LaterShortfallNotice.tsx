@@ -5,6 +5,8 @@ import { useMemo, type ReactElement } from "react";
 import { Notice, useFormatAmount } from "@/components/ui";
 import { createRecordId, useBudgetData, useSaveChanges, useToday } from "@/store";
 
+import { preventDateWrap } from "./meterDisplay";
+
 /** Warns that part of today's amount is needed after payday, and sets it aside in one tap. */
 export function LaterShortfallNotice({ safeToSpend }: { safeToSpend: SafeToSpend }): ReactElement {
   const budgetData = useBudgetData();
@@ -21,7 +23,7 @@ export function LaterShortfallNotice({ safeToSpend }: { safeToSpend: SafeToSpend
   return (
     <Notice
       tone="amber"
-      message={describeLaterShortfall(safeToSpend, today, formatAmount)}
+      message={preventDateWrap(describeLaterShortfall(safeToSpend, today, formatAmount))}
       action={
         changes.length > 0
           ? {

@@ -1,6 +1,5 @@
-import { formatDate, type SafeToSpend } from "@paytide/shared";
+import type { SafeToSpend } from "@paytide/shared";
 import { LinearGradient } from "expo-linear-gradient";
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -9,7 +8,6 @@ import {
   Badge,
   Card,
   Icon,
-  Notice,
   Row,
   SpacedRow,
   Touchable,
@@ -17,6 +15,7 @@ import {
 } from "@/components/ui";
 import { colors, tones } from "@/theme";
 
+import { AssumedPaydayNotice } from "./AssumedPaydayNotice";
 import { LaterShortfallNotice } from "./LaterShortfallNotice";
 import { MeterBar } from "./MeterBar";
 import { describeAllowance, getMeterBadge } from "./meterDisplay";
@@ -78,12 +77,7 @@ export function SafeToSpendMeter({ safeToSpend, onExplain }: SafeToSpendMeterPro
       </Touchable>
       {safeToSpend.laterShortfallAmount > 0 && <LaterShortfallNotice safeToSpend={safeToSpend} />}
       <MeterBar safeToSpend={safeToSpend} />
-      {safeToSpend.isPaydayAssumed && (
-        <Notice
-          message={`No pay is scheduled, so this assumes a payday on ${formatDate(safeToSpend.nextPayday)}.`}
-          action={{ label: "Add pay", onPress: () => router.navigate("/income/new") }}
-        />
-      )}
+      {safeToSpend.isPaydayAssumed && <AssumedPaydayNotice date={safeToSpend.nextPayday} />}
     </Card>
   );
 }

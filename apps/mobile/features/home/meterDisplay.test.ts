@@ -17,15 +17,26 @@ it.each([
   [40_000, "Nothing spare", "until payday"],
   [35_000, "Into your buffer", "$50.00 short"],
   [25_000, "Not covered", "$150.00 short"],
-])("labels %i cents, before a $300 bill and a $100 buffer, as %s", (balance, label, allowance) => {
-  const budgetData = buildBudgetData({
-    balanceSnapshots: [buildBalanceSnapshot({ balance })],
-    incomeSources: [buildIncomeSource()],
-    bills: [buildBill()],
-  });
+])(
+  "labels %i cents, before 40,000 for a bill and the buffer, as %s",
+  (balance, label, allowance) => {
+    const budgetData = buildBudgetData({
+      balanceSnapshots: [buildBalanceSnapshot({ balance })],
+      incomeSources: [buildIncomeSource()],
+      bills: [buildBill()],
+    });
 
-  const safeToSpend = computeSafeToSpend(budgetData, { today: TODAY, bufferAmount: 10_000 });
+    const safeToSpend = computeSafeToSpend(budgetData, { today: TODAY, bufferAmount: 10_000 });
 
-  expect(getMeterBadge(safeToSpend).label).toBe(label);
-  expect(describeAllowance(safeToSpend, formatCents)).toBe(allowance);
+    expect(getMeterBadge(safeToSpend).label).toBe(label);
+    expect(describeAllowance(safeToSpend, formatCents)).toBe(allowance);
+  },
+);
+
+it("names no payday when there is no recurring pay", () => {
+  const budgetData = buildBudgetData({ balanceSnapshots: [buildBalanceSnapshot()] });
+
+  const safeToSpend = computeSafeToSpend(budgetData, { today: TODAY, bufferAmount: 0 });
+
+  expect(getMeterBadge(safeToSpend).label).toBe("Covered for 30 days");
 });

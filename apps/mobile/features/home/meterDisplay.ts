@@ -31,15 +31,20 @@ export function getMeterBadge(safeToSpend: SafeToSpend): BadgeProps {
 
 /** Returns the text beside the amount: what it allows a day, or how much is missing. */
 export function describeAllowance(
-  { amount, amountPerDay, deficitAmount, daysUntilPayday }: SafeToSpend,
+  { amount, amountPerDay, deficitAmount, daysUntilPayday, isPaydayAssumed }: SafeToSpend,
   formatAmount: AmountFormatter,
 ): string {
   if (deficitAmount > 0) {
     return `${formatAmount(deficitAmount)} short`;
   }
   if (amount === 0 || amountPerDay < 100) {
-    return "until payday";
+    return isPaydayAssumed ? `for ${daysUntilPayday} days` : "until payday";
   }
   const wholeDollars = formatAmount(amountPerDay - (amountPerDay % 100), { hideZeroCents: true });
   return daysUntilPayday === 1 ? "until tomorrow" : `about ${wholeDollars} a day`;
+}
+
+/** Joins the day and month of "2 Feb" in `text` with a no-break space. */
+export function preventDateWrap(text: string): string {
+  return text.replace(/(\d) ([A-Z][a-z]{2})\b/, "$1\u00A0$2");
 }

@@ -8,7 +8,7 @@ import { useSaveSource } from "@/features/schedules";
 import { createRecordId, useBudgetData, useToday } from "@/store";
 
 import { IncomeFields } from "./IncomeFields";
-import { buildIncomeFormValues, incomeFormSchema } from "./incomeForm";
+import { buildIncomeFormValues, getDefaultIncomeType, incomeFormSchema } from "./incomeForm";
 
 /** Edits the income source that the route's `id` names, or adds one when the route has none. */
 export function IncomeEditorScreen(): ReactElement {
@@ -22,11 +22,14 @@ export function IncomeEditorScreen(): ReactElement {
 }
 
 function IncomeEditor({ source }: { source: IncomeSource | undefined }): ReactElement {
+  const { incomeSources } = useBudgetData();
   const today = useToday();
   const saveSource = useSaveSource();
   const [sourceId] = useState(() => source?.id ?? createRecordId());
   const [openedSource] = useState(source);
-  const form = useZodForm(incomeFormSchema, buildIncomeFormValues(source, today));
+  const values = buildIncomeFormValues(source, today);
+  const incomeType = source ? values.incomeType : getDefaultIncomeType(incomeSources);
+  const form = useZodForm(incomeFormSchema, { ...values, incomeType });
   return (
     <FormScreen
       title={source ? "Edit income" : "Add income"}

@@ -22,8 +22,13 @@ const NAME_PLACEHOLDERS = {
   once: "Invoice, tax refund…",
 };
 
+const LATE_INCOME_HINT =
+  "From this day on it only counts once you mark it received, so a late payer can't catch you out.";
+
 interface IncomeFieldsProps extends Partial<PreviewOptions> {
   form: UseFormReturn<IncomeFormValues, unknown, IncomeFormFields>;
+  /** A simulated one-off income is never late. */
+  isSimulated?: boolean;
 }
 
 /** Every field of an income source, with a preview. It saves nothing. */
@@ -31,6 +36,7 @@ export function IncomeFields({
   form,
   sourceId = DRAFT_SOURCE_ID,
   effectiveDate,
+  isSimulated = false,
 }: IncomeFieldsProps): ReactElement {
   const today = useToday();
   const { control } = form;
@@ -61,7 +67,7 @@ export function IncomeFields({
             control={control}
             name="nextDate"
             label="Expected date"
-            hint="From this day on it only counts once you mark it received, so a late payer can't catch you out."
+            hint={isSimulated ? undefined : LATE_INCOME_HINT}
             initialDate={today}
           />
         </>

@@ -1,4 +1,4 @@
-import { formatDateFromToday, type IncomeFrequency, type IncomeListItem } from "@paytide/shared";
+import { formatDayHeading, type IncomeFrequency, type IncomeListItem } from "@paytide/shared";
 import type { ReactElement } from "react";
 
 import { ItemRow, type IconName } from "@/components/ui";
@@ -13,10 +13,12 @@ const ICONS: Partial<Record<IncomeFrequency, IconName>> = {
 export function IncomeRow({
   source,
   next,
+  receivedPay,
   onPress,
 }: IncomeListItem & { onPress?: () => void }): ReactElement {
   const today = useToday();
-  const dateText = next && formatDateFromToday(next.date, today);
+  const pay = next ?? receivedPay;
+  const dateText = pay && formatDayHeading(pay.date, today);
   return (
     <ItemRow
       title={source.name}
@@ -24,7 +26,7 @@ export function IncomeRow({
       icon={ICONS[source.frequency] ?? "briefcase"}
       iconColor={next ? "accent" : "muted"}
       badge={next && getOccurrenceBadge(next)}
-      trailing={next && <OccurrenceAmount occurrence={next} />}
+      trailing={pay && <OccurrenceAmount occurrence={pay} />}
       onPress={onPress}
     />
   );

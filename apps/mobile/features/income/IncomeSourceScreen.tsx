@@ -44,7 +44,7 @@ export function IncomeSourceScreen(): ReactElement {
           }
         />
       )}
-      {source.active && !next && <Notice icon="check" message="No more pays are expected." />}
+      {source.active && !next && <Notice icon="check" message="Nothing more is expected." />}
       {next?.eventType === "income" && (
         <NextPayCard pay={next} onChange={() => setOccurrenceId(next.id)} />
       )}

@@ -27,7 +27,7 @@ export function NextPayCard({
       {pay.status === "late" && (
         <Notice
           tone="amber"
-          message="This is left out of your balance until you mark it received or give it a new date."
+          message="This isn't counted until you mark it received or give it a later date."
         />
       )}
       {isOneOff && <Button icon="check" label="Received today" onPress={markReceived} />}

@@ -3,7 +3,12 @@ import { describe, expect, it } from "vitest";
 
 import { buildIncomeSource, buildRoster, TODAY } from "@test/builders";
 
-import { buildIncomeFormValues, incomeFormSchema, type IncomeFormValues } from "./incomeForm";
+import {
+  buildIncomeFormValues,
+  getDefaultIncomeType,
+  incomeFormSchema,
+  type IncomeFormValues,
+} from "./incomeForm";
 import type { RosterValues } from "./rosterForm";
 
 const LATER_DATE = "2027-02-20";
@@ -110,3 +115,17 @@ describe("the roster editor", () => {
     ]);
   });
 });
+
+it.each([
+  { frequencies: [], expectedType: "regular" },
+  { frequencies: ["weekly", "once"], expectedType: "regular" },
+  { frequencies: ["once"], expectedType: "once" },
+  { frequencies: ["weekly", "once", "once"], expectedType: "once" },
+] as const)(
+  "starts a new income as $expectedType after $frequencies",
+  ({ frequencies, expectedType }) => {
+    const sources = frequencies.map((frequency) => buildIncomeSource({ frequency }));
+
+    expect(getDefaultIncomeType(sources)).toBe(expectedType);
+  },
+);

@@ -110,6 +110,14 @@ export function buildIncomeFormValues(
   }
 }
 
+/** Returns the type that a new income starts with: one-off for a budget that has mostly invoices. */
+export function getDefaultIncomeType(
+  sources: readonly IncomeTerms[],
+): IncomeFormValues["incomeType"] {
+  const oneOffCount = sources.filter(({ frequency }) => frequency === "once").length;
+  return oneOffCount > sources.length / 2 ? "once" : "regular";
+}
+
 export function hasPayAmount({ incomeType, amount, roster }: IncomeFormValues): boolean {
   return (incomeType === "roster" ? roster.firstBlock.ratePerShift : amount) !== "";
 }

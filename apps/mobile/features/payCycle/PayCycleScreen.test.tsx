@@ -83,7 +83,7 @@ it("counts a late invoice once it is marked as paid", async () => {
   await renderPayCycle({ incomeSources: [buildIncomeSource(), invoice] });
 
   await pressButton(/Invoice/);
-  await pressControl("switch", "This is what I was paid");
+  await pressControl("switch", "I've received this");
   await pressButton("Save");
   await pressButton(/^No, /);
 

@@ -20,7 +20,7 @@ import {
 } from "./overrideForm";
 import { OverridePreviewCard } from "./OverridePreviewCard";
 import { OverrideShortcuts } from "./OverrideShortcuts";
-import { describeOverrideEffect } from "./overrideText";
+import { describeOverrideEffect, getFieldText } from "./overrideText";
 import { useOverridePreview } from "./useOverridePreview";
 
 const USER_EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
@@ -43,9 +43,12 @@ export function OverrideFields({ form, pay, previewEndDate }: OverrideFieldsProp
   const [amount, date, isReceived] = useWatch({ control, name: ["amount", "date", "isReceived"] });
   const { before, after } = useOverridePreview(pay, { amount, date, isReceived }, previewEndDate);
 
-  const isDateVisible = isMovingDate || isReceived || date !== pay.scheduledDate;
+  const isOneOff = pay.frequency === "once";
+  const fieldText = getFieldText(pay);
+  const isDateVisible = isOneOff || isMovingDate || isReceived || date !== pay.scheduledDate;
   const isDifferenceVisible =
     after.pay.status !== "late" && amount.length <= MAX_LENGTH_BESIDE_BADGE;
+  const scheduleHint = `Scheduled for ${formatDateFromToday(pay.scheduledDate, today)}`;
   const latestBalance = getLatestBalance(budgetData, { today });
   const effectText = describeOverrideEffect(after.pay, latestBalance, { today, formatAmount });
 
@@ -62,27 +65,29 @@ export function OverrideFields({ form, pay, previewEndDate }: OverrideFieldsProp
         isLarge
         control={control}
         name="amount"
-        label={isReceived ? "Amount paid" : "New amount"}
+        label={isReceived ? fieldText.receivedAmount : fieldText.amount}
         trailing={
           isDifferenceVisible && (
             <DifferenceBadge difference={after.pay.amount - pay.expectedAmount} />
           )
         }
       />
-      <OverrideShortcuts
-        shiftRates={listShiftRates(budgetData, pay)}
-        amountText={amount}
-        onChangeAmountText={(text) => form.setValue("amount", text, USER_EDIT_OPTIONS)}
-        onMoveDate={isDateVisible ? undefined : () => setIsMovingDate(true)}
-      />
+      {!isOneOff && (
+        <OverrideShortcuts
+          shiftRates={listShiftRates(budgetData, pay)}
+          amountText={amount}
+          onChangeAmountText={(text) => form.setValue("amount", text, USER_EDIT_OPTIONS)}
+          onMoveDate={isDateVisible ? undefined : () => setIsMovingDate(true)}
+        />
+      )}
       {effectText !== null && <Notice tone="amber" icon="info-circle" message={effectText} />}
-      <SwitchInput label="This is what I was paid" value={isReceived} onChange={switchReceived} />
+      <SwitchInput label={fieldText.isReceived} value={isReceived} onChange={switchReceived} />
       {isDateVisible && (
         <DateField
           control={control}
           name="date"
-          label={isReceived ? "Paid on" : "Pay date"}
-          hint={`Scheduled for ${formatDateFromToday(pay.scheduledDate, today)}`}
+          label={isReceived ? fieldText.receivedDate : fieldText.date}
+          hint={date === pay.scheduledDate ? undefined : scheduleHint}
           initialDate={pay.date}
           maxDate={isReceived ? today : undefined}
         />
@@ -92,7 +97,7 @@ export function OverrideFields({ form, pay, previewEndDate }: OverrideFieldsProp
         control={control}
         name="note"
         label="Note"
-        placeholder="Overtime, a bonus, a sick day"
+        placeholder={fieldText.notePlaceholder}
       />
     </Column>
   );

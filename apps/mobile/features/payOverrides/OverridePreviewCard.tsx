@@ -27,7 +27,8 @@ export function OverridePreviewCard({ before, after }: OverridePreviewCardProps)
           after={lowest.after.balance}
         />
         <AppText variant="caption" color="muted">
-          On {formatDateFromToday(lowest.after.date, today)}, counting from this pay
+          On {formatDateFromToday(lowest.after.date, today)}, counting from this{" "}
+          {after.pay.frequency === "once" ? "income" : "pay"}
         </AppText>
       </Column>
       <BalanceChart

@@ -1,9 +1,4 @@
-import {
-  formatDateFromToday,
-  planOverrideReset,
-  type IncomeEvent,
-  type IsoDate,
-} from "@paytide/shared";
+import { planOverrideReset, type IncomeEvent, type IsoDate } from "@paytide/shared";
 import { useMemo, type ReactElement } from "react";
 
 import { FormSheet, useZodForm } from "@/components/forms";
@@ -19,7 +14,7 @@ import {
   type OverrideFormValues,
 } from "./overrideForm";
 import { findPay } from "./overridePreview";
-import { describeExpectedPay } from "./overrideText";
+import { getSheetHeading } from "./overrideText";
 
 interface OverrideSheetOptions {
   /** The chart reaches at least this date. It defaults to four weeks from today. */
@@ -58,33 +53,46 @@ function OverrideFormSheet({
   const formatAmount = useFormatAmount();
   const saveChanges = useSaveEventChanges();
   const form = useZodForm(overrideFormSchema, buildOverrideFormInput(pay));
+  const isOneOff = pay.frequency === "once";
+  const { isDirty } = form.formState;
+  // With no edit to save, the main button settles an outstanding invoice in one tap.
+  const canMarkReceived = isOneOff && pay.status !== "received" && !isDirty;
 
   function saveOverride(values: OverrideFormValues): Promise<boolean> {
     const changes = planOverrideFromForm(budgetData, { pay, today, values });
-    return saveChanges(changes, { successMessage: "Pay updated", canUndo: true });
+    const oneOffMessage = `${pay.name} ${values.isReceived ? "received" : "updated"}`;
+    const successMessage = isOneOff ? oneOffMessage : "Pay updated";
+    return saveChanges(changes, { successMessage, canUndo: true });
+  }
+
+  function markReceived(values: OverrideFormValues): Promise<boolean> {
+    return saveOverride({ ...values, isReceived: true, date: today });
   }
 
   async function resetOverride(): Promise<void> {
     const changes = planOverrideReset(budgetData, { occurrence: pay, today });
-    if (await saveChanges(changes, { successMessage: "Pay reset to expected", canUndo: true })) {
+    const successMessage = `${isOneOff ? pay.name : "Pay"} reset to expected`;
+    if (await saveChanges(changes, { successMessage, canUndo: true })) {
       onClose();
     }
   }
 
   return (
     <FormSheet
-      title={`Pay on ${formatDateFromToday(pay.date, today)}`}
-      subtitle={describeExpectedPay(pay, { today, formatAmount })}
+      {...getSheetHeading(pay, { today, formatAmount })}
       form={form}
-      onSubmit={saveOverride}
+      submitLabel={canMarkReceived ? "Received today" : "Save"}
+      onSubmit={canMarkReceived ? markReceived : saveOverride}
       onClose={onClose}
       secondaryButton={
-        <Button
-          fill
-          variant="secondary"
-          label="Reset to expected"
-          onPress={pay.isOverridden ? resetOverride : form.reset}
-        />
+        (!isOneOff || pay.isOverridden) && (
+          <Button
+            fill
+            variant="secondary"
+            label="Reset to expected"
+            onPress={pay.isOverridden ? resetOverride : form.reset}
+          />
+        )
       }
     >
       <OverrideFields form={form} pay={pay} previewEndDate={previewEndDate} />

@@ -14,6 +14,43 @@ interface TextOptions {
   formatAmount: AmountFormatter;
 }
 
+const RECURRING_FIELD_TEXT = {
+  amount: "New amount",
+  receivedAmount: "Amount paid",
+  isReceived: "This is what I was paid",
+  date: "Pay date",
+  receivedDate: "Paid on",
+  notePlaceholder: "Overtime, a bonus, a sick day",
+};
+type FieldText = typeof RECURRING_FIELD_TEXT;
+
+const ONE_OFF_FIELD_TEXT: FieldText = {
+  amount: "Amount",
+  receivedAmount: "Amount received",
+  isReceived: "I've received this",
+  date: "Expected date",
+  receivedDate: "Received on",
+  notePlaceholder: "Reminder sent, promised for Friday",
+};
+
+export function getFieldText(pay: IncomeEvent): FieldText {
+  return pay.frequency === "once" ? ONE_OFF_FIELD_TEXT : RECURRING_FIELD_TEXT;
+}
+
+export function getSheetHeading(
+  pay: IncomeEvent,
+  options: TextOptions,
+): { title: string; subtitle: string } {
+  if (pay.frequency === "once") {
+    const amountText = options.formatAmount(pay.expectedAmount);
+    return { title: pay.name, subtitle: `One-off income · expected ${amountText}` };
+  }
+  return {
+    title: `Pay on ${formatDateFromToday(pay.date, options.today)}`,
+    subtitle: describeExpectedPay(pay, options),
+  };
+}
+
 /** Returns the source and expected amount of `pay`, then its calculation on a second line. */
 export function describeExpectedPay(pay: IncomeEvent, options: TextOptions): string {
   const summary = `${pay.name} · expected ${options.formatAmount(pay.expectedAmount)}`;
@@ -32,7 +69,7 @@ export function describeOverrideEffect(
   { today, formatAmount }: TextOptions,
 ): string | null {
   if (pay.status === "late") {
-    return "This isn't counted until you mark it as paid or move it to a later date.";
+    return "This isn't counted until you mark it received or give it a later date.";
   }
   if (pay.leaveReduction > 0) {
     return `Leave takes ${formatAmount(pay.leaveReduction)} off this amount, so you get ${formatAmount(pay.amount)}.`;

@@ -20,12 +20,13 @@ interface OccurrenceAmountProps {
 
 export function OccurrenceAmount({ occurrence, variant }: OccurrenceAmountProps): ReactElement {
   const isMoneyIn = occurrence.amount > 0;
+  const signColor = isMoneyIn ? "green" : "text";
   return (
     <MoneyText
       amount={getDisplayAmount(occurrence)}
       variant={variant}
       showPlusSign={isMoneyIn}
-      color={isMoneyIn ? "green" : "text"}
+      color={occurrence.status === "late" ? "amber" : signColor}
       style={occurrence.status === "skipped" && styles.skipped}
     />
   );

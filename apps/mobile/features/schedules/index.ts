@@ -1,6 +1,6 @@
 export { AverageWeekCard } from "./AverageWeekCard";
 export { NextOccurrenceCard } from "./NextOccurrenceCard";
-export { getOccurrenceBadge } from "./occurrenceDisplay";
+export { getDisplayAmount, getOccurrenceBadge } from "./occurrenceDisplay";
 export { OccurrenceAmount } from "./OccurrenceRow";
 export { OccurrenceSection } from "./OccurrenceSection";
 export { ScheduleOptionFields } from "./ScheduleOptionFields";

@@ -57,7 +57,14 @@ function IncomeForm(props: SourceChangeFormProps): ReactElement {
   );
   return (
     <DatedForm {...props} form={form}>
-      {(date) => <IncomeFields form={form} sourceId={props.change.sourceId} effectiveDate={date} />}
+      {(date) => (
+        <IncomeFields
+          isSimulated
+          form={form}
+          sourceId={props.change.sourceId}
+          effectiveDate={date}
+        />
+      )}
     </DatedForm>
   );
 }

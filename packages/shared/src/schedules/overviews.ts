@@ -6,13 +6,21 @@ import {
   listBillOccurrences,
   listNextBills,
   listNextPays,
+  listPays,
   type BillEvent,
   type IncomeEvent,
   type Occurrence,
 } from "../forecast";
 import { buildLedger } from "../forecast/ledger";
 import { getNextTwoPaydays } from "../forecast/paydays";
-import type { Bill, BudgetData, Cents, IncomeSource, IsoDate } from "../model";
+import {
+  LIMITS,
+  type Bill,
+  type BudgetData,
+  type Cents,
+  type IncomeSource,
+  type IsoDate,
+} from "../model";
 import { applyRatio, sumCents } from "../money";
 
 const WEEKS_PER_YEAR = 52;
@@ -26,6 +34,8 @@ export interface BillListItem {
 export interface IncomeListItem {
   source: IncomeSource;
   next?: IncomeEvent;
+  /** The payment of a one-off income that has been received. */
+  receivedPay?: IncomeEvent;
 }
 
 /** Totals of the recurring sources that are neither paused nor ended. */
@@ -67,11 +77,22 @@ export function buildBillOverview(budgetData: BudgetData, today: IsoDate): BillO
 
 export function buildIncomeOverview(budgetData: BudgetData, today: IsoDate): IncomeOverview {
   const items = pairWithNext(budgetData.incomeSources, listNextPays(budgetData, { today }));
+  const receivedPays = getReceivedOneOffPays(budgetData, today);
   return {
     ...getNextPayday(budgetData, today),
     ...computeAverages(items, getAnnualIncomeAmount),
-    items,
+    items: items.map((item) => ({ ...item, receivedPay: receivedPays.get(item.source.id) })),
   };
+}
+
+/** Returns the payment of each received one-off income, by source id. */
+function getReceivedOneOffPays(budgetData: BudgetData, today: IsoDate): Map<string, IncomeEvent> {
+  const incomeSources = budgetData.incomeSources.filter(({ frequency }) => frequency === "once");
+  const query = { today, startDate: LIMITS.minDate, endDate: today };
+  const pays = listPays({ ...budgetData, incomeSources }, query).filter(
+    ({ frequency, status }) => frequency === "once" && status === "received",
+  );
+  return new Map(pays.map((pay) => [pay.sourceId, pay]));
 }
 
 function getNextPayday(budgetData: BudgetData, today: IsoDate): NextPayday {
