@@ -49,7 +49,7 @@ test("Undo brings back a deleted bill", async ({ app }) => {
   await app.pressButton(/^Rent/);
   await app.pressButton("Delete");
   await app.pressButton("Delete from today");
-  await expect(app.getText("Add your first bill")).toBeVisible();
+  await expect(app.getText("No bills yet")).toBeVisible();
 
   await app.pressButton("Undo");
 

@@ -36,7 +36,7 @@ export function BillListScreen(): ReactElement {
           icon="file-text-o"
           title="No bills yet"
           message="Add what you pay regularly, and Paytide keeps that money out of what's safe to spend."
-          action={{ label: "Add your first bill", onPress: openNewBill }}
+          action={{ label: "Add a bill", onPress: openNewBill }}
         />
       )}
       {isSearchable && (

@@ -1,4 +1,4 @@
-import { formatDateFromToday, getBillShareAmount, type BillListItem } from "@paytide/shared";
+import { formatDayHeading, getBillShareAmount, type BillListItem } from "@paytide/shared";
 import type { ReactElement } from "react";
 
 import { AppText, Column, getCategoryIcon, ItemRow, MoneyText } from "@/components/ui";
@@ -11,8 +11,7 @@ export function BillRow({
   onPress,
 }: BillListItem & { onPress?: () => void }): ReactElement {
   const today = useToday();
-  const dateText =
-    next && (next.dueDate === today ? "Today" : formatDateFromToday(next.dueDate, today));
+  const dateText = next && formatDayHeading(next.dueDate, today);
   return (
     <ItemRow
       title={bill.name}

@@ -28,7 +28,7 @@ export const MENU_GROUPS: { title: string; items: MenuItem[] }[] = [
       },
       {
         title: "Set-asides",
-        caption: "Money put by for big costs",
+        caption: "Money put aside for big costs",
         icon: "tint",
         route: "/set-asides",
       },
