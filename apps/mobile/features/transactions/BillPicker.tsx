@@ -36,7 +36,6 @@ export function BillPicker({ paymentDate, onSelect }: BillPickerProps): ReactEle
   function renderSection(title: string, sectionBills: BillEvent[]): ReactElement | null {
     return sectionBills.length === 0 ? null : (
       <Section title={title}>
-        {" "}
         <RowGroup>
           {sectionBills.map((bill) => (
             <ItemRow
