@@ -1,4 +1,4 @@
-import { getLocalDate, LIMITS, readReceiptContract } from "@paytide/shared";
+import { LIMITS, readReceiptContract } from "@paytide/shared";
 import type { FunctionsErrorCode } from "firebase-functions/https";
 import * as logger from "firebase-functions/logger";
 
@@ -7,7 +7,7 @@ import { defineCallable, type Callable } from "../callable/defineCallable";
 import { createRefusal } from "../callable/refusal";
 import { requireActiveUser } from "../callable/requireUser";
 import { requireBudgetAccess } from "../database/budgets";
-import { consumeUsage, refundUsage } from "../database/usageCounter";
+import { consumeUsage, getDailyPeriod, refundUsage } from "../database/usageCounter";
 import { decodeReceiptImage, ReceiptImageError } from "./image/decodeReceiptImage";
 import type { GrayscaleImage } from "./image/grayscaleImage";
 import type { ReceiptReader } from "./ReceiptReader";
@@ -15,9 +15,6 @@ import type { ReceiptReader } from "./ReceiptReader";
 interface Dependencies extends Pick<BackendDependencies, "firestore" | "getNow"> {
   getReceiptReader: () => ReceiptReader;
 }
-
-/** Fixed, because a user could otherwise start a new day by changing a budget's time zone. */
-const SCAN_LIMIT_TIME_ZONE = "Australia/Sydney";
 
 const USER_MESSAGES = {
   imageTooLarge: "That photo is over 5 MB. Crop it or choose a smaller one.",
@@ -40,7 +37,7 @@ export function createReadReceipt({ firestore, getNow, getReceiptReader }: Depen
       const counter = {
         key: `scans:${userId}`,
         userId,
-        period: getLocalDate(now, SCAN_LIMIT_TIME_ZONE),
+        period: getDailyPeriod(now),
       };
       const { isAllowed } = await consumeUsage(firestore, counter, LIMITS.scansPerDay);
       if (!isAllowed) {

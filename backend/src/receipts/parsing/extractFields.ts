@@ -48,11 +48,7 @@ export async function extractFields<Line extends TextLine>(
     vendor.candidates = await countVotes(vendor, page);
     date.candidates = await countVotes(date, page);
     total.candidates = await countVotes(total, page);
-    if (
-      getAcceptedValue(vendor.candidates) !== null &&
-      isConclusive(date.candidates) &&
-      isConclusive(total.candidates)
-    ) {
+    if ([vendor, date, total].every((vote) => getMargin(vote.candidates) >= MIN_ACCEPTED_MARGIN)) {
       break;
     }
   }
