@@ -1,8 +1,8 @@
-import { PAID_TIERS } from "@paytide/shared";
+import { DAY_MS, PAID_TIERS } from "@paytide/shared";
 
 import type { PurchaseVerifier } from "../../backend/src/billing/PurchaseVerifier";
 
-const PERIOD_MS = 30 * 24 * 3_600_000;
+const PERIOD_MS = 30 * DAY_MS;
 
 /** Accepts the tokens of `FakeBilling`, "<tier>:<id>", as paid for the next 30 days. */
 export const devPurchaseVerifier: PurchaseVerifier = {

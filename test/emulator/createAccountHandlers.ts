@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@paytide/shared";
 import { randomUUID } from "node:crypto";
 
 import type { CallableRequest } from "firebase-functions/https";
@@ -34,7 +35,7 @@ export function createAccountHandlers() {
   return {
     messages,
     sendMail,
-    advanceMinutes: (minuteCount: number) => void (timeMs += minuteCount * 60_000),
+    advanceMinutes: (minuteCount: number) => void (timeMs += minuteCount * MINUTE_MS),
     contactSupport: bindHandler(createContactSupport(dependencies)),
     issueToken: bindHandler(createIssueToken(dependencies)),
     sendSignInCode: bindHandler(createSendSignInCode(dependencies)),

@@ -1,6 +1,13 @@
 import assert from "node:assert/strict";
 
-import { buildDeleteChange, type Edit, type RecordChange } from "@paytide/shared";
+import {
+  buildDeleteChange,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  type Edit,
+  type RecordChange,
+} from "@paytide/shared";
 
 import { OWNER, PARTNER } from "../fakes/createSyncServices";
 import { createRandomIntegerSource, type RandomIntegerSource } from "../randomIntegers";
@@ -9,10 +16,9 @@ import { TestEnvironment, type TestDevice } from "./TestDevice";
 import { UnreliableTransport } from "./UnreliableTransport";
 
 const STEP_COUNT = 60;
-const HOUR_MS = 3_600_000;
-const YEAR_MS = 365 * 24 * HOUR_MS;
+const YEAR_MS = 365 * DAY_MS;
 const CLOCK_SKEWS_MS = [0, HOUR_MS, -HOUR_MS, YEAR_MS, -YEAR_MS];
-const SETTLING_TIME_MS = 4 * 60_000;
+const SETTLING_TIME_MS = 4 * MINUTE_MS;
 
 /**
  * Runs two of an owner's devices and a partner's through random edits and faults. Throws unless

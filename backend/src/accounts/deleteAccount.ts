@@ -1,4 +1,9 @@
-import { DELETE_ACCOUNT_TIMEOUT_SECONDS, deleteAccountContract } from "@paytide/shared";
+import {
+  DELETE_ACCOUNT_TIMEOUT_SECONDS,
+  deleteAccountContract,
+  HOUR_MS,
+  MINUTE_MS,
+} from "@paytide/shared";
 import { FirebaseAuthError, type Auth } from "firebase-admin/auth";
 
 import type { BackendDependencies } from "../BackendDependencies";
@@ -10,10 +15,10 @@ import { deleteUserData } from "./deleteUserData";
 
 type Dependencies = Pick<BackendDependencies, "auth" | "firestore" | "getNow">;
 
-const MAX_SIGN_IN_AGE_MS = 5 * 60_000;
+const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
 
 /** Longer than the one-hour lifetime of an ID token. */
-const POLICY_LIFETIME_MS = 2 * 60 * 60_000;
+const POLICY_LIFETIME_MS = 2 * HOUR_MS;
 
 export function createDeleteAccount({ auth, firestore, getNow }: Dependencies): Callable {
   return defineCallable(

@@ -1,7 +1,7 @@
 import { randomBytes, randomInt, scrypt, timingSafeEqual } from "node:crypto";
 import { promisify } from "node:util";
 
-import { SIGN_IN_CODE_LIMITS } from "@paytide/shared";
+import { MINUTE_MS, SIGN_IN_CODE_LIMITS } from "@paytide/shared";
 import { Timestamp, type DocumentReference, type Firestore } from "firebase-admin/firestore";
 import { z } from "zod";
 
@@ -47,7 +47,7 @@ export async function storeSignInCode(
     salt,
     hash: await hashCode(code, salt),
     attemptCount: 0,
-    expiresAt: new Date(now.getTime() + lifetimeMinutes * 60_000),
+    expiresAt: new Date(now.getTime() + lifetimeMinutes * MINUTE_MS),
   });
 }
 

@@ -1,5 +1,7 @@
 import {
+  DAY_MS,
   getEffectiveTier,
+  HOUR_MS,
   PAID_TIERS,
   purchaseProofSchema,
   tierSchema,
@@ -9,13 +11,12 @@ import { z } from "zod";
 
 import type { StoreSubscription } from "./PurchaseVerifier";
 
-const HOUR_MS = 3_600_000;
 /** Keeps a renewing subscription active until `refreshSubscriptions` has seen its renewal. */
 const RENEWAL_MARGIN_MS = HOUR_MS;
 /** The longest time for which a refund goes unnoticed. */
 const CHECK_INTERVAL_MS = 6 * HOUR_MS;
 /** The stores retry a failed payment for up to 60 days. */
-const RECOVERY_PERIOD_MS = 60 * 24 * HOUR_MS;
+const RECOVERY_PERIOD_MS = 60 * DAY_MS;
 
 /** The document `purchases/{id}`, which binds one store subscription to one user. */
 export const purchaseRecordSchema = z.object({

@@ -1,9 +1,12 @@
+import { DAY_MS, getLocalDate } from "@paytide/shared";
 import type { DocumentReference, DocumentSnapshot, Firestore } from "firebase-admin/firestore";
 
 import { createHashedId, getUsageCollection } from "./references";
 
 /** Longer than any period. Firestore's TTL policy on `expiresAt` then deletes the counter. */
-const COUNTER_LIFETIME_MS = 3 * 24 * 60 * 60_000;
+const COUNTER_LIFETIME_MS = 3 * DAY_MS;
+/** Fixed, so that changing a budget's time zone cannot reset a daily limit. */
+const DAILY_PERIOD_TIME_ZONE = "Australia/Sydney";
 
 export interface UsageCounter {
   /** What is counted and for whom, such as `scans:${userId}`. */
@@ -12,6 +15,11 @@ export interface UsageCounter {
   period: string;
   /** Lets account deletion find the counter. */
   userId?: string;
+}
+
+/** Returns the `period` of a daily counter at the instant `now`. */
+export function getDailyPeriod(now: Date): string {
+  return getLocalDate(now, DAILY_PERIOD_TIME_ZONE);
 }
 
 function getCounterReference(firestore: Firestore, counter: UsageCounter): DocumentReference {

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { createEmptyRecord } from "@paytide/shared";
+import { createEmptyRecord, DAY_MS } from "@paytide/shared";
 import { expect, it } from "vitest";
 
 import { getEmulatorAdmin } from "@dev/seed/emulatorAdmin";
@@ -9,7 +9,6 @@ import { getRecordReference } from "../database/references";
 import { removeUnusedBudgetMedia } from "./removeUnusedMedia";
 
 const { firestore } = getEmulatorAdmin();
-const DAY_MS = 86_400_000;
 
 async function uploadFile() {
   const budgetId = randomUUID();

@@ -1,4 +1,4 @@
-import { FUNCTIONS_REGION, isLiveRecord, syncRecordSchema } from "@paytide/shared";
+import { DAY_MS, FUNCTIONS_REGION, isLiveRecord, syncRecordSchema } from "@paytide/shared";
 import type { QueryDocumentSnapshot } from "firebase-admin/firestore";
 import * as logger from "firebase-functions/logger";
 import { onSchedule, type ScheduleFunction } from "firebase-functions/scheduler";
@@ -15,7 +15,7 @@ const SCHEDULE_OPTIONS = {
 };
 
 /** Lets an offline phone send the record of a file that it uploaded, or an Undo of a deletion. */
-const RETENTION_MS = 60 * 24 * 3_600_000;
+const RETENTION_MS = 60 * DAY_MS;
 
 type MediaDependencies = Pick<BackendDependencies, "firestore" | "getNow">;
 

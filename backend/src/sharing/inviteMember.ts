@@ -1,5 +1,5 @@
 import {
-  getLocalDate,
+  DAY_MS,
   INVITE_LIFETIME_DAYS,
   inviteMemberContract,
   LIMITS,
@@ -9,7 +9,7 @@ import type { Firestore } from "firebase-admin/firestore";
 
 import { defineCallable, type Callable } from "../callable/defineCallable";
 import type { SignedInUser } from "../callable/requireUser";
-import { consumeUsage, refundUsage } from "../database/usageCounter";
+import { consumeUsage, getDailyPeriod, refundUsage } from "../database/usageCounter";
 import { buildInviteMessage } from "./buildInviteMessage";
 import { getInviteReference, parseInvite, queryBudgetInvites } from "./invites";
 import { requireMemberCapacity } from "./requireMemberCapacity";
@@ -17,9 +17,7 @@ import { requireOwner } from "./requireOwner";
 import type { SharingDependencies } from "./SharingDependencies";
 import { createSharingRefusal } from "./sharingRefusals";
 
-const INVITE_LIFETIME_MS = INVITE_LIFETIME_DAYS * 24 * 3_600_000;
-/** Fixed, so that changing the budget's time zone cannot reset the daily limit. */
-const LIMIT_TIME_ZONE = "Australia/Sydney";
+const INVITE_LIFETIME_MS = INVITE_LIFETIME_DAYS * DAY_MS;
 
 interface InviteRequest {
   owner: SignedInUser;
@@ -100,7 +98,7 @@ export function createInviteMember(dependencies: SharingDependencies): Callable 
     const now = getNow();
     const counter = {
       key: `invites:${owner.id}`,
-      period: getLocalDate(now, LIMIT_TIME_ZONE),
+      period: getDailyPeriod(now),
       userId: owner.id,
     };
     if (!(await consumeUsage(firestore, counter, LIMITS.invitesPerDay)).isAllowed) {

@@ -1,4 +1,9 @@
-import { buildPurchaseSimulation, formatDateFromToday, type ChatOffer } from "@paytide/shared";
+import {
+  buildPurchaseSimulation,
+  formatDateFromToday,
+  getLaterDate,
+  type ChatOffer,
+} from "@paytide/shared";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -26,7 +31,7 @@ export function OfferCard({ offer, messageId }: OfferCardProps): ReactElement {
   /** The simulation takes the message's id, so that a second tap reopens it. */
   async function openSimulation(): Promise<void> {
     // A purchase that is dated before the latest balance would change nothing.
-    const date = offer.date < today ? today : offer.date;
+    const date = getLaterDate(offer.date, today);
     const fields = buildPurchaseSimulation({ ...offer, date }, new Date().toISOString());
     const isSaved =
       simulations.some(({ id }) => id === messageId) ||

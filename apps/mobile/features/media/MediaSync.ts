@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@paytide/shared";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
 
@@ -16,7 +17,7 @@ import { RemovalQueue } from "./RemovalQueue";
 import { removeInaccessibleMedia } from "./removeInaccessibleMedia";
 
 const UPLOAD_INTERVAL_MS = 30_000;
-const REMOVAL_INTERVAL_MS = 5 * 60_000;
+const REMOVAL_INTERVAL_MS = 5 * MINUTE_MS;
 
 function logCleanupError(error: unknown): void {
   console.warn("Media cleanup failed", error);

@@ -1,3 +1,4 @@
+import { HOUR_MS } from "@paytide/shared";
 import { expect, it } from "vitest";
 
 import { createMemoryMediaStore, MemoryRemoteMedia } from "@dev/fakes/createMemoryMediaStore";
@@ -9,7 +10,6 @@ import { RemovalQueue } from "./RemovalQueue";
 const PATH = "budgets/owner/media/receipt.jpg";
 const WITH_RECEIPT = buildBudgetData({ transactions: [buildTransaction({ receiptPath: PATH })] });
 const WITHOUT_RECEIPT = buildBudgetData();
-const HOUR_MS = 3_600_000;
 
 function createDevice() {
   const storage = new MemoryStorage();

@@ -1,10 +1,10 @@
-import type { BudgetData } from "@paytide/shared";
+import { MINUTE_MS, type BudgetData } from "@paytide/shared";
 
 import type { MediaStore } from "@/services/media/MediaStore";
 import type { KeyValueStorage, StorageEntry } from "@/services/storage/KeyValueStorage";
 
 /** Far longer than an Undo is on offer. */
-const GRACE_PERIOD_MS = 10 * 60_000;
+const GRACE_PERIOD_MS = 10 * MINUTE_MS;
 
 type MediaRecords = Pick<BudgetData, "transactions" | "reports">;
 

@@ -1,5 +1,9 @@
 import {
+  formatIncomeYear,
+  getEarlierDate,
   getHorizonDate,
+  getIncomeYear,
+  getLaterDate,
   getPresetRange,
   LIMITS,
   listPayCycles,
@@ -36,8 +40,8 @@ export function listModeOptions(
   today: IsoDate,
 ): { value: ReportPreset | "customDates"; label: string }[] {
   function formatFinancialYear(preset: ReportPreset): string {
-    const { startDate, endDate } = getPresetRange(budgetData, { today, preset });
-    return `FY ${startDate.slice(0, 4)}–${endDate.slice(2, 4)}`;
+    const { startDate } = getPresetRange(budgetData, { today, preset });
+    return `FY ${formatIncomeYear(getIncomeYear(startDate))}`;
   }
 
   return [
@@ -75,9 +79,5 @@ export function listCyclesOfYear(
 }
 
 function clampDate(date: IsoDate, today: IsoDate): IsoDate {
-  const horizonDate = getHorizonDate(today);
-  if (date > horizonDate) {
-    return horizonDate;
-  }
-  return date < LIMITS.minDate ? LIMITS.minDate : date;
+  return getEarlierDate(getLaterDate(date, LIMITS.minDate), getHorizonDate(today));
 }

@@ -4,6 +4,7 @@ import {
   formatDateFromToday,
   getAnchorDate,
   getBillShareAmount,
+  getLaterDate,
   getSimulatedTerms,
   joinCaptionParts,
   type BudgetData,
@@ -79,7 +80,7 @@ export function getFirstEffectDate(change: SimulationChange): IsoDate {
     return change.date;
   }
   const anchorDate = getAnchorDate(change.terms);
-  return anchorDate > change.date ? anchorDate : change.date;
+  return getLaterDate(anchorDate, change.date);
 }
 
 function describeTiming(change: SimulatedSourceChange, terms: SourceTerms, today: IsoDate): string {

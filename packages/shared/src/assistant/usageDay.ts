@@ -1,10 +1,8 @@
 import { z } from "zod";
 
-import { addDays, getLocalDate } from "../calendar";
+import { addDays, DAY_MS, getLocalDate } from "../calendar";
 import { instantSchema } from "../model";
 import { createZonedTimeConverter } from "../reminders/zonedTime";
-
-const DAY_MS = 24 * 3_600_000;
 
 /** The period over which a user's messages are counted. It keeps the zone that it started in. */
 export const usageDaySchema = z.object({ timeZone: z.string(), endsAt: instantSchema });

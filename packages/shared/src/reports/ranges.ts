@@ -1,7 +1,7 @@
 import {
   addDays,
   addMonths,
-  countDaysBetween,
+  countRangeDays,
   getMonthRange,
   toDayNumber,
   toMonthNumber,
@@ -49,10 +49,6 @@ export function getPreviousRange(budgetData: BudgetData, query: RangeQuery): Dat
     return { startDate: addMonths(startDate, -monthCount), endDate: previousEndDate };
   }
   return { startDate: addDays(startDate, -countRangeDays(query)), endDate: previousEndDate };
-}
-
-export function countRangeDays({ startDate, endDate }: DateRange): number {
-  return countDaysBetween(startDate, endDate) + 1;
 }
 
 /** Returns the period of `monthCount` months that contains `date`, counting periods from 1 July. */

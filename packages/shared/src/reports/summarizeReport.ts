@@ -1,3 +1,4 @@
+import { countRangeDays, getEarlierDate, getLaterDate } from "../calendar";
 import {
   getFirstBalance,
   getHorizonDate,
@@ -10,7 +11,6 @@ import {
 } from "../forecast";
 import type { BudgetData, IsoDate } from "../model";
 import { applyRatio, sumCents } from "../money";
-import { countRangeDays } from "./ranges";
 import type { ReportCategory, ReportCycle, ReportSummary } from "./types";
 
 /**
@@ -40,7 +40,7 @@ function clampToHorizon({ today, startDate, endDate }: RangeQuery): RangeQuery {
   if (startDate > horizonDate) {
     throw new RangeError(`startDate ${startDate} is after the forecast horizon ${horizonDate}`);
   }
-  return { today, startDate, endDate: endDate < horizonDate ? endDate : horizonDate };
+  return { today, startDate, endDate: getEarlierDate(endDate, horizonDate) };
 }
 
 function summarizeRangeAndCycles(
@@ -49,8 +49,8 @@ function summarizeRangeAndCycles(
 ): { total: PeriodSummary; cycles: ReportCycle[] } {
   const wholeCycles = listPayCycles(budgetData, query);
   const periods = wholeCycles.map(({ startDate, endDate }) => ({
-    startDate: startDate > query.startDate ? startDate : query.startDate,
-    endDate: endDate < query.endDate ? endDate : query.endDate,
+    startDate: getLaterDate(startDate, query.startDate),
+    endDate: getEarlierDate(endDate, query.endDate),
   }));
   const [total, ...summaries] = summarizePeriods(budgetData, {
     today: query.today,

@@ -1,4 +1,4 @@
-import { compareDates, countDaysBetween } from "../calendar";
+import { compareDates, countDaysBetween, getLaterDate } from "../calendar";
 import { computeForecast, listSetAsideStates, type SetAsideState } from "../forecast";
 import { buildLedger } from "../forecast/ledger";
 import { getNextTwoPaydays } from "../forecast/paydays";
@@ -28,7 +28,7 @@ export function summarizeSetAsides(
   { today, bufferAmount }: { today: IsoDate; bufferAmount: Cents },
 ): SetAsideSummary {
   const states = listOpenSetAsides(budgetData, { today });
-  const endDate = states.reduce((date, { dueDate }) => (dueDate > date ? dueDate : date), today);
+  const endDate = states.map(({ dueDate }) => dueDate).reduce(getLaterDate, today);
   const paydays = listPaydays(budgetData, { today, endDate });
   const [, paydayAfterNext] = getNextTwoPaydays(buildLedger(budgetData, today));
   const { days } = computeForecast(budgetData, { today, endDate });

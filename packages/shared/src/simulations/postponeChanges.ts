@@ -1,4 +1,4 @@
-import { compareDates } from "../calendar";
+import { compareDates, getLaterDate } from "../calendar";
 import type { IsoDate, SimulationChange } from "../model";
 import { hasSimulatedOneOffDate } from "./oneOffPayments";
 
@@ -23,8 +23,4 @@ function postponeChange(change: SimulationChange, date: IsoDate): SimulationChan
   }
   const anchorDate = getLaterDate(change.terms.anchorDate, date);
   return { ...change, date, terms: { ...change.terms, anchorDate } };
-}
-
-function getLaterDate(first: IsoDate, second: IsoDate): IsoDate {
-  return first > second ? first : second;
 }

@@ -1,7 +1,9 @@
 import { z } from "zod";
 
+import { MINUTE_MS } from "../calendar";
+
 const TIME_DIGIT_COUNT = 14;
-const MAX_CLOCK_LEAD_MS = 5 * 60_000;
+const MAX_CLOCK_LEAD_MS = 5 * MINUTE_MS;
 
 /** `<zero-padded epoch milliseconds>_<device id>`: string order is time order, then device order. */
 export const timestampSchema = z.string().regex(/^\d{14}_[A-Za-z0-9]{1,32}$/);

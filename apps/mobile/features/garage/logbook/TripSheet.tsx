@@ -1,6 +1,7 @@
 import {
   buildDeleteChange,
   formatKm,
+  getEarlierDate,
   getTripKm,
   isTripUnusuallyLong,
   listRecentPurposes,
@@ -47,7 +48,7 @@ export function TripSheet({
   const today = useToday();
   const saveChanges = useSaveChanges();
   const requestConfirmation = useConfirmation();
-  const maxDate = today < logbook.endDate ? today : logbook.endDate;
+  const maxDate = getEarlierDate(today, logbook.endDate);
   const form = useZodForm(createTripFormSchema(context), getTripFormValues(context, maxDate));
   const {
     control,

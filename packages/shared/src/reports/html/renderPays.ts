@@ -1,11 +1,10 @@
-import { formatDateRange } from "../../calendar";
+import { countRangeDays, formatDateRange } from "../../calendar";
 import { html, renderSection, renderTable, type HtmlContent } from "../../documents";
 import { groupBy, type IncomeEvent } from "../../forecast";
 import type { Cents, LeavePeriod } from "../../model";
 import { sumCents } from "../../money";
 import { formatCount } from "../../text";
 import { getFigureBasis } from "../figureBasis";
-import { countRangeDays } from "../ranges";
 import { getEventRemark } from "../reportText";
 import type { Report } from "../types";
 import { buildSumColumn } from "./buildSumColumn";
