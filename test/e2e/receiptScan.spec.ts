@@ -1,11 +1,11 @@
+import { expect, test } from "./support/fixtures";
 import {
   dragCropEdge,
   getFakeCameraOptions,
   openScanner,
   pickGalleryFile,
   pickGroceryReceipt,
-} from "../receipts/scanSteps";
-import { expect, test } from "./support/fixtures";
+} from "./support/scanSteps";
 
 test.use(getFakeCameraOptions());
 

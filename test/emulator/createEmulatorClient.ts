@@ -35,5 +35,3 @@ export async function createSignedInClient(content: AccountContent = {}) {
   await signInWithEmailAndPassword(client.auth, email, TEST_PASSWORD);
   return { ...client, userId, email };
 }
-
-export { createUniqueEmail };

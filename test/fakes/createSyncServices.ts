@@ -49,5 +49,3 @@ export function createSyncServices(options: SyncServicesOptions = {}) {
     server,
   };
 }
-
-export { TEST_PASSWORD };

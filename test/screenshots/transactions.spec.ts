@@ -7,7 +7,7 @@ import {
   getFakeCameraOptions,
   openScanner,
   pickGroceryReceipt,
-} from "../receipts/scanSteps";
+} from "../e2e/support/scanSteps";
 
 test.use({ ...getFakeCameraOptions(), permissions: [] });
 

@@ -104,5 +104,3 @@ export class AppDriver {
     await expect(sheet).toBeHidden();
   }
 }
-
-export { createUniqueEmail as createEmailAddress, TEST_PASSWORD };

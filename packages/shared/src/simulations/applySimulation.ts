@@ -67,6 +67,7 @@ function planPurchase({ date, name, amount }: SimulatedPurchase, index: number):
 function applySourceChange(budgetData: BudgetData, change: SimulatedSourceChange): BudgetData {
   const { type: recordType, sourceId, date } = change;
   const fields = getSimulatedTerms(findChangedSource(budgetData, change) ?? change.terms, change);
+  // TypeScript cannot correlate `recordType` with `fields`, although both come from `change`.
   const source = { recordType, sourceId, fields } as SourceFields;
   const baseData = applyRecordChanges(budgetData, [planInitialTerms(change)]);
   // Planning indexes its input several times, so it receives only what concerns this source.

@@ -6,7 +6,7 @@ import { syncRecordSchema } from "./documents";
 import { timestampSchema } from "./timestamps";
 
 /** `recordType` and `fields` are validated per action, so one bad edit cannot fail a request. */
-export const editSchema = z.object({
+const editSchema = z.object({
   id: idSchema,
   budgetId: idSchema,
   recordType: z.string().regex(/^[A-Za-z]{1,40}$/),

@@ -1,7 +1,7 @@
-import { getChromiumLaunchOptions } from "../chromium";
-import type { AppDriver } from "../e2e/support/AppDriver";
-import { renderPhoto, renderReceipt } from "./renderReceipt";
-import { SAMPLE_RECEIPTS } from "./sampleReceipts";
+import { getChromiumLaunchOptions } from "../../chromium";
+import { renderPhoto, renderReceipt } from "../../receipts/renderReceipt";
+import { SAMPLE_RECEIPTS } from "../../receipts/sampleReceipts";
+import type { AppDriver } from "./AppDriver";
 
 /** Playwright options that give Chromium a synthetic camera. */
 export function getFakeCameraOptions() {
