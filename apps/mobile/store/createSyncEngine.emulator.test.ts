@@ -8,12 +8,8 @@ import { createSyncTransport } from "@/services/sync/createSyncTransport";
 import { getEmulatorAdmin } from "@dev/seed/emulatorAdmin";
 import { addBudgetMember } from "@dev/seed/writeBudget";
 import { buildBill, buildBudgetData } from "@test/builders";
-import {
-  createEmulatorClient,
-  createSignedInClient,
-  createUniqueEmail,
-} from "@test/emulator/createEmulatorClient";
-import { TEST_PASSWORD } from "@test/fakes/createSyncServices";
+import { createUniqueEmail, TEST_PASSWORD } from "@test/credentials";
+import { createEmulatorClient, createSignedInClient } from "@test/emulator/createEmulatorClient";
 import { FakeNetworkMonitor } from "@test/fakes/FakeNetworkMonitor";
 import { MemoryStorage } from "@test/fakes/MemoryStorage";
 import { buildRentChange, RENT_FIELDS } from "@test/sync/changeBuilders";

@@ -10,6 +10,7 @@ import { createFakeServices } from "@test/jest/createFakeServices";
 import {
   StoreProvider,
   useBudgetData,
+  useCashflowData,
   useSaveChanges,
   useSaveUserSettings,
   useSessionStatus,
@@ -30,6 +31,7 @@ async function renderStoreHooks() {
     () => ({
       status: useSessionStatus(),
       bills: useBudgetData().bills,
+      cashflowData: useCashflowData(),
       settings: useUserSettings(),
       saveChanges: useSaveChanges(),
       saveSettings: useSaveUserSettings(),
@@ -87,4 +89,25 @@ it("undoes a change of settings", async () => {
   await pressToastAction();
 
   expect(result.current.settings.bufferAmount).toBe(10_000);
+});
+
+describe("useCashflowData", () => {
+  it("keeps its identity after an edit that moves no money", async () => {
+    const { result } = await renderStoreHooks();
+    const previousData = result.current.cashflowData;
+    const change = { recordType: "vehicle", recordId: "ute", fields: { name: "Ute" } } as const;
+
+    const isSaved = await act(() => result.current.saveChanges([change]));
+
+    expect(isSaved).toBe(true);
+    expect(result.current.cashflowData).toBe(previousData);
+  });
+
+  it("follows an edit of a bill", async () => {
+    const { result } = await renderStoreHooks();
+
+    await act(() => result.current.saveChanges(DELETE_RENT));
+
+    expect(result.current.cashflowData.bills).toEqual([]);
+  });
 });

@@ -1,5 +1,6 @@
 import type { BudgetAccess, BudgetData, IsoDate, UserSettings } from "@paytide/shared";
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
 import type { AuthUser } from "@/services/auth/AuthService";
 
@@ -12,6 +13,19 @@ import type {
   SyncStatus,
 } from "./session/SessionState";
 import { useSyncEngine } from "./StoreProvider";
+
+/** The collections that no balance, bill or pay depends on. */
+const NON_CASHFLOW_COLLECTIONS: Partial<BudgetData> = {
+  categoryCaps: [],
+  simulations: [],
+  reports: [],
+  vehicles: [],
+  odometerYears: [],
+  fuelEntries: [],
+  serviceEntries: [],
+  logbooks: [],
+  trips: [],
+};
 
 function useSessionState<Value>(selectValue: (state: SessionState) => Value): Value {
   return useStore(useSyncEngine().store, selectValue);
@@ -32,6 +46,13 @@ export function useCurrentUser(): AuthUser | null {
 /** The active budget with the unsent edits applied. Unchanged collections keep their identity. */
 export function useBudgetData(): BudgetData {
   return useSessionState((state) => state.budgetData);
+}
+
+/** `useBudgetData` with `NON_CASHFLOW_COLLECTIONS` empty, so an edit of those causes no render. */
+export function useCashflowData(): BudgetData {
+  return useSessionState(
+    useShallow((state) => ({ ...state.budgetData, ...NON_CASHFLOW_COLLECTIONS })),
+  );
 }
 
 /** The current date in the active budget's time zone. */

@@ -1,4 +1,9 @@
-import { userSettingsSchema, type Bill } from "@paytide/shared";
+import {
+  getLocalDate,
+  REMINDER_ITEM_SEARCHES,
+  userSettingsSchema,
+  type Bill,
+} from "@paytide/shared";
 import { afterEach, beforeEach, expect, it, vi } from "vitest";
 
 import { FakePushService } from "@dev/fakes/FakePushService";
@@ -7,7 +12,6 @@ import { MemoryStorage } from "@test/fakes/MemoryStorage";
 
 import { ReminderScheduler } from "./ReminderScheduler";
 
-const settings = userSettingsSchema.parse({});
 const laterBill = buildBill({ frequency: "once", nextDue: "2027-01-21" });
 const imminentBill = { ...laterBill, id: "phone", name: "Phone", nextDue: "2027-01-12" };
 
@@ -26,10 +30,11 @@ afterEach(() => vi.useRealTimers());
 
 function scheduleBills(bills: Bill[], { budgetId = "owner", reminderLeadDays = 3 } = {}) {
   const budget = { id: budgetId, startingBalance: 10_000_000 };
-  return scheduler.updateNotifications(buildBudgetData({ budget, bills }), {
-    ...settings,
-    reminderLeadDays,
-  });
+  const budgetData = buildBudgetData({ budget, bills });
+  const settings = userSettingsSchema.parse({ reminderLeadDays });
+  const query = { ...settings, today: getLocalDate(new Date(), budgetData.budget.timezone) };
+  const items = REMINDER_ITEM_SEARCHES.flatMap((searchItems) => searchItems(budgetData, query));
+  return scheduler.updateNotifications({ budget: budgetData.budget, settings, items });
 }
 
 function deliverUntil(time: string) {
@@ -56,6 +61,15 @@ it("makes no call when no reminder changed", async () => {
   await scheduleBills([{ ...laterBill, category: "Housing" }]);
 
   expect(push.calls).toEqual([]);
+});
+
+it("writes nothing to storage when no reminder changed", async () => {
+  await scheduleBills([laterBill]);
+  const setItem = vi.spyOn(storage, "setItem");
+
+  await scheduleBills([{ ...laterBill, category: "Housing" }]);
+
+  expect(setItem).not.toHaveBeenCalled();
 });
 
 it("cancels a deleted bill's notification from an earlier launch", async () => {

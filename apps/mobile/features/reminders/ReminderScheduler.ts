@@ -1,9 +1,10 @@
 import {
-  buildReminders,
   getLocalDate,
+  groupReminderItems,
   planNotifications,
   type BudgetData,
   type PlannedNotification,
+  type ReminderItem,
   type UserSettings,
 } from "@paytide/shared";
 import isEqual from "fast-deep-equal";
@@ -20,6 +21,12 @@ import {
   type LogEntry,
 } from "./notificationLog";
 import { getNotificationRoute } from "./reminderRoutes";
+
+interface ReminderUpdate {
+  budget: BudgetData["budget"];
+  settings: UserSettings;
+  items: readonly ReminderItem[];
+}
 
 function getNotificationId({ fireTime }: { fireTime: number }): string {
   return `reminder-${fireTime}`;
@@ -40,8 +47,8 @@ export class ReminderScheduler {
     private readonly storage: KeyValueStorage,
   ) {}
 
-  updateNotifications(budgetData: BudgetData, settings: UserSettings): Promise<void> {
-    return this.mutex.runExclusive(() => this.reconcile(budgetData, settings));
+  updateNotifications(update: ReminderUpdate): Promise<void> {
+    return this.mutex.runExclusive(() => this.reconcile(update));
   }
 
   clearNotifications(): Promise<void> {
@@ -51,8 +58,8 @@ export class ReminderScheduler {
     });
   }
 
-  private async reconcile(budgetData: BudgetData, settings: UserSettings): Promise<void> {
-    const { id: budgetId, timezone: timeZone } = budgetData.budget;
+  private async reconcile({ budget, settings, items }: ReminderUpdate): Promise<void> {
+    const { id: budgetId, timezone: timeZone } = budget;
     const log = await readLog(this.storage);
     if (log?.budgetId !== budgetId) {
       await this.clearDevice();
@@ -61,7 +68,7 @@ export class ReminderScheduler {
 
     const now = new Date();
     const query = { ...settings, today: getLocalDate(now, timeZone) };
-    const reminders = status === "granted" ? buildReminders(budgetData, query) : [];
+    const reminders = status === "granted" ? groupReminderItems(items, query) : [];
     const previousEntries = log?.entries ?? [];
     const deliveredEntries = listDeliveredEntries(previousEntries, reminders, now);
     const plan = planNotifications(reminders, {
@@ -75,8 +82,10 @@ export class ReminderScheduler {
     const pendingEntries = previousEntries.filter(({ fireTime }) => fireTime > now.getTime());
     await this.cancelUnplanned(pendingEntries, plan);
     // Written first, so that an interruption cannot leave a notification that the log lacks.
-    const entries = [...deliveredEntries, ...plan.map(toLogEntry)];
-    await writeLog(this.storage, { budgetId, entries });
+    const newLog = { budgetId, entries: [...deliveredEntries, ...plan.map(toLogEntry)] };
+    if (!isEqual(newLog, log)) {
+      await writeLog(this.storage, newLog);
+    }
     await this.scheduleChanged(plan);
   }
 

@@ -1,9 +1,10 @@
+import { REMINDER_ITEM_SEARCHES, type ReminderItem } from "@paytide/shared";
 import { useEffect, useState } from "react";
 
 import { deferSteps } from "@/services/deferSteps";
 import { useServices } from "@/services/ServicesProvider";
 import {
-  useBudgetData,
+  useCashflowData,
   useForegroundEffect,
   useSessionStatus,
   useToday,
@@ -22,7 +23,7 @@ export function ReminderSync(): null {
   const { push, storage } = useServices();
   const [scheduler] = useState(() => new ReminderScheduler(push, storage));
   const sessionStatus = useSessionStatus();
-  const budgetData = useBudgetData();
+  const budgetData = useCashflowData();
   const settings = useUserSettings();
   const today = useToday();
   const { data: permission, dataUpdatedAt: permissionReadTime, refetch } = usePushPermission();
@@ -41,8 +42,14 @@ export function ReminderSync(): null {
       return undefined;
     }
     // During a first sync `budgetData` is empty, which clears the previous budget's notifications.
+    const { budget } = budgetData;
+    let items: ReminderItem[] = [];
+    const searchSteps = REMINDER_ITEM_SEARCHES.map((searchItems) => () => {
+      items = items.concat(searchItems(budgetData, { ...settings, today }));
+    });
     return deferSteps([
-      () => scheduler.updateNotifications(budgetData, settings).catch(logSchedulingError),
+      ...searchSteps,
+      () => scheduler.updateNotifications({ budget, settings, items }).catch(logSchedulingError),
     ]);
   }, [scheduler, sessionStatus, budgetData, settings, today, permission, permissionReadTime]);
 

@@ -1,11 +1,12 @@
-import type { Reminder } from "@paytide/shared";
+import { DAY_MS, type Reminder } from "@paytide/shared";
 import { z } from "zod";
 
 import type { KeyValueStorage } from "@/services/storage/KeyValueStorage";
+import { readStoredJson } from "@/services/storage/readStoredJson";
 
 const STORAGE_KEY = "paytide:notificationLog";
 /** An item is due at most 30 days after its notification. */
-const RETENTION_MS = 32 * 24 * 3_600_000;
+const RETENTION_MS = 32 * DAY_MS;
 
 const logSchema = z.object({
   budgetId: z.string(),
@@ -17,8 +18,7 @@ type NotificationLog = z.infer<typeof logSchema>;
 export type LogEntry = NotificationLog["entries"][number];
 
 export async function readLog(storage: KeyValueStorage): Promise<NotificationLog | undefined> {
-  const text = await storage.getItem(STORAGE_KEY);
-  return text === null ? undefined : logSchema.safeParse(JSON.parse(text)).data;
+  return logSchema.safeParse(await readStoredJson(storage, STORAGE_KEY)).data;
 }
 
 export function writeLog(storage: KeyValueStorage, log: NotificationLog): Promise<void> {

@@ -10,7 +10,7 @@ import { useEffect } from "react";
 
 import { deferSteps } from "@/services/deferSteps";
 import { useServices } from "@/services/ServicesProvider";
-import { useBudgetData, useSessionStatus, useToday, useUserSettings } from "@/store";
+import { useCashflowData, useSessionStatus, useToday, useUserSettings } from "@/store";
 
 function logWidgetError(error: unknown): void {
   console.warn("Updating the widget failed", error);
@@ -20,7 +20,7 @@ function logWidgetError(error: unknown): void {
 export function WidgetSync(): null {
   const { widget } = useServices();
   const status = useSessionStatus();
-  const budgetData = useBudgetData();
+  const budgetData = useCashflowData();
   const today = useToday();
   const { bufferAmount, currencySymbol } = useUserSettings();
   const hasBudget = status === "ready" || status === "needsSetup";

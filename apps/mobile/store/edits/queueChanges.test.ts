@@ -1,7 +1,8 @@
 import { buildDeleteChange, type RecordChange } from "@paytide/shared";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 
 import { buildBill, buildBudgetData, buildTransaction } from "@test/builders";
+import { buildExpenseHistory } from "@test/sync/buildExpenseHistory";
 import {
   buildExpenseChange,
   buildLogbookChange,
@@ -42,6 +43,24 @@ describe("saving", () => {
 
     expect(device.getState().budgetData.transactions).toBe(previousData.transactions);
     expect(device.getState().budgetData.bills[1]).toBe(previousData.bills[1]);
+  });
+
+  it("writes only the edited record, its queue entry and the sync position", async () => {
+    const budgetData = buildExpenseHistory(500);
+    const device = await new TestEnvironment({ budgetData }).startDevice();
+    const setItems = vi.spyOn(device.storage, "setItems");
+
+    await device.saveChanges([buildExpenseChange("expense7", 1)]);
+
+    const writtenKeys = setItems.mock.calls.flatMap(([entries]) => entries.map(([key]) => key));
+    expect(new Set(writtenKeys)).toEqual(
+      new Set([
+        expect.stringMatching(/^paytide:users:owner:actions:/),
+        "paytide:users:owner:account",
+        "paytide:users:owner:budgets:owner:records:transaction:expense7",
+        "paytide:users:owner:budgets:owner:cursor",
+      ]),
+    );
   });
 
   it("stores none of an action when one change is invalid, and names the cause", async () => {

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@paytide/shared";
 import { createStore } from "zustand/vanilla";
 
 import type { AuthUser } from "@/services/auth/AuthService";
@@ -8,8 +9,6 @@ import { getUserKeyPrefix } from "../local/storageKeys";
 import { MESSAGES } from "../messages";
 import { INITIAL_STATE, reuseUnchangedParts, type SessionState } from "./SessionState";
 import { UserSession } from "./UserSession";
-
-const MINUTE_MS = 60_000;
 
 /** Opens and closes a `UserSession` as the signed-in user changes, and publishes its state. */
 export class SessionManager {

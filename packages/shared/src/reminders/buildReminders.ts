@@ -1,4 +1,4 @@
-import { addDays, addMonths, compareDates } from "../calendar";
+import { addDays, addMonths, compareDates, getLaterDate } from "../calendar";
 import { groupBy } from "../forecast";
 import type { BudgetData, IsoDate } from "../model";
 import {
@@ -28,25 +28,36 @@ export interface Reminder extends ReminderText {
   items: ReminderItem[];
 }
 
+type ItemSearch = (budgetData: BudgetData, query: ReminderQuery) => ReminderItem[];
+
+/** One search for each kind of item, so that a caller can handle input between them. */
+export const REMINDER_ITEM_SEARCHES: readonly ItemSearch[] = [
+  (budgetData, query) =>
+    listLowBalanceItems(budgetData, query, addDays(query.today, LOW_BALANCE_DAY_COUNT)),
+  (budgetData, { today }) => listSetAsideReminderItems(budgetData, today),
+  searchBillItems,
+];
+
+export function buildReminders(budgetData: BudgetData, query: ReminderQuery): Reminder[] {
+  const { reminderLeadDays } = query;
+  if (!Number.isInteger(reminderLeadDays) || reminderLeadDays < 0) {
+    throw new RangeError(`reminderLeadDays ${reminderLeadDays} is not a non-negative integer`);
+  }
+  const items = REMINDER_ITEM_SEARCHES.flatMap((searchItems) => searchItems(budgetData, query));
+  return groupReminderItems(items, query);
+}
+
 /**
  * Returns at most one reminder a day, in date order. Items whose reminder day has passed are in
  * today's. When items remain after the last reminder that fits, a final one takes their first day.
  */
-export function buildReminders(budgetData: BudgetData, query: ReminderQuery): Reminder[] {
-  const { today, reminderLeadDays } = query;
-  if (!Number.isInteger(reminderLeadDays) || reminderLeadDays < 0) {
-    throw new RangeError(`reminderLeadDays ${reminderLeadDays} is not a non-negative integer`);
-  }
-  const itemsByDate = groupBy(
-    [
-      ...listLowBalanceItems(budgetData, query, addDays(today, LOW_BALANCE_DAY_COUNT)),
-      ...listSetAsideReminderItems(budgetData, today),
-      ...searchBillItems(budgetData, query),
-    ],
-    (item) => getReminderDate(item.dueDate, query),
-  );
+export function groupReminderItems(
+  allItems: readonly ReminderItem[],
+  query: ReminderQuery,
+): Reminder[] {
+  const itemsByDate = groupBy(allItems, (item) => getReminderDate(item.dueDate, query));
   const days = [...itemsByDate].sort(([first], [second]) => compareDates(first, second));
-  const lastDate = addMonths(today, SCHEDULED_MONTH_COUNT);
+  const lastDate = addMonths(query.today, SCHEDULED_MONTH_COUNT);
   const reminders = days
     .filter(([date]) => date <= lastDate)
     .slice(0, MAX_REMINDER_COUNT - 1)
@@ -74,7 +85,7 @@ export function listCurrentReminderItems(
 
 function getReminderDate(dueDate: IsoDate, { today, reminderLeadDays }: ReminderQuery): IsoDate {
   const date = addDays(dueDate, -reminderLeadDays);
-  return date > today ? date : today;
+  return getLaterDate(date, today);
 }
 
 /** Expands the bills a range at a time, and stops once they fill every reminder. */

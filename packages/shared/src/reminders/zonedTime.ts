@@ -1,8 +1,7 @@
 import moment from "moment";
 
+import { HOUR_MS } from "../calendar";
 import type { IsoDate } from "../model";
-
-const HOUR_MS = 3_600_000;
 
 /** Returns the epoch milliseconds at which a zone's clocks show `hour` o'clock on `date`. */
 type ZonedTimeConverter = (date: IsoDate, hour: number) => number;
