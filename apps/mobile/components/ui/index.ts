@@ -31,3 +31,4 @@ export { BeforeAfterRow, SummaryRow } from "./SummaryRow";
 export { TextButton } from "./TextButton";
 export { Touchable } from "./Touchable";
 export { useCloseRequest } from "./useCloseRequest";
+export { usePagedItems } from "./usePagedItems";

@@ -1,8 +1,8 @@
 import type { CashflowEvent } from "@paytide/shared";
-import { Fragment, useState, type ReactElement } from "react";
+import { Fragment, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { Column, Divider, ItemRow, TextButton } from "@/components/ui";
+import { Column, Divider, ItemRow, usePagedItems } from "@/components/ui";
 import { CashflowEventRow } from "@/features/events";
 import { spacing } from "@/theme";
 
@@ -15,9 +15,7 @@ interface SelectedDayEventsProps {
 }
 
 export function SelectedDayEvents({ events, onOpenEvent }: SelectedDayEventsProps): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(false);
-  const visibleEvents = isExpanded ? events : events.slice(0, COLLAPSED_EVENT_COUNT);
-  const hiddenCount = events.length - visibleEvents.length;
+  const { visibleItems, showMoreButton } = usePagedItems(events, COLLAPSED_EVENT_COUNT);
 
   return (
     <Column style={styles.list}>
@@ -33,15 +31,13 @@ export function SelectedDayEvents({ events, onOpenEvent }: SelectedDayEventsProp
           />
         </>
       )}
-      {visibleEvents.map((event) => (
+      {visibleItems.map((event) => (
         <Fragment key={event.id}>
           <Divider />
           <CashflowEventRow event={event} onPress={onOpenEvent} />
         </Fragment>
       ))}
-      {hiddenCount > 0 && (
-        <TextButton label={`Show ${hiddenCount} more`} onPress={() => setIsExpanded(true)} />
-      )}
+      {showMoreButton}
     </Column>
   );
 }

@@ -2,8 +2,10 @@ import type { BillEvent, CashflowEvent, IncomeEvent, Occurrence } from "@paytide
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { ItemRow, RowGroup, Section } from "@/components/ui";
+import { ItemRow, RowGroup, Section, usePagedItems } from "@/components/ui";
 import { CashflowEventRow } from "@/features/events";
+
+const INITIAL_LATE_EVENT_COUNT = 4;
 
 interface EventSectionProps<Event> {
   events: readonly Event[];
@@ -14,13 +16,15 @@ export function LateEventsSection({
   events,
   onOpenEvent,
 }: EventSectionProps<Occurrence>): ReactElement | null {
+  const { visibleItems, showMoreButton } = usePagedItems(events, INITIAL_LATE_EVENT_COUNT);
   return events.length === 0 ? null : (
     <Section title="Needs a look">
       <RowGroup>
-        {events.map((event) => (
+        {visibleItems.map((event) => (
           <CashflowEventRow key={event.id} showDate event={event} onPress={onOpenEvent} />
         ))}
       </RowGroup>
+      {showMoreButton}
     </Section>
   );
 }

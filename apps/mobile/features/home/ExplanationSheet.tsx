@@ -1,5 +1,5 @@
 import { formatDate, type SafeToSpend } from "@paytide/shared";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import {
@@ -11,8 +11,8 @@ import {
   Row,
   RowGroup,
   Sheet,
-  TextButton,
   useFormatAmount,
+  usePagedItems,
 } from "@/components/ui";
 import { useToday } from "@/store";
 import { colors, spacing } from "@/theme";
@@ -22,7 +22,7 @@ import { listExplanationTerms, type ExplanationTerm } from "./explanationTerms";
 const INITIAL_ITEM_COUNT = 12;
 
 function TermRow({ label, caption, amount, items }: ExplanationTerm): ReactElement {
-  const [visibleCount, setVisibleCount] = useState(INITIAL_ITEM_COUNT);
+  const { visibleItems, showMoreButton } = usePagedItems(items, INITIAL_ITEM_COUNT);
   return (
     <Column>
       <ItemRow
@@ -32,7 +32,7 @@ function TermRow({ label, caption, amount, items }: ExplanationTerm): ReactEleme
       />
       {items.length > 0 && (
         <Column gap="xs" style={styles.items}>
-          {items.slice(0, visibleCount).map((item) => (
+          {visibleItems.map((item) => (
             <Row key={item.id} accessible align="flex-start" justify="space-between">
               <AppText variant="caption" color="secondary">
                 {item.name} · {item.detail}
@@ -40,12 +40,7 @@ function TermRow({ label, caption, amount, items }: ExplanationTerm): ReactEleme
               <MoneyText variant="caption" color="secondary" amount={item.amount} />
             </Row>
           ))}
-          {items.length > visibleCount && (
-            <TextButton
-              label={`Show all ${items.length}`}
-              onPress={() => setVisibleCount(items.length)}
-            />
-          )}
+          {showMoreButton}
         </Column>
       )}
     </Column>

@@ -6,11 +6,13 @@ import {
 } from "@paytide/shared";
 import { useMemo, type ReactElement } from "react";
 
-import { Button, useFormatAmount } from "@/components/ui";
+import { Button, useFormatAmount, usePagedItems } from "@/components/ui";
 import { useBudgetData, useSaveChanges, useToday } from "@/store";
 
 import { PromptCard } from "./PromptCard";
 import { useSetClosed } from "./useSetClosed";
+
+const INITIAL_PROMPT_COUNT = 3;
 
 function RestartPrompt({ settled }: { settled: SettledSetAside }): ReactElement {
   const { setAside, bill, nextBill } = settled;
@@ -53,9 +55,17 @@ function RestartPrompt({ settled }: { settled: SettledSetAside }): ReactElement 
 }
 
 /** Offers to restart each set-aside whose bill has been paid or skipped. */
-export function RestartPrompts(): ReactElement[] {
+export function RestartPrompts(): ReactElement {
   const budgetData = useBudgetData();
   const today = useToday();
   const items = useMemo(() => listSettledSetAsides(budgetData, { today }), [budgetData, today]);
-  return items.map((settled) => <RestartPrompt key={settled.setAside.id} settled={settled} />);
+  const { visibleItems, showMoreButton } = usePagedItems(items, INITIAL_PROMPT_COUNT);
+  return (
+    <>
+      {visibleItems.map((settled) => (
+        <RestartPrompt key={settled.setAside.id} settled={settled} />
+      ))}
+      {showMoreButton}
+    </>
+  );
 }

@@ -15,6 +15,7 @@ import {
   StatCard,
   StatRow,
   useFormatAmount,
+  usePagedItems,
 } from "@/components/ui";
 import { useBudgetData, useToday, useUserSettings } from "@/store";
 import { spacing } from "@/theme";
@@ -24,6 +25,8 @@ import { RestartPrompts } from "./RestartPrompts";
 import { SetAsideCard } from "./SetAsideCard";
 import { SetAsideRow } from "./SetAsideRow";
 import { SuggestedSetAsides } from "./SuggestedSetAsides";
+
+const INITIAL_CLOSED_COUNT = 5;
 
 function openNewSetAside(): void {
   router.navigate("/set-aside/new");
@@ -36,13 +39,15 @@ function ClosedSetAsides(): ReactElement | null {
     () => listSetAsideStates(budgetData, { today }).filter(({ status }) => status === "closed"),
     [budgetData, today],
   );
+  const { visibleItems, showMoreButton } = usePagedItems(states, INITIAL_CLOSED_COUNT);
   return states.length === 0 ? null : (
     <Section title="Closed">
       <RowGroup>
-        {states.map((state) => (
+        {visibleItems.map((state) => (
           <SetAsideRow key={state.setAside.id} state={state} />
         ))}
       </RowGroup>
+      {showMoreButton}
     </Section>
   );
 }

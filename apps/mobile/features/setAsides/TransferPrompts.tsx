@@ -6,11 +6,13 @@ import {
 } from "@paytide/shared";
 import { useMemo, useState, type ReactElement } from "react";
 
-import { Button, useFormatAmount } from "@/components/ui";
+import { Button, useFormatAmount, usePagedItems } from "@/components/ui";
 import { useSaveEventChanges } from "@/features/schedules";
 import { createRecordId, useBudgetData, useToday } from "@/store";
 
 import { PromptCard } from "./PromptCard";
+
+const INITIAL_PROMPT_COUNT = 3;
 
 function TransferPrompt({ state }: { state: SetAsideState }): ReactElement {
   const today = useToday();
@@ -42,9 +44,17 @@ function TransferPrompt({ state }: { state: SetAsideState }): ReactElement {
 }
 
 /** Asks for the money that is kept in another account, shortly before its bill is due. */
-export function TransferPrompts(): ReactElement[] {
+export function TransferPrompts(): ReactElement {
   const budgetData = useBudgetData();
   const today = useToday();
   const states = useMemo(() => listDueTransfers(budgetData, { today }), [budgetData, today]);
-  return states.map((state) => <TransferPrompt key={state.setAside.id} state={state} />);
+  const { visibleItems, showMoreButton } = usePagedItems(states, INITIAL_PROMPT_COUNT);
+  return (
+    <>
+      {visibleItems.map((state) => (
+        <TransferPrompt key={state.setAside.id} state={state} />
+      ))}
+      {showMoreButton}
+    </>
+  );
 }

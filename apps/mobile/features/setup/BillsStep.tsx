@@ -2,11 +2,13 @@ import { listNextBills } from "@paytide/shared";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { RowGroup } from "@/components/ui";
+import { RowGroup, usePagedItems } from "@/components/ui";
 import { BillRow, BillSuggestions } from "@/features/bills";
 import { useBudgetData, useToday } from "@/store";
 
 import { StepFrame, type StepProps } from "./StepFrame";
+
+const INITIAL_BILL_COUNT = 30;
 
 function openNewBill(): void {
   router.navigate("/bill/new");
@@ -15,11 +17,12 @@ function openNewBill(): void {
 export function BillsStep({ flow }: StepProps): ReactElement {
   const budgetData = useBudgetData();
   const nextBills = listNextBills(budgetData, { today: useToday() });
+  const { visibleItems, showMoreButton } = usePagedItems(budgetData.bills, INITIAL_BILL_COUNT);
   return (
     <StepFrame flow={flow} initialAction={{ label: "Add a bill", onPress: openNewBill }}>
       {budgetData.bills.length > 0 && (
         <RowGroup>
-          {budgetData.bills.map((bill) => (
+          {visibleItems.map((bill) => (
             <BillRow
               key={bill.id}
               bill={bill}
@@ -29,6 +32,7 @@ export function BillsStep({ flow }: StepProps): ReactElement {
           ))}
         </RowGroup>
       )}
+      {showMoreButton}
       <BillSuggestions />
     </StepFrame>
   );
