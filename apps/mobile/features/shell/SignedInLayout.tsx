@@ -18,7 +18,8 @@ export function SignedInLayout(): ReactElement {
       <PurchaseRecovery />
       <InviteObserver />
       <SyncBanner />
-      <Stack screenOptions={{ headerShown: false }} />
+      {/* A covered screen recomputes its figures when it is shown, not on every edit. */}
+      <Stack screenOptions={{ headerShown: false, freezeOnBlur: true }} />
       <ReminderTapObserver />
     </>
   );
