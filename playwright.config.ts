@@ -33,6 +33,7 @@ export default defineConfig({
       testDir: "test/screenshots",
       use: { viewport: { width: 320, height: 568 }, deviceScaleFactor: 2 },
     },
+    { name: "speed", testDir: "test/benchmarks/ui", timeout: 600_000 },
   ],
   webServer: {
     command: `npx expo start dev/mobile --localhost --no-dev --port ${EXPO_PORT}`,
