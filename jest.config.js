@@ -36,6 +36,6 @@ function createProject(platform) {
 module.exports = {
   projects: [createProject("ios"), createProject("android")],
   // On a cold cache, the first test that renders the app waits for Babel to compile it.
-  testTimeout: 300_000,
+  testTimeout: 600_000,
   workerIdleMemoryLimit: "1500MB",
 };
