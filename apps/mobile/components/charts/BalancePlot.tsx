@@ -6,7 +6,7 @@ import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from "react-nativ
 import { colors } from "@/theme";
 
 /** Lets markers on the edge of the plot area draw in full. */
-const OVERFLOW = 8;
+const PLOT_OVERFLOW = 8;
 
 export const BUFFER_STROKE = { stroke: colors.amber, strokeDasharray: "3 4" };
 
@@ -27,15 +27,15 @@ interface BalancePlotProps {
 export function BalancePlot(props: BalancePlotProps): ReactElement {
   const { geometry, width, height, bufferAmount, lowestPoint, selectedPoint } = props;
   const gradientId = useId();
-  const outerWidth = width + 2 * OVERFLOW;
-  const outerHeight = height + 2 * OVERFLOW;
+  const outerWidth = width + 2 * PLOT_OVERFLOW;
+  const outerHeight = height + 2 * PLOT_OVERFLOW;
   const gridPath = geometry.ticks.map((tick) => `M0 ${geometry.getY(tick)}H${width}`).join("");
 
   return (
     <Svg
       width={outerWidth}
       height={outerHeight}
-      viewBox={`${-OVERFLOW} ${-OVERFLOW} ${outerWidth} ${outerHeight}`}
+      viewBox={`${-PLOT_OVERFLOW} ${-PLOT_OVERFLOW} ${outerWidth} ${outerHeight}`}
       fill="none"
       style={styles.svg}
     >
@@ -91,5 +91,5 @@ export function BalancePlot(props: BalancePlotProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  svg: { position: "absolute", left: -OVERFLOW, top: -OVERFLOW, pointerEvents: "none" },
+  svg: { position: "absolute", left: -PLOT_OVERFLOW, top: -PLOT_OVERFLOW, pointerEvents: "none" },
 });

@@ -30,7 +30,7 @@ export function SummaryRow({ label, badge, isTotal, children }: SummaryRowProps)
   );
 }
 
-interface BeforeAfterRowProps {
+interface AmountChangeRowProps {
   label: string;
   before: Cents;
   after: Cents;
@@ -47,7 +47,7 @@ function getChangeColor(before: Cents, after: Cents): ColorName {
 }
 
 /** Previews a change to a figure where more is better: "Lowest balance $632.10 → $1,452.10". */
-export function BeforeAfterRow({ label, before, after }: BeforeAfterRowProps): ReactElement {
+export function AmountChangeRow({ label, before, after }: AmountChangeRowProps): ReactElement {
   const formatAmount = useFormatAmount();
   return (
     <SpacedRow accessible>

@@ -20,6 +20,7 @@ export {
   type AmountFormatter,
 } from "./MoneyText";
 export { Notice } from "./Notice";
+export { OfflineNotice } from "./OfflineNotice";
 export { PROGRESS_BAR_HEIGHT, ProgressBar } from "./ProgressBar";
 export { RowGroup } from "./RowGroup";
 export { Screen, type ScreenProps } from "./Screen";
@@ -27,7 +28,7 @@ export { navigateBack } from "./ScreenHeader";
 export { Section, SectionTitle } from "./Section";
 export { IsInSheetContext, Sheet, type SheetProps } from "./Sheet";
 export { StatCard, StatRow } from "./StatCard";
-export { BeforeAfterRow, SummaryRow } from "./SummaryRow";
+export { AmountChangeRow, SummaryRow } from "./SummaryRow";
 export { TextButton } from "./TextButton";
 export { Touchable } from "./Touchable";
 export { useCloseRequest } from "./useCloseRequest";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
-import { Notice } from "@/components/ui";
+import { Notice, OfflineNotice } from "@/components/ui";
 import { useIsOnline } from "@/store";
 
 import type { ChatSession } from "./ChatSession";
@@ -24,14 +24,7 @@ export function ChatStatusNotice({
   const hasRefreshFailed = useStore(session.store, (state) => state.hasRefreshFailed);
 
   if (!isOnline) {
-    return (
-      <Notice
-        tone="amber"
-        icon="wifi"
-        title="Needs connection"
-        message="What you type is kept for later."
-      />
-    );
+    return <OfflineNotice message="What you type is kept for later." />;
   }
   if (isLimitReached) {
     return (

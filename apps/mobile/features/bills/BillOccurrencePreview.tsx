@@ -7,7 +7,7 @@ import {
 import { useDeferredValue, useMemo, type ReactElement } from "react";
 import { useWatch, type Control } from "react-hook-form";
 
-import { AppText, BeforeAfterRow, Card, MoneyText, SpacedRow } from "@/components/ui";
+import { AmountChangeRow, AppText, Card, MoneyText, SpacedRow } from "@/components/ui";
 import { useBudgetData, useToday, useUserSettings } from "@/store";
 
 import {
@@ -47,7 +47,7 @@ export function BillOccurrencePreview({ bill, control }: BillOccurrencePreviewPr
           <MoneyText amount={applyPercent(edit.amount, bill.sharePercent)} />
         </SpacedRow>
       )}
-      <BeforeAfterRow label="Safe to spend" before={amountBefore} after={amountAfter} />
+      <AmountChangeRow label="Safe to spend" before={amountBefore} after={amountAfter} />
     </Card>
   );
 }

@@ -1,4 +1,9 @@
-import { formatDayHeading, getBillShareAmount, type BillListItem } from "@paytide/shared";
+import {
+  formatDayHeading,
+  getBillShareAmount,
+  joinCaptionParts,
+  type BillListItem,
+} from "@paytide/shared";
 import type { ReactElement } from "react";
 
 import { AppText, Column, getCategoryIcon, ItemRow, MoneyText } from "@/components/ui";
@@ -15,7 +20,7 @@ export function BillRow({
   return (
     <ItemRow
       title={bill.name}
-      caption={[dateText, describeSchedule(bill)].filter(Boolean).join(" · ")}
+      caption={joinCaptionParts([dateText, describeSchedule(bill)])}
       icon={getCategoryIcon(bill.category)}
       iconColor={next ? "accent" : "muted"}
       badge={next && getOccurrenceBadge(next)}

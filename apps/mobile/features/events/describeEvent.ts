@@ -3,6 +3,7 @@ import {
   formatCount,
   formatDate,
   formatDayHeading,
+  joinCaptionParts,
   type BillEvent,
   type CashflowEvent,
   type IncomeEvent,
@@ -27,11 +28,14 @@ export function describeEvent(event: CashflowEvent, options: CaptionOptions): st
   const dateText = options.showDate ? formatDayHeading(date, options.today) : null;
   switch (event.eventType) {
     case "income":
-      return joinParts([dateText, ...listPayDetails(event, options.formatAmount)]);
+      return joinCaptionParts([dateText, ...listPayDetails(event, options.formatAmount)]);
     case "bill":
-      return joinParts([dateText ?? describeBillType(event), event.isShared && "your share"]);
+      return joinCaptionParts([
+        dateText ?? describeBillType(event),
+        event.isShared && "your share",
+      ]);
     case "transaction":
-      return joinParts([dateText, describeTransaction(event)]);
+      return joinCaptionParts([dateText, describeTransaction(event)]);
   }
 }
 
@@ -84,8 +88,4 @@ function describeTransaction({ transaction, category, amount }: TransactionEvent
     return category;
   }
   return amount > 0 ? "Money in" : "Expense";
-}
-
-function joinParts(parts: (string | false | null)[]): string {
-  return parts.filter(Boolean).join(" · ");
 }

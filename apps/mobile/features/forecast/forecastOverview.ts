@@ -3,6 +3,7 @@ import {
   computeForecast,
   computeSafeToSpend,
   countDaysBetween,
+  getLaterDate,
   getMinBalancePoint,
   type BalancePoint,
   type BudgetData,
@@ -42,7 +43,7 @@ export function buildForecastOverview(
       : { label: "In 3 months", date: addMonths(today, 3) },
   ];
   // A key date can be after `endDate`.
-  const lastDate = keyDates.reduce((latest, { date }) => (date > latest ? date : latest), endDate);
+  const lastDate = keyDates.map(({ date }) => date).reduce(getLaterDate, endDate);
   const allDays = computeForecast(budgetData, { today, endDate: lastDate }).days;
   const days = allDays.slice(0, countDaysBetween(today, endDate) + 1);
 

@@ -1,4 +1,9 @@
-import { formatDayHeading, type IncomeFrequency, type IncomeListItem } from "@paytide/shared";
+import {
+  formatDayHeading,
+  joinCaptionParts,
+  type IncomeFrequency,
+  type IncomeListItem,
+} from "@paytide/shared";
 import type { ReactElement } from "react";
 
 import { ItemRow, type IconName } from "@/components/ui";
@@ -22,7 +27,7 @@ export function IncomeRow({
   return (
     <ItemRow
       title={source.name}
-      caption={[dateText, describeSchedule(source)].filter(Boolean).join(" · ")}
+      caption={joinCaptionParts([dateText, describeSchedule(source)])}
       icon={ICONS[source.frequency] ?? "briefcase"}
       iconColor={next ? "accent" : "muted"}
       badge={next && getOccurrenceBadge(next)}

@@ -12,8 +12,8 @@ import {
   nameSchema,
   restoreSavedAnchor,
   scheduleValuesSchema,
+  type IncomeTerms,
   type IsoDate,
-  type RecordFields,
 } from "@paytide/shared";
 import { z } from "zod";
 
@@ -26,8 +26,6 @@ import {
   rosterValuesSchema,
   type RosterValues,
 } from "./rosterForm";
-
-type IncomeTerms = RecordFields<"incomeSource">;
 
 const MID_MONTH_DAY = 15;
 

@@ -8,14 +8,12 @@ import {
   listRosterBlocks,
   rosterBlockSchema,
   rosterPayFrequencySchema,
+  type IncomeTerms,
   type IsoDate,
-  type RecordFields,
 } from "@paytide/shared";
 import { z } from "zod";
 
 import { integerTextSchema, positiveAmountTextSchema } from "@/components/forms/formSchemas";
-
-type IncomeTerms = RecordFields<"incomeSource">;
 
 const blockValuesSchema = z.object({
   onDays: integerTextSchema.pipe(rosterBlockSchema.shape.onDays),

@@ -1,7 +1,7 @@
 import { formatCount, formatDateRange, sumCents, type IsoDate } from "@paytide/shared";
 import type { ReactElement } from "react";
 
-import { BeforeAfterRow } from "@/components/ui";
+import { AmountChangeRow } from "@/components/ui";
 import { useToday } from "@/store";
 
 import type { LeavePreview } from "./leavePreview";
@@ -23,7 +23,7 @@ export function ChangedPayRows({ preview }: { preview: LeavePreview }): ReactEle
   return (
     <>
       {listedPays.map(({ before, after }) => (
-        <BeforeAfterRow
+        <AmountChangeRow
           key={after.id}
           label={`${hasSeveralSources ? after.name : "Pay"} on ${formatDay(after.date)}`}
           before={before.amount}
@@ -31,13 +31,13 @@ export function ChangedPayRows({ preview }: { preview: LeavePreview }): ReactEle
         />
       ))}
       {otherPays.length > 0 && (
-        <BeforeAfterRow
+        <AmountChangeRow
           label={formatCount(otherPays.length, "more pay")}
           before={sumCents(otherPays, ({ before }) => before.amount)}
           after={sumCents(otherPays, ({ after }) => after.amount)}
         />
       )}
-      <BeforeAfterRow
+      <AmountChangeRow
         label={isSameDay ? "Balance that day" : `Balance on ${formatDay(balance.after.date)}`}
         before={balance.before.balance}
         after={balance.after.balance}

@@ -2,7 +2,7 @@ import { formatDateFromToday } from "@paytide/shared";
 import type { ReactElement } from "react";
 
 import { BalanceChart } from "@/components/charts";
-import { AppText, Badge, BeforeAfterRow, Card, Column, SpacedRow } from "@/components/ui";
+import { AmountChangeRow, AppText, Badge, Card, Column, SpacedRow } from "@/components/ui";
 import { getBalanceWarning } from "@/features/calendar";
 import { useToday, useUserSettings } from "@/store";
 
@@ -18,7 +18,7 @@ export function LeaveForecastCard({ preview }: { preview: LeavePreview }): React
   return (
     <Card>
       <Column gap="xs">
-        <BeforeAfterRow label="Lowest balance" before={before.balance} after={after.balance} />
+        <AmountChangeRow label="Lowest balance" before={before.balance} after={after.balance} />
         <SpacedRow>
           <AppText variant="caption" color="muted">
             On {formatDateFromToday(after.date, today)}, after your pay drops

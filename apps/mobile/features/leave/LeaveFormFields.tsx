@@ -1,4 +1,4 @@
-import { formatDateRange, getHorizonDate, type IsoDate } from "@paytide/shared";
+import { formatDateRange, getHorizonDate, getLaterDate, type IsoDate } from "@paytide/shared";
 import { useState, type ReactElement } from "react";
 import { useController, useWatch, type Control } from "react-hook-form";
 
@@ -60,7 +60,7 @@ export function LeaveFormFields({
             {...dateLimits}
             label="First day"
             value={start}
-            onChange={(date) => onPickDates(date, date > end ? date : end)}
+            onChange={(date) => onPickDates(date, getLaterDate(date, end))}
           />
           <DateInput
             {...dateLimits}

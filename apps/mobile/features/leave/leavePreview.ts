@@ -2,6 +2,7 @@ import {
   addDays,
   computeForecast,
   getHorizonDate,
+  getLaterDate,
   getMinBalancePoint,
   LIMITS,
   listPays,
@@ -31,9 +32,7 @@ export interface LeavePreview {
 /** Compares a budget before and after a change to its leave. Returns null when no pay changes. */
 export function previewLeave(budgets: Comparison<BudgetData>, today: IsoDate): LeavePreview | null {
   const pays = listChangedPays(budgets, today);
-  const [firstDate, ...laterDates] = pays.map(({ after }) =>
-    after.date > today ? after.date : today,
-  );
+  const [firstDate, ...laterDates] = pays.map(({ after }) => getLaterDate(after.date, today));
   if (firstDate === undefined) {
     return null;
   }

@@ -1,4 +1,10 @@
-import { countDaysBetween, formatCount, type DateRange, type IsoDate } from "@paytide/shared";
+import {
+  countDaysBetween,
+  countRangeDays,
+  formatCount,
+  type DateRange,
+  type IsoDate,
+} from "@paytide/shared";
 
 export function describeCyclePosition({ startDate, endDate }: DateRange, today: IsoDate): string {
   if (today < startDate) {
@@ -7,5 +13,5 @@ export function describeCyclePosition({ startDate, endDate }: DateRange, today: 
   if (today > endDate) {
     return `Ended ${formatCount(countDaysBetween(endDate, today), "day")} ago`;
   }
-  return `Day ${countDaysBetween(startDate, today) + 1} of ${countDaysBetween(startDate, endDate) + 1}`;
+  return `Day ${countDaysBetween(startDate, today) + 1} of ${countRangeDays({ startDate, endDate })}`;
 }

@@ -2,7 +2,7 @@ import { formatDateFromToday } from "@paytide/shared";
 import type { ReactElement } from "react";
 
 import { BalanceChart } from "@/components/charts";
-import { AppText, BeforeAfterRow, Card, Column } from "@/components/ui";
+import { AmountChangeRow, AppText, Card, Column } from "@/components/ui";
 import { useToday } from "@/store";
 
 import { compareLowestBalances, type PayForecast } from "./overridePreview";
@@ -21,7 +21,7 @@ export function OverridePreviewCard({ before, after }: OverridePreviewCardProps)
   return (
     <Card>
       <Column>
-        <BeforeAfterRow
+        <AmountChangeRow
           label="Lowest balance"
           before={lowest.before.balance}
           after={lowest.after.balance}

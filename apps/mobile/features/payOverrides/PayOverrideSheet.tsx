@@ -40,10 +40,10 @@ export function PayOverrideSheet({
       </Sheet>
     );
   }
-  return <OverrideFormSheet key={pay.id} pay={pay} {...options} />;
+  return <PayOverrideFormSheet key={pay.id} pay={pay} {...options} />;
 }
 
-function OverrideFormSheet({
+function PayOverrideFormSheet({
   pay,
   previewEndDate,
   onClose,

@@ -3,6 +3,7 @@ import {
   applyRecordChanges,
   computeForecast,
   findOccurrence,
+  getLaterDate,
   getMinBalancePoint,
   type BalancePoint,
   type BudgetData,
@@ -56,7 +57,7 @@ export function getPreviewEndDate(
 ): IsoDate {
   return payDates
     .map((payDate) => addDays(payDate, DAY_COUNT_AFTER_PAY))
-    .reduce((latest, date) => (date > latest ? date : latest), minEndDate);
+    .reduce(getLaterDate, minEndDate);
 }
 
 /** Compares the lows from the earlier pay date on, since the pay cannot affect a low before it. */

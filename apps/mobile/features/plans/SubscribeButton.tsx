@@ -1,7 +1,7 @@
 import { TIER_LABELS, type PaidTier, type Tier } from "@paytide/shared";
 import type { ReactElement } from "react";
 
-import { Button, Notice } from "@/components/ui";
+import { Button, Notice, OfflineNotice } from "@/components/ui";
 import { RequestFailureNotice } from "@/features/auth";
 import { BackendError } from "@/services/backend/BackendClient";
 import { useServices } from "@/services/ServicesProvider";
@@ -21,14 +21,7 @@ function CheckoutFailure({ checkout }: { checkout: Checkout }): ReactElement {
   const { storeName } = useServices().billing;
   const { error, retryRequest } = checkout;
   if (!useIsOnline()) {
-    return (
-      <Notice
-        tone="amber"
-        icon="cloud"
-        title="Needs connection"
-        message="Go online to change your plan."
-      />
-    );
+    return <OfflineNotice message="Go online to change your plan." />;
   }
   if (error === null || error instanceof BackendError) {
     return <RequestFailureNotice error={error} onRetry={retryRequest} />;

@@ -1,11 +1,11 @@
-import { formatDateRange } from "@paytide/shared";
+import { formatDateRange, sortNewestFirst } from "@paytide/shared";
 import { router } from "expo-router";
 import { useMemo, useState, type ReactElement } from "react";
 
 import { EmptyState, GroupedList, ItemRow, Screen } from "@/components/ui";
 import { useBudgetData } from "@/store";
 
-import { formatSavedCaption, getSavedRange, sortNewestFirst } from "./savedReports";
+import { formatSavedCaption, getSavedRange } from "./savedReports";
 import { SavedReportSheet } from "./SavedReportSheet";
 
 export function PastReportsScreen(): ReactElement {

@@ -10,12 +10,6 @@ export function getSavedRange({ fromCycle, toCycle }: SavedReport): DateRange {
   return { startDate: fromCycle, endDate: toCycle };
 }
 
-export function sortNewestFirst(reports: readonly SavedReport[]): SavedReport[] {
-  return [...reports].sort(
-    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
-  );
-}
-
 /** Returns "Made 11 Jan 2027", followed by "5 of 7 sections" when some were left out. */
 export function formatSavedCaption({ createdAt, sections }: SavedReport, timeZone: string): string {
   const dateText = `Made ${formatDate(getLocalDate(new Date(createdAt), timeZone), "dayMonthYear")}`;

@@ -2,6 +2,7 @@ import {
   formatCount,
   formatDateFromToday,
   formatDateRange,
+  joinCaptionParts,
   listBankHolidays,
   type Cents,
   type IsoDate,
@@ -58,7 +59,7 @@ export function describeOccurrence(occurrence: Occurrence, today: IsoDate): stri
         roster.coveredDates && formatDateRange(roster.coveredDates, today),
       ]
     : [describeRelativeDate(getDisplayDate(occurrence), today)];
-  return [...parts, describeMove(occurrence, today)].filter(Boolean).join(" · ");
+  return joinCaptionParts([...parts, describeMove(occurrence, today)]);
 }
 
 function describeMove(occurrence: Occurrence, today: IsoDate): string | null {

@@ -8,6 +8,7 @@ import {
   getPaymentFrequency,
   isDayNightPattern,
   isMonthBased,
+  joinCaptionParts,
   LAST_DAY_OF_MONTH,
   listRosterBlocks,
   roundToDollars,
@@ -60,7 +61,7 @@ export function describePaymentDays(terms: SourceTerms): string {
 /** Describes the business-day adjustment and the end date. Empty when there is neither. */
 export function describeScheduleOptions({ businessDayAdjustment, endDate }: SourceTerms): string {
   const endText = endDate && `Until ${formatDate(endDate, "dayMonthYear")}`;
-  return [ADJUSTMENT_TEXTS[businessDayAdjustment], endText].filter(Boolean).join(" · ");
+  return joinCaptionParts([ADJUSTMENT_TEXTS[businessDayAdjustment], endText]);
 }
 
 /** Returns "1st" to "30th", or "last day". */

@@ -5,7 +5,7 @@ import { z } from "zod";
 
 import { AmountField, FormSheet, useZodForm } from "@/components/forms";
 import { optionalAmountTextSchema } from "@/components/forms/formSchemas";
-import { BeforeAfterRow, Card, ChipGroup, useFormatAmount } from "@/components/ui";
+import { AmountChangeRow, Card, ChipGroup, useFormatAmount } from "@/components/ui";
 import {
   useBudgetAccess,
   useBudgetData,
@@ -71,7 +71,7 @@ function BufferSheet({ onClose }: { onClose: () => void }): ReactElement {
         onChange={selectAmount}
       />
       <Card>
-        <BeforeAfterRow label="Safe to spend" before={amountBefore} after={amountAfter} />
+        <AmountChangeRow label="Safe to spend" before={amountBefore} after={amountAfter} />
       </Card>
     </FormSheet>
   );

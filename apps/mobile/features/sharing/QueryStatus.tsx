@@ -2,7 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 
-import { Notice } from "@/components/ui";
+import { OfflineNotice } from "@/components/ui";
 import { RequestFailureNotice } from "@/features/auth";
 import { useIsOnline } from "@/store";
 import { colors } from "@/theme";
@@ -15,7 +15,7 @@ interface QueryStatusProps {
 /** Says why `query` has no current result. Renders nothing when it has one. */
 export function QueryStatus({ query, offlineMessage }: QueryStatusProps): ReactElement {
   if (!useIsOnline()) {
-    return <Notice tone="amber" icon="cloud" title="Needs connection" message={offlineMessage} />;
+    return <OfflineNotice message={offlineMessage} />;
   }
   if (query.isPending) {
     return <ActivityIndicator aria-label="Loading" color={colors.accent} />;

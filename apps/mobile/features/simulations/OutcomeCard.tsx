@@ -1,7 +1,7 @@
 import { formatDateFromToday, type BalancePoint, type SimulationComparison } from "@paytide/shared";
 import type { ReactElement } from "react";
 
-import { AppText, BeforeAfterRow, Card, Divider, Row, SpacedRow } from "@/components/ui";
+import { AmountChangeRow, AppText, Card, Divider, Row, SpacedRow } from "@/components/ui";
 import { useToday, useUserSettings } from "@/store";
 
 export function OutcomeCard({ real, simulated }: SimulationComparison): ReactElement {
@@ -16,7 +16,7 @@ export function OutcomeCard({ real, simulated }: SimulationComparison): ReactEle
   const simulatedText = describeDay(simulated.firstDayBelowBuffer);
   return (
     <Card testID="simulation-outcome">
-      <BeforeAfterRow
+      <AmountChangeRow
         label="Lowest balance"
         before={real.minBalancePoint.balance}
         after={simulated.minBalancePoint.balance}

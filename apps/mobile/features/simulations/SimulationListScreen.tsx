@@ -1,4 +1,4 @@
-import { addMonths, computeEndDifference, type Simulation } from "@paytide/shared";
+import { addMonths, computeEndDifference, sortNewestFirst, type Simulation } from "@paytide/shared";
 import { router } from "expo-router";
 import { useMemo, useState, type ReactElement } from "react";
 
@@ -83,9 +83,7 @@ function SimulationRow({ simulation }: { simulation: Simulation }): ReactElement
 }
 
 function groupSimulations(simulations: readonly Simulation[]): ListGroup<Simulation>[] {
-  const newestFirst = [...simulations].sort(
-    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
-  );
+  const newestFirst = sortNewestFirst(simulations);
   const drafts = newestFirst.filter(({ notes }) => notes === null);
   const keptSimulations = newestFirst.filter(({ notes }) => notes !== null);
   return [

@@ -9,7 +9,7 @@ import {
 import { useDeferredValue, useMemo, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 
-import { AppText, BeforeAfterRow, Card } from "@/components/ui";
+import { AmountChangeRow, AppText, Card } from "@/components/ui";
 import { useBudgetData, useToday, useUserSettings } from "@/store";
 
 import { entryFormSchema, toTransactionFields, type EntryForm } from "./entryForm";
@@ -50,7 +50,7 @@ export function SafeToSpendPreview({
 
   return (
     <Card>
-      <BeforeAfterRow label="Safe to spend" before={before} after={after ?? before} />
+      <AmountChangeRow label="Safe to spend" before={before} after={after ?? before} />
       {date !== undefined && date < balanceDate && after === before && (
         <AppText variant="caption" color="muted">
           No change: this is dated before your balance of {formatDateFromToday(balanceDate, today)}.

@@ -5,3 +5,4 @@ export * from "./dayNumbers";
 export * from "./durations";
 export * from "./formatDate";
 export * from "./recurrence";
+export * from "./sortNewestFirst";
