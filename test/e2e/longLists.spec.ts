@@ -1,4 +1,6 @@
-import { buildBill, buildBudgetData, buildTransaction } from "../builders";
+import { addDays } from "@paytide/shared";
+
+import { buildBill, buildBudgetData, buildTransaction, TODAY } from "../builders";
 import { expect, test } from "./support/fixtures";
 
 const RECORD_IDS = Array.from({ length: 300 }, (_, index) => `record-${index}`);
@@ -18,15 +20,17 @@ test("Home renders four of 300 overdue bills until more are requested", async ({
 });
 
 test("a list stays virtualised under another screen", async ({ app, page }) => {
-  const transactions = RECORD_IDS.map((id) => buildTransaction({ id }));
+  const transactions = RECORD_IDS.map((id, index) =>
+    buildTransaction({ id, date: addDays(TODAY, -index) }),
+  );
   await app.startWithAccount({ budgetData: buildBudgetData({ transactions }) });
   await app.openFromMore("Transactions");
+  const rows = page.getByText("Woolworths");
 
-  await app
-    .getControl("button", /^Woolworths/)
-    .first()
-    .click();
+  await rows.first().click();
   await app.fillField("Amount", "12");
 
-  expect(await page.getByText("Woolworths").count()).toBeLessThan(MAX_RENDERED_ROW_COUNT);
+  // FlashList renders as many rows as fit, so rows that measure 0 high remove the bound.
+  expect(await rows.first().evaluate((row) => row.clientHeight)).toBeGreaterThan(0);
+  expect(await rows.count()).toBeLessThan(MAX_RENDERED_ROW_COUNT);
 });
