@@ -1,8 +1,8 @@
+import { searchItems } from "@paytide/shared";
 import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 
 import { AppText, Icon, ItemRow, RowGroup, type SelectOption } from "../ui";
 import { SearchBox } from "./SearchBox";
-import { searchItems } from "./searchItems";
 
 /** A sheet renders all its rows, so the options past this count are reached by searching. */
 const MAX_ROW_COUNT = 40;

@@ -1,12 +1,12 @@
 import {
   formatDate,
   groupBy,
+  searchItems,
   type BillListItem,
   type BillOverview,
   type IsoDate,
 } from "@paytide/shared";
 
-import { searchItems } from "@/components/forms/searchItems";
 import type { ListGroup } from "@/components/ui";
 
 type GroupKey = "overdue" | "beforePayday" | "later" | "paused" | "ended";

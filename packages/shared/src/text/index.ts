@@ -1,3 +1,4 @@
 export * from "./formatCount";
 export * from "./joinCaptionParts";
 export * from "./notices";
+export * from "./searchItems";

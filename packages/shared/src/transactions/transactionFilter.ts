@@ -1,6 +1,6 @@
 import type { Cents, Transaction } from "../model";
 import { formatCentsForInput, parseCents } from "../money";
-import { normalizeSearchText } from "./normalizeSearchText";
+import { normalizeSearchText } from "../text/normalizeSearchText";
 
 export interface TransactionFilter {
   /** Each word must match the vendor, the category or the amount. */

@@ -1,5 +1,5 @@
 import { DEFAULT_CATEGORY, type Transaction } from "../model";
-import { normalizeSearchText } from "./normalizeSearchText";
+import { normalizeSearchText } from "../text/normalizeSearchText";
 
 interface VendorUsage {
   latestTransaction: Transaction;
