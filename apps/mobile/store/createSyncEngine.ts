@@ -10,6 +10,7 @@ import { MESSAGES } from "./messages";
 import { SessionManager } from "./session/SessionManager";
 import type { SessionState } from "./session/SessionState";
 import type { UserSession } from "./session/UserSession";
+import { waitForState } from "./waitForState";
 
 export interface SessionActions {
   /** Rejects with an `AuthError`. On success the status becomes "needsSetup". */
@@ -24,6 +25,8 @@ export interface SessionActions {
 export interface SyncActions {
   /** Recomputes today's date, and syncs without waiting for the next retry. */
   retrySync: () => void;
+  /** Resolves to true once no edit is unsent, or to false after `timeoutMs`. */
+  waitForSync: (timeoutMs: number) => Promise<boolean>;
   retryHeldEdits: () => Promise<void>;
   discardHeldEdits: () => Promise<void>;
 }
@@ -92,6 +95,8 @@ export function createSyncEngine(dependencies: EngineDependencies): SyncEngine {
     },
     syncActions: {
       retrySync: () => manager.refreshState(),
+      waitForSync: (timeoutMs) =>
+        waitForState(manager.store, (state) => state.syncStatus.unsentCount === 0, timeoutMs),
       retryHeldEdits: () =>
         runCommand(({ database: { queue } }) =>
           queue.replaceActions(

@@ -12,7 +12,6 @@ import { BackendError, type BackendClient } from "@/services/backend/BackendClie
 import type { KeyValueStorage } from "@/services/storage/KeyValueStorage";
 
 import { EMPTY_CHAT, listChangedEntries, readStoredChat, type StoredChat } from "./chatStorage";
-import { waitForState } from "./waitForState";
 
 /** Longer than the server's own timeout for a reply. */
 const REPLY_TIMEOUT_MS = 70_000;
@@ -27,7 +26,6 @@ interface ChatState extends StoredChat {
   /** The unanswered message whose request is in flight. */
   pendingMessageId: string | null;
   hasRefreshFailed: boolean;
-  hasUnsentEdits: boolean;
   /** The cause of each unanswered message's last failure since the app started. */
   errorsByMessageId: Record<string, unknown>;
 }
@@ -37,6 +35,7 @@ interface ChatDependencies {
   storage: KeyValueStorage;
   keyPrefix: string;
   budgetId: string;
+  waitForSync: (timeoutMs: number) => Promise<boolean>;
 }
 
 type SendOutcome = "answered" | "failed" | "limitReached" | "busy";
@@ -52,7 +51,6 @@ export class ChatSession {
     isRestored: false,
     pendingMessageId: null,
     hasRefreshFailed: false,
-    hasUnsentEdits: false,
     errorsByMessageId: {},
   }));
 
@@ -76,10 +74,6 @@ export class ChatSession {
 
   setDraft(draft: string): void {
     this.store.setState({ draft });
-  }
-
-  setHasUnsentEdits(hasUnsentEdits: boolean): void {
-    this.store.setState({ hasUnsentEdits });
   }
 
   async refreshThread(): Promise<void> {
@@ -109,7 +103,7 @@ export class ChatSession {
       unansweredMessages: [...excludeMessages(unansweredMessages, [message]), message],
     });
     try {
-      await this.waitForSync();
+      await this.requireSyncedBudget();
       await this.requestReply(message);
       return "answered";
     } catch (error) {
@@ -142,8 +136,8 @@ export class ChatSession {
   }
 
   /** The server answers from its own copy of the budget, which must match this phone's first. */
-  private async waitForSync(): Promise<void> {
-    if (!(await waitForState(this.store, (state) => !state.hasUnsentEdits, SYNC_TIMEOUT_MS))) {
+  private async requireSyncedBudget(): Promise<void> {
+    if (!(await this.dependencies.waitForSync(SYNC_TIMEOUT_MS))) {
       throw new UnsentEditsError(`Edits were still unsent after ${SYNC_TIMEOUT_MS} ms`);
     }
   }

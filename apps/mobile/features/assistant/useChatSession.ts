@@ -11,18 +11,16 @@ import { ChatSession } from "./ChatSession";
 export function useChatSession(userId: string): ChatSession {
   const { backend, storage } = useServices();
   const { budgetId } = useBudgetAccess();
+  const { isOnline, waitForSync } = useSyncStatus();
   const session = useMemo(() => {
     const keyPrefix = `${getBudgetKeyPrefix(userId, budgetId)}chat:`;
-    return new ChatSession({ backend, storage, keyPrefix, budgetId });
-  }, [backend, storage, userId, budgetId]);
+    return new ChatSession({ backend, storage, keyPrefix, budgetId, waitForSync });
+  }, [backend, storage, userId, budgetId, waitForSync]);
 
   useEffect(() => {
     void session.restoreState();
     return session.persistChanges();
   }, [session]);
-
-  const { isOnline, unsentCount } = useSyncStatus();
-  useEffect(() => session.setHasUnsentEdits(unsentCount > 0), [session, unsentCount]);
 
   const isRestored = useStore(session.store, (state) => state.isRestored);
   const isFocused = useIsFocused();
