@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { Switch } from "react-native-switch";
 
 import { colors, MIN_TOUCH_SIZE, spacing } from "@/theme";
@@ -20,6 +21,8 @@ interface SwitchInputProps extends SwitchLabels {
 
 /** The whole row is the control, since react-native-switch has no role, state or 44-point target. */
 export function SwitchInput({ label, caption, value, onChange }: SwitchInputProps): ReactElement {
+  // The switch always animates a change, but a remounted one starts at its final position.
+  const switchKey = useReducedMotion() ? String(value) : undefined;
   return (
     <Touchable
       role="switch"
@@ -39,6 +42,7 @@ export function SwitchInput({ label, caption, value, onChange }: SwitchInputProp
       </Column>
       <View aria-hidden style={styles.indicator}>
         <Switch
+          key={switchKey}
           value={value}
           circleSize={24}
           barHeight={30}
