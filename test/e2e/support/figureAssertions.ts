@@ -29,7 +29,7 @@ export interface CycleFigures {
 export async function expectCycleFigures(app: AppDriver, expected: CycleFigures) {
   const summary = app.page.getByTestId("cycle-summary");
   await expect(app.getText(expected.dates)).toBeVisible();
-  await expect(summary).toContainText(`Pay+${formatDollars(expected.pay)}`);
+  await expect(summary).toContainText(`Income+${formatDollars(expected.pay)}`);
   await expect(summary).toContainText(`Bills${formatDollars(-expected.bills)}`);
   await expect(summary).toContainText(`${formatDollars(expected.closingBalance)}Opening balance`);
 }

@@ -27,7 +27,7 @@ export function CycleSummaryCard({ summary }: { summary: PeriodSummary }): React
         <AppText color="secondary">Opening balance</AppText>
         <MoneyText amount={summary.openingBalance} />
       </SpacedRow>
-      <MovementRow label="Pay" amount={summary.income} />
+      <MovementRow label="Income" amount={summary.income} />
       <MovementRow label="Bills" amount={negateCents(summary.bills)} />
       <MovementRow label="Spending" amount={negateCents(summary.spending)} />
       {summary.balanceUpdates !== 0 && (
