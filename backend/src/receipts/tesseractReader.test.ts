@@ -1,7 +1,7 @@
 import sharp from "sharp";
 import { afterAll, expect, it } from "vitest";
 
-import { renderPhoto, renderReceipt } from "@test/receipts/renderReceipt";
+import { renderDotMatrix, renderPhoto, renderReceipt } from "@test/receipts/renderReceipt";
 import { SAMPLE_RECEIPTS } from "@test/receipts/sampleReceipts";
 
 import { decodeReceiptImage } from "./image/decodeReceiptImage";
@@ -32,6 +32,12 @@ it("reads a photo that is stored sideways with an EXIF orientation", async () =>
     .rotate(-90)
     .toBuffer();
   const photo = await sharp(sidewaysScan).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+
+  expect(await readImage(photo)).toEqual(fuel.expected);
+});
+
+it("reads a close-up of dot-matrix print", async () => {
+  const photo = await renderDotMatrix(await renderReceipt(fuel));
 
   expect(await readImage(photo)).toEqual(fuel.expected);
 });
