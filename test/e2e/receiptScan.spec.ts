@@ -5,6 +5,7 @@ import {
   openScanner,
   pickGalleryFile,
   pickGroceryReceipt,
+  takePhoto,
 } from "./support/scanSteps";
 
 test.use(getFakeCameraOptions());
@@ -60,7 +61,7 @@ test("a camera photo without a receipt opens the empty form with the photo attac
   await app.openFromMore("Transactions");
   await openScanner(app);
 
-  await app.pressButton("Take photo");
+  await takePhoto(app);
   await app.pressButton("Rotate photo");
   await app.pressButton("Read receipt");
 

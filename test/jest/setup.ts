@@ -14,6 +14,11 @@ console.warn = (message, ...details) => {
 };
 
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+// Expo Router's testing library installs Reanimated's own mock, which omits this hook.
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  useReducedMotion: () => false,
+}));
 jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/mock"));
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),

@@ -1,7 +1,11 @@
+import { expect } from "@playwright/test";
+
 import { getChromiumLaunchOptions } from "../../chromium";
 import { renderPhoto, renderReceipt } from "../../receipts/renderReceipt";
 import { SAMPLE_RECEIPTS } from "../../receipts/sampleReceipts";
 import type { AppDriver } from "./AppDriver";
+
+const HAVE_ENOUGH_DATA = 4;
 
 /** Playwright options that give Chromium a synthetic camera. */
 export function getFakeCameraOptions() {
@@ -13,6 +17,12 @@ export function getFakeCameraOptions() {
 export async function openScanner(app: AppDriver) {
   await app.pressButton("Add transaction");
   await app.pressButton(/^Scan receipt/);
+}
+
+/** In a browser, expo-camera reports that it is ready before the video has a frame. */
+export async function takePhoto(app: AppDriver) {
+  await expect(app.page.locator("video")).toHaveJSProperty("readyState", HAVE_ENOUGH_DATA);
+  await app.pressButton("Take photo");
 }
 
 export async function pickGalleryFile(app: AppDriver, buffer: Buffer) {
