@@ -1,4 +1,6 @@
-import { findOccurrence, type BillEvent, type TimelineEntry } from "../forecast";
+import type { BillEvent, TimelineEntry } from "../forecast";
+import { buildLedger, type Ledger } from "../forecast/ledger";
+import { findLedgerOccurrence } from "../forecast/occurrences";
 import type { BudgetData, IsoDate } from "../model";
 import type { ReportBill } from "./types";
 
@@ -10,7 +12,8 @@ export function sumBills(
   events: readonly TimelineEntry["event"][],
   today: IsoDate,
 ): ReportBill[] {
-  const payments = events.flatMap((event) => toBillPayment(budgetData, event, today) ?? []);
+  const ledger = buildLedger(budgetData, today);
+  const payments = events.flatMap((event) => toBillPayment(ledger, event) ?? []);
   const totals = new Map<string, ReportBill>();
   for (const { sourceId, name, category, sharePercent, fullAmount, shareAmount } of payments) {
     const key = `${sourceId} ${sharePercent}`;
@@ -26,19 +29,15 @@ export function sumBills(
   return [...totals.values()].sort((first, second) => second.shareAmount - first.shareAmount);
 }
 
-function toBillPayment(
-  budgetData: BudgetData,
-  event: TimelineEntry["event"],
-  today: IsoDate,
-): BillPayment | null {
+function toBillPayment(ledger: Ledger, event: TimelineEntry["event"]): BillPayment | null {
   if (event.eventType === "bill") {
     return event;
   }
   if (event.eventType !== "transaction" || event.transaction.billOccurrenceId === null) {
     return null;
   }
-  const { amount, billOccurrenceId: occurrenceId } = event.transaction;
-  const bill = findOccurrence(budgetData, { today, occurrenceId });
+  const { amount, billOccurrenceId } = event.transaction;
+  const bill = findLedgerOccurrence(ledger, billOccurrenceId);
   if (bill?.eventType === "bill") {
     const othersAmount = bill.fullAmount - bill.shareAmount;
     return { ...bill, fullAmount: othersAmount + amount, shareAmount: amount };
