@@ -3,6 +3,7 @@ import {
   inviteMemberContract,
   leaveBudgetContract,
   listInvitesContract,
+  recordSignInContract,
   type Invite,
 } from "@paytide/shared";
 import { screen } from "@testing-library/react-native";
@@ -27,6 +28,7 @@ const INVITE: Invite = {
 async function renderInvitee(route: string, invites: Invite[]) {
   const { auth, backend, server } = await renderApp(route, { isSignedIn: false, tier: "pro" });
   auth.addAccount(PARTNER, TEST_PASSWORD);
+  backend.setHandler(recordSignInContract, () => ({}));
   backend.setHandler(listInvitesContract, () => ({ invites, needsVerification: false }));
   backend.setHandler(answerInviteContract, ({ answer }) => {
     invites.pop();
