@@ -5,7 +5,7 @@ import { createWorker, OEM, type Worker } from "tesseract.js";
 
 import { extractTextRegion } from "./image/extractTextRegion";
 import type { GrayscaleImage } from "./image/grayscaleImage";
-import { recognizePages } from "./ocr/recognizePages";
+import { recognizePage } from "./ocr/recognizePage";
 import { extractFields } from "./parsing/extractFields";
 import type { ReceiptReader } from "./ReceiptReader";
 
@@ -42,7 +42,7 @@ async function recognizeFields(worker: Worker, image: GrayscaleImage): Promise<R
   if (!region) {
     return { vendor: null, date: null, total: null };
   }
-  return extractFields(recognizePages(worker, region));
+  return extractFields(await recognizePage(worker, region));
 }
 
 async function startWorker(): Promise<Worker> {

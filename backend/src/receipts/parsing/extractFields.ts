@@ -1,4 +1,4 @@
-import type { Cents, IsoDate, ReceiptFields } from "@paytide/shared";
+import type { ReceiptFields } from "@paytide/shared";
 
 import { rankCandidates, type Candidate, type TextLine } from "./candidates";
 import { findDates, selectDateLines } from "./findDates";
@@ -12,13 +12,6 @@ export interface PageReading<Line extends TextLine> {
   lineReaders: readonly ((line: Line) => Promise<TextLine>)[];
 }
 
-interface FieldVote<Value> {
-  /** Ranked, with the best first. */
-  candidates: Candidate<Value>[];
-  findCandidates: (lines: readonly TextLine[]) => Candidate<Value>[];
-  selectLines: (lines: readonly TextLine[]) => readonly TextLine[];
-}
-
 // A margin is the lead of the best candidate's score over the next.
 const MIN_ACCEPTED_MARGIN = 0.5;
 const CONCLUSIVE_MARGIN = 1.6;
@@ -27,46 +20,27 @@ const MAX_REREAD_LINE_COUNT = 10;
 
 /** Extracts each field by a weighted vote, and takes further readings while one is in doubt. */
 export async function extractFields<Line extends TextLine>(
-  pages: AsyncIterable<PageReading<Line>> | Iterable<PageReading<Line>>,
+  page: PageReading<Line>,
 ): Promise<ReceiptFields> {
-  const vendor: FieldVote<string> = {
-    candidates: [],
-    findCandidates: findVendors,
-    selectLines: selectVendorLines,
-  };
-  const date: FieldVote<IsoDate> = {
-    candidates: [],
-    findCandidates: findDates,
-    selectLines: selectDateLines,
-  };
-  const total: FieldVote<Cents> = {
-    candidates: [],
-    findCandidates: findTotals,
-    selectLines: selectTotalLines,
-  };
-  for await (const page of pages) {
-    vendor.candidates = await countVotes(vendor, page);
-    date.candidates = await countVotes(date, page);
-    total.candidates = await countVotes(total, page);
-    if ([vendor, date, total].every((vote) => getMargin(vote.candidates) >= MIN_ACCEPTED_MARGIN)) {
-      break;
-    }
-  }
+  const vendors = await countVotes(page, findVendors, selectVendorLines);
+  const dates = await countVotes(page, findDates, selectDateLines);
+  const totals = await countVotes(page, findTotals, selectTotalLines);
   return {
     // Readings of a name that tie differ by a letter, so either is of more use than none.
-    vendor: vendor.candidates[0]?.value ?? null,
-    date: getAcceptedValue(date.candidates),
-    total: getAcceptedValue(total.candidates),
+    vendor: vendors[0]?.value ?? null,
+    date: getAcceptedValue(dates),
+    total: getAcceptedValue(totals),
   };
 }
 
-/** Returns the candidates of `vote` after adding the readings of `page`. */
+/** Returns one field's candidates, with the best first. `selectLines` picks the lines to reread. */
 async function countVotes<Value, Line extends TextLine>(
-  vote: FieldVote<Value>,
   { lines, lineReaders }: PageReading<Line>,
+  findCandidates: (lines: readonly TextLine[]) => Candidate<Value>[],
+  selectLines: (lines: readonly TextLine[]) => readonly TextLine[],
 ): Promise<Candidate<Value>[]> {
-  let candidates = rankCandidates([...vote.candidates, ...vote.findCandidates(lines)]);
-  const selectedLines = vote.selectLines(lines).slice(0, MAX_REREAD_LINE_COUNT);
+  let candidates = rankCandidates(findCandidates(lines));
+  const selectedLines = selectLines(lines).slice(0, MAX_REREAD_LINE_COUNT);
   for (const readLine of lineReaders) {
     if (isConclusive(candidates)) {
       break;
@@ -75,7 +49,7 @@ async function countVotes<Value, Line extends TextLine>(
     for (const line of lines) {
       reading.push(selectedLines.includes(line) ? await readLine(line) : line);
     }
-    candidates = rankCandidates([...candidates, ...vote.findCandidates(reading)]);
+    candidates = rankCandidates([...candidates, ...findCandidates(reading)]);
   }
   return candidates;
 }

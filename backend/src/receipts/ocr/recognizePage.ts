@@ -14,10 +14,13 @@ interface OcrOptions extends RenderOptions {
 }
 
 // One block keeps each label on the same line as its amount.
-const PAGE_OPTIONS: OcrOptions[] = [
-  { mode: PSM.SINGLE_BLOCK, blurSigma: 1.4, gamma: 2.5, widthFactor: 1.3, padding: 0 },
-  { mode: PSM.SINGLE_BLOCK, blurSigma: 0.8, gamma: 1.4, widthFactor: 1.25, padding: 0 },
-];
+const PAGE_OPTIONS: OcrOptions = {
+  mode: PSM.SINGLE_BLOCK,
+  blurSigma: 1.4,
+  gamma: 2.5,
+  widthFactor: 1.3,
+  padding: 0,
+};
 /** Options that differ widely make different mistakes, which a vote can then remove. */
 const CELL_OPTIONS: OcrOptions[] = [
   { mode: PSM.RAW_LINE, blurSigma: 1.4, gamma: 4, widthFactor: 1.15, padding: 4 },
@@ -36,19 +39,15 @@ const AMOUNT_CHARACTERS = "0123456789.,$-";
 const HORIZONTAL_MARGIN = 0.5;
 const VERTICAL_MARGIN = 0.1;
 
-/** Yields readings of the whole of `region`. Each is computed only when the caller asks for it. */
-export async function* recognizePages(
+export async function recognizePage(
   worker: Worker,
   region: TextRegion,
-): AsyncIterable<PageReading<CellLine>> {
-  for (const options of PAGE_OPTIONS) {
-    const wordsByLine = await recognizeWords(worker, region, options);
-    const lines = wordsByLine.map((words) => toCellLine(groupIntoCells(words, region.glyphHeight)));
-    const lineReaders = CELL_OPTIONS.map(
-      (cellOptions) => (line: CellLine) => rereadLine(worker, region, line, cellOptions),
-    );
-    yield { lines, lineReaders };
-  }
+): Promise<PageReading<CellLine>> {
+  const wordsByLine = await recognizeWords(worker, region, PAGE_OPTIONS);
+  return {
+    lines: wordsByLine.map((words) => toCellLine(groupIntoCells(words, region.glyphHeight))),
+    lineReaders: CELL_OPTIONS.map((options) => (line) => rereadLine(worker, region, line, options)),
+  };
 }
 
 async function rereadLine(
