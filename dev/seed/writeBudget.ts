@@ -1,3 +1,4 @@
+import type { SyncRecord } from "@paytide/shared";
 import { FieldValue } from "firebase-admin/firestore";
 
 import {
@@ -11,6 +12,9 @@ import {
   type AccountContent,
 } from "./buildServerDocuments";
 import { getEmulatorAdmin } from "./emulatorAdmin";
+
+/** Keeps a commit under the emulator's limit on the size of a request. */
+const BATCH_SIZE = 500;
 
 interface SeededAccountOptions extends AccountContent {
   email: string;
@@ -27,14 +31,24 @@ export async function createSeededAccount({
   const { uid: userId } = await auth.createUser({ email, password, emailVerified: true });
   const profile = buildUserProfile(content);
 
-  const batch = firestore.batch().set(getUserReference(firestore, userId), profile);
+  await getUserReference(firestore, userId).set(profile);
   if (content.budgetData) {
     const { header, records } = buildBudgetDocuments(userId, profile, content.budgetData);
-    batch.set(getBudgetReference(firestore, userId), header);
-    records.forEach((record) => batch.set(getRecordReference(firestore, userId, record), record));
+    await writeRecords(userId, records);
+    await getBudgetReference(firestore, userId).set(header);
   }
-  await batch.commit();
   return { userId, budgetId: userId };
+}
+
+async function writeRecords(budgetId: string, records: readonly SyncRecord[]): Promise<void> {
+  const { firestore } = getEmulatorAdmin();
+  for (let startIndex = 0; startIndex < records.length; startIndex += BATCH_SIZE) {
+    const batch = firestore.batch();
+    for (const record of records.slice(startIndex, startIndex + BATCH_SIZE)) {
+      batch.set(getRecordReference(firestore, budgetId, record), record);
+    }
+    await batch.commit();
+  }
 }
 
 export async function addBudgetMember(budgetId: string, userId: string): Promise<void> {
