@@ -90,6 +90,5 @@ test("long names, large amounts, leave and a late invoice", async ({ app, saveSc
   await saveScreenshot("pay-cycle-notices");
   await app.getText("Spending caps").scrollIntoViewIfNeeded();
   await app.pressButton(/^Invoice 42/);
-  await app.pressButton("Move date");
   await saveScreenshot("forecast-override-late");
 });
