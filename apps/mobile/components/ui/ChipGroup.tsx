@@ -1,11 +1,15 @@
-import type { ReactElement } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { createContext, useContext, type ReactElement } from "react";
+import { ScrollView, StyleSheet, View, type ViewProps } from "react-native";
 
 import { colors, MIN_TOUCH_SIZE, radius, spacing } from "@/theme";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
+
+const IsInScrollerContext = createContext(false);
+
+type ChipContainerProps = Pick<ViewProps, "children" | "role" | "aria-label">;
 
 export interface SelectOption<Value> {
   value: Value;
@@ -20,6 +24,7 @@ interface ChipProps {
   icon?: IconName;
   isSelected?: boolean;
   role?: "button" | "radio" | "checkbox";
+  accessibilityHint?: string;
   onPress: () => void;
 }
 
@@ -28,16 +33,19 @@ export function Chip({
   icon,
   isSelected,
   role = "button",
+  accessibilityHint,
   onPress,
 }: ChipProps): ReactElement {
+  const isInScroller = useContext(IsInScrollerContext);
   const color = isSelected ? "accent" : "secondary";
   return (
     <Touchable
       role={role}
       aria-label={label}
       aria-checked={isSelected}
+      accessibilityHint={accessibilityHint}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selectedChip]}
+      style={[styles.chip, isInScroller && styles.scrollerChip, isSelected && styles.selectedChip]}
     >
       {icon && <Icon name={icon} size={13} />}
       <AppText variant="captionStrong" color={color} align="center">
@@ -48,10 +56,23 @@ export function Chip({
 }
 
 /** Lays chips out in rows that wrap and fill the width. */
-export function ChipLayout(
-  props: Pick<ViewProps, "children" | "role" | "aria-label">,
-): ReactElement {
+export function ChipLayout(props: ChipContainerProps): ReactElement {
   return <View style={styles.layout} {...props} />;
+}
+
+/** Lays chips out in one row that scrolls from edge to edge of the screen. */
+export function ChipScroller(props: ChipContainerProps & Pick<ViewProps, "style">): ReactElement {
+  return (
+    <IsInScrollerContext value>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrollerContent}
+        {...props}
+      />
+    </IsInScrollerContext>
+  );
 }
 
 interface ChipGroupProps<Value> {
@@ -82,6 +103,7 @@ export function ChipGroup<Value>(props: ChipGroupProps<Value>): ReactElement {
 
 const styles = StyleSheet.create({
   layout: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm - 2 },
+  scrollerContent: { gap: spacing.sm - 2, paddingHorizontal: spacing.lg },
   chip: {
     flexGrow: 1,
     minWidth: MIN_TOUCH_SIZE,
@@ -96,5 +118,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     borderRadius: radius.md,
   },
+  scrollerChip: { paddingHorizontal: spacing.md },
   selectedChip: { borderColor: colors.accent, backgroundColor: colors.accentFill },
 });

@@ -3,7 +3,7 @@ export { Badge, type BadgeProps } from "./Badge";
 export { Button, type ButtonAction } from "./Button";
 export { Card } from "./Card";
 export { getCategoryIcon } from "./categoryIcons";
-export { Chip, ChipGroup, ChipLayout, type SelectOption } from "./ChipGroup";
+export { Chip, ChipGroup, ChipLayout, ChipScroller, type SelectOption } from "./ChipGroup";
 export type { ChoiceRequest } from "./ChoiceDialog";
 export { ConfirmationProvider, useChoiceDialog, useConfirmation } from "./ConfirmationProvider";
 export { DeletedRecordScreen } from "./DeletedRecordScreen";

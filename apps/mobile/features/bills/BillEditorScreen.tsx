@@ -1,10 +1,10 @@
 import { pickEditedFields, type Bill } from "@paytide/shared";
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { FormScreen, useZodForm } from "@/components/forms";
-import { DeletedRecordScreen } from "@/components/ui";
+import { ChipScroller, DeletedRecordScreen } from "@/components/ui";
 import { useSaveSource } from "@/features/schedules";
 import { createRecordId, useBudgetData, useToday } from "@/store";
 import { spacing } from "@/theme";
@@ -48,18 +48,11 @@ function BillEditor({ bill }: { bill: Bill | undefined }): ReactElement {
       }
     >
       {!bill && (
-        <ScrollView
-          horizontal
-          aria-label="Common bills"
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          style={styles.suggestions}
-          contentContainerStyle={styles.suggestionContent}
-        >
+        <ChipScroller aria-label="Common bills" style={styles.suggestions}>
           {listSuggestedBills(bills).map((suggestion) => (
             <SuggestionChip key={suggestion.name} bill={suggestion} onSelect={applySuggestion} />
           ))}
-        </ScrollView>
+        </ChipScroller>
       )}
       <BillFields form={form} sourceId={sourceId} />
     </FormScreen>
@@ -68,5 +61,4 @@ function BillEditor({ bill }: { bill: Bill | undefined }): ReactElement {
 
 const styles = StyleSheet.create({
   suggestions: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  suggestionContent: { gap: spacing.sm - 2, paddingHorizontal: spacing.lg },
 });

@@ -1,9 +1,9 @@
 import { groupBy, LIMITS } from "@paytide/shared";
 import { useMemo, type ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { TextBox } from "@/components/forms";
-import { Chip, Column, getCategoryIcon, Icon, IconButton } from "@/components/ui";
+import { Chip, ChipScroller, Column, getCategoryIcon, Icon, IconButton } from "@/components/ui";
 import { useBudgetData } from "@/store";
 import { spacing } from "@/theme";
 
@@ -38,7 +38,7 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
       <View style={styles.inset}>
         <TextBox
           label="Search transactions"
-          placeholder="Search vendor or amount"
+          placeholder="Vendor or amount"
           value={filter.searchText}
           onChangeText={setSearchText}
           maxLength={LIMITS.maxNameLength}
@@ -60,14 +60,7 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
           }
         />
       </View>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label="Category"
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.inset, styles.chips]}
-      >
+      <ChipScroller role="radiogroup" aria-label="Category">
         {[null, ...categories].map((category) => (
           <Chip
             key={category ?? ""}
@@ -78,7 +71,7 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
             onPress={() => onChange({ ...filter, category })}
           />
         ))}
-      </ScrollView>
+      </ChipScroller>
     </Column>
   );
 }
@@ -86,6 +79,5 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
 const styles = StyleSheet.create({
   bar: { paddingBottom: spacing.md },
   inset: { paddingHorizontal: spacing.lg },
-  chips: { gap: spacing.sm - 2 },
   clearButton: { marginRight: -spacing.md },
 });
