@@ -21,7 +21,7 @@ import { colors, radius, spacing } from "@/theme";
 
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
-import { Column, Row } from "./layout";
+import { Row } from "./layout";
 import { useCloseRequest } from "./useCloseRequest";
 import { useFocusedFieldScroll } from "./useFocusedFieldScroll";
 
@@ -115,19 +115,19 @@ export function Sheet({
               collapsable={false}
               style={[styles.content, { paddingBottom: footerHeight }]}
             >
-              <Row align="flex-start">
-                <Column fill gap="xs" style={styles.heading}>
-                  <AppText variant="subtitle" role="heading">
+              <View>
+                <Row align="flex-start">
+                  <AppText variant="subtitle" role="heading" style={styles.title}>
                     {title}
                   </AppText>
-                  {subtitle !== undefined && (
-                    <AppText variant="caption" color="muted">
-                      {subtitle}
-                    </AppText>
-                  )}
-                </Column>
-                <IconButton icon="close" label="Close" color="muted" onPress={requestClose} />
-              </Row>
+                  <IconButton icon="close" label="Close" color="muted" onPress={requestClose} />
+                </Row>
+                {subtitle !== undefined && (
+                  <AppText variant="caption" color="muted">
+                    {subtitle}
+                  </AppText>
+                )}
+              </View>
               {children}
             </View>
           </BottomSheetScrollView>
@@ -151,7 +151,7 @@ const styles = StyleSheet.create({
   background: { backgroundColor: colors.surface, borderRadius: radius.xl },
   handle: { width: 40, backgroundColor: colors.border },
   dialog: { flex: 1 },
-  heading: { paddingTop: spacing.sm },
+  title: { flex: 1, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
   footer: {
     gap: spacing.sm,

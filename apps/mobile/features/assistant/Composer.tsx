@@ -27,7 +27,7 @@ export function Composer({ session, onSend }: ComposerProps): ReactElement {
         <Column fill>
           <TextBox
             label="Message"
-            placeholder="Ask about your budget"
+            placeholder="Ask a question"
             multiline
             numberOfLines={draft === "" ? 1 : undefined}
             value={draft}

@@ -3,7 +3,7 @@ import { openSettings } from "expo-linking";
 import { useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { EmptyState, Notice, Row, Screen, TextButton } from "@/components/ui";
+import { EmptyState, Notice, Screen, SpacedRow, TextButton } from "@/components/ui";
 import type { CameraHandle, CameraStatus, Photo } from "@/services/photos/PhotoService";
 import { useServices } from "@/services/ServicesProvider";
 import { colors, radius, spacing } from "@/theme";
@@ -51,10 +51,10 @@ export function CaptureStep({ onCapture }: { onCapture: (photo: Photo) => void }
           action={{ label: "Choose from gallery", onPress: () => capture.mutate("gallery") }}
         />
         {errorNotice}
-        <Row justify="space-evenly">
+        <SpacedRow justify="space-evenly">
           {cameraStatus === "denied" && <TextButton label="Open Settings" onPress={openSettings} />}
           <TextButton label="Try the camera again" onPress={() => setCameraStatus("starting")} />
-        </Row>
+        </SpacedRow>
       </Screen>
     );
   }
