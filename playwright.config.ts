@@ -4,6 +4,7 @@ import { EXPO_PORT } from "./dev/emulatorConfig";
 import { getChromiumLaunchOptions } from "./test/chromium";
 
 const baseURL = `http://localhost:${EXPO_PORT}`;
+const smallPhone = { viewport: { width: 320, height: 568 }, deviceScaleFactor: 2 };
 
 export default defineConfig({
   timeout: 180_000,
@@ -28,10 +29,12 @@ export default defineConfig({
   projects: [
     { name: "e2e", testDir: "test/e2e" },
     { name: "phone", testDir: "test/screenshots", use: { deviceScaleFactor: 2 } },
+    { name: "small-phone", testDir: "test/screenshots", use: smallPhone },
     {
-      name: "small-phone",
+      name: "large-text",
       testDir: "test/screenshots",
-      use: { viewport: { width: 320, height: 568 }, deviceScaleFactor: 2 },
+      use: smallPhone,
+      metadata: { fontScale: 1.3 },
     },
     { name: "speed", testDir: "test/benchmarks/ui", timeout: 600_000 },
   ],

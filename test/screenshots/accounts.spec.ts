@@ -14,8 +14,9 @@ test("sign-in, help and registration", async ({ app, page, saveScreenshot }) => 
   await app.getText(/don't match/).waitFor();
   await saveScreenshot("auth-refused");
   await app.pressButton("E-mail me a code");
-  await app.fillField("Code", "48213907");
   await app.getText("We've sent a code").waitFor();
+  await app.getField("Code").click();
+  await app.fillField("Code", "48213907");
   await saveScreenshot("auth-code");
   await app.pressButton("Close");
 
@@ -34,6 +35,10 @@ test("sign-in, help and registration", async ({ app, page, saveScreenshot }) => 
   await page.goto("/settings");
   await app.getText("Verify your e-mail").waitFor();
   await saveScreenshot("settings-unverified");
+  await app.pressButton("Verify");
+  await app.getText("We've sent a code").waitFor();
+  await saveScreenshot("settings-verify");
+  await app.pressButton("Close");
   await app.pressButton(/^Buffer/);
   await app.fillField("Buffer amount", "1,234,567.89");
   await app.pressButton("Save");
@@ -55,6 +60,21 @@ test("a first sync without an answer", async ({ app, page, saveScreenshot }) => 
   await app.signIn(email);
   await app.getText("Still connecting…").waitFor();
   await saveScreenshot("sync-connecting");
+});
+
+test("the More tab", async ({ app, saveScreenshot }) => {
+  await app.startWithAccount();
+  await app.openTab("More");
+  await saveScreenshot("more-top");
+  await app.getControl("button", /^Settings/).scrollIntoViewIfNeeded();
+  await saveScreenshot("more-bottom");
+});
+
+test("a link to a deleted record", async ({ app, page, saveScreenshot }) => {
+  await app.startWithAccount();
+  await page.goto("/bill/deleted");
+  await app.getControl("heading", "Bill").waitFor();
+  await saveScreenshot("deleted-record");
 });
 
 test("settings and account deletion", async ({ app, saveScreenshot }) => {

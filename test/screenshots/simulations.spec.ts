@@ -10,6 +10,9 @@ test("simulations of a roster worker", async ({ app, saveScreenshot }) => {
   await app.startWithAccount(buildFifoWorkerAccount(TODAY));
   await app.openFromMore("Simulations");
   await saveScreenshot("simulations-empty");
+  await app.pressButton(/^Start blank/);
+  await saveScreenshot("simulations-blank");
+  await app.pressButton("Close");
 
   await app.pressButton("Rent rise template");
   await saveScreenshot("simulations-rent-rise-form");

@@ -1,6 +1,7 @@
 import { test as base, expect, type Page } from "@playwright/test";
 
 import { AppDriver } from "./AppDriver";
+import { scaleText } from "./scaleText";
 
 interface Fixtures {
   app: AppDriver;
@@ -29,11 +30,15 @@ export const test = base.extend<Fixtures>({
     await context.close();
   },
 
-  saveScreenshot: ({ page }, runTest, { project }) =>
-    runTest(async (name) => {
+  saveScreenshot: async ({ page }, runTest, { project }) => {
+    if (project.metadata.fontScale) {
+      await page.addInitScript(scaleText, project.metadata.fontScale);
+    }
+    await runTest(async (name) => {
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
-    }),
+    });
+  },
 });
 
 export { expect };
