@@ -7,7 +7,7 @@ import {
 } from "../calendar";
 import type { Cents } from "../model";
 import { buildBillEvent, getBillShareAmount } from "./billEvents";
-import { expandSchedule } from "./expandSchedule";
+import { expandSchedule, listExceptionDays } from "./expandSchedule";
 import type { Ledger } from "./ledger";
 import type { Schedule } from "./schedules";
 import type { CashflowEvent } from "./types";
@@ -27,8 +27,9 @@ export function sumBillsByDay(
 ): Cents[] {
   const totals = sumEventsByDay(linkedTransactions, range);
   ledger.billSources.forEach((source) => {
+    const exceptionDays = listExceptionDays(source, range);
     source.periods.forEach((period) => {
-      const { regularRanges, irregularDays } = expandSchedule(source, period, range);
+      const { regularRanges, irregularDays } = expandSchedule(period, range, exceptionDays);
       const shareAmount = getBillShareAmount(period.terms);
       regularRanges.forEach((regularRange) =>
         subtractRegularBills(totals, range.startDay, period.schedule, regularRange, shareAmount),

@@ -90,13 +90,15 @@ function listShiftPeriods({ periods }: PaySource, period: PayPeriod): PayPeriod[
 function getCoveredDays(source: PaySource, period: PayPeriod, unadjustedDay: number): DayRange {
   const { payLagDays } = period.terms;
   let lastCoveredDay = getLastPayDay(period, unadjustedDay - 1) - payLagDays;
-  for (const earlierPeriod of source.periods.slice(0, source.periods.indexOf(period))) {
-    const { terms } = earlierPeriod;
+  // Newest first, so that the upper bound spares the older periods a search.
+  for (const earlierPeriod of source.periods.slice(0, source.periods.indexOf(period)).reverse()) {
+    const { terms, endDay, assignedDays } = earlierPeriod;
     const earlierLagDays = terms.frequency === "roster" ? terms.payLagDays : payLagDays;
-    lastCoveredDay = Math.max(
-      lastCoveredDay,
-      getLastPayDay(earlierPeriod, Infinity) - earlierLagDays,
-    );
+    const maxCoveredDay = Math.max(endDay, ...assignedDays) - earlierLagDays;
+    if (maxCoveredDay > lastCoveredDay) {
+      const coveredDay = getLastPayDay(earlierPeriod, Infinity) - earlierLagDays;
+      lastCoveredDay = Math.max(lastCoveredDay, coveredDay);
+    }
   }
   if (lastCoveredDay === -Infinity) {
     lastCoveredDay =

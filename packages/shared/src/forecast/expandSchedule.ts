@@ -1,7 +1,7 @@
-import { isDayInRange, toUnadjustedRange, type DayRange } from "../calendar";
+import { isDayInRange, MAX_ADJUSTMENT_DAYS, toUnadjustedRange, type DayRange } from "../calendar";
 import type { SourceTerms } from "./schedules";
 import type { Source } from "./sources";
-import { listUnadjustedDays, type TermsPeriod } from "./termsPeriods";
+import { hasOccurrence, type TermsPeriod } from "./termsPeriods";
 
 /** The occurrences that one period contributes to a range, in unadjusted days. */
 interface Expansion {
@@ -13,8 +13,15 @@ interface Expansion {
 
 const NO_DAYS: readonly number[] = [];
 
-/** The one expansion behind both the event lists and the day-indexed totals. */
-export function expandSchedule(source: Source, period: TermsPeriod, range: DayRange): Expansion {
+/**
+ * The one expansion behind both the event lists and the day-indexed totals. `exceptionDays` is the
+ * result of `listExceptionDays`, which all periods of a source share.
+ */
+export function expandSchedule(
+  period: TermsPeriod,
+  range: DayRange,
+  exceptionDays: readonly number[],
+): Expansion {
   const { firstDay, lastDay, adjustment } = period.schedule;
   if (period.terms.frequency === "once") {
     return { regularRanges: [], irregularDays: hasOccurrence(period, firstDay) ? [firstDay] : [] };
@@ -25,10 +32,9 @@ export function expandSchedule(source: Source, period: TermsPeriod, range: DayRa
     startDay: Math.max(unadjustedRange.startDay, period.startDay, firstDay),
     endDay: Math.min(unadjustedRange.endDay, period.endDay, lastDay),
   };
-  if (source.exceptions.size === 0) {
+  if (exceptionDays.length === 0) {
     return { regularRanges: [periodRange], irregularDays: NO_DAYS };
   }
-  const exceptionDays = listExceptionDays(source, range, unadjustedRange);
   return {
     regularRanges: excludeDays(periodRange, exceptionDays),
     irregularDays: exceptionDays.filter((day) => hasOccurrence(period, day)),
@@ -43,12 +49,15 @@ export function findPeriod<Terms extends SourceTerms>(
   return periods.find((period) => hasOccurrence(period, unadjustedDay));
 }
 
-function hasOccurrence(period: TermsPeriod, unadjustedDay: number): boolean {
-  return listUnadjustedDays(period, { startDay: unadjustedDay, endDay: unadjustedDay }).length > 0;
-}
-
-/** Lists, in ascending order, the exceptions that are scheduled in `range` or moved into it. */
-function listExceptionDays(source: Source, range: DayRange, unadjustedRange: DayRange): number[] {
+/** Lists, in ascending order, the exceptions that a move or any adjustment can put in `range`. */
+export function listExceptionDays(source: Source, range: DayRange): readonly number[] {
+  if (source.exceptions.size === 0) {
+    return NO_DAYS;
+  }
+  const unadjustedRange = {
+    startDay: range.startDay - MAX_ADJUSTMENT_DAYS,
+    endDay: range.endDay + MAX_ADJUSTMENT_DAYS,
+  };
   const days: number[] = [];
   source.exceptions.forEach(({ actualDay }, day) => {
     const isMovedIntoRange = actualDay !== undefined && isDayInRange(actualDay, range);

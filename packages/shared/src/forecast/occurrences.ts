@@ -1,7 +1,7 @@
 import { isDayInRange, listRecurrenceDays, toDayNumber, type DayRange } from "../calendar";
 import { parseOccurrenceId } from "../model";
 import { buildBillEvent } from "./billEvents";
-import { expandSchedule, findPeriod } from "./expandSchedule";
+import { expandSchedule, findPeriod, listExceptionDays } from "./expandSchedule";
 import { buildIncomeEvent } from "./incomeEvents";
 import type { Ledger } from "./ledger";
 import type { BillSource, PaySource, Source } from "./sources";
@@ -67,8 +67,9 @@ function collectOccurrences<SourceType extends Source, Event extends Occurrence>
 ): Event[] {
   const events: Event[] = [];
   for (const source of sources) {
+    const exceptionDays = listExceptionDays(source, range);
     source.periods.forEach((period) => {
-      const { regularRanges, irregularDays } = expandSchedule(source, period, range);
+      const { regularRanges, irregularDays } = expandSchedule(period, range, exceptionDays);
       regularRanges.forEach(({ startDay, endDay }) => {
         const days = listRecurrenceDays(period.schedule.recurrence, startDay, endDay);
         days.forEach((day) => events.push(buildEvent(ledger, source, period, day)));

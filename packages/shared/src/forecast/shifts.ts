@@ -37,10 +37,9 @@ export function listSourceShifts(periods: PaySource["periods"], range: DayRange)
     if (terms.frequency !== "roster") {
       continue;
     }
-    if (terms.active) {
-      shifts = shifts.concat(
-        listPatternShifts(terms, startDay, Math.min(range.endDay, lastShiftDay)),
-      );
+    const endDay = Math.min(range.endDay, lastShiftDay);
+    if (terms.active && startDay <= endDay) {
+      shifts = shifts.concat(listPatternShifts(terms, startDay, endDay));
     }
     startDay = Math.max(startDay, lastShiftDay + 1);
   }

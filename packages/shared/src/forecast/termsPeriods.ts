@@ -1,7 +1,14 @@
 import type { z } from "zod";
 
-import { compareDates, listRecurrenceDays, toDayNumber, type DayRange } from "../calendar";
-import type { ScheduleVersion } from "../model";
+import {
+  compareDates,
+  isDayInRange,
+  listRecurrenceDays,
+  toDayNumber,
+  type DayRange,
+} from "../calendar";
+import type { IsoDate, ScheduleVersion } from "../model";
+import { groupBy } from "./groupBy";
 import { buildSchedule, type Schedule, type SourceTerms } from "./schedules";
 
 /** One set of terms of a bill or income source, and the unadjusted days that it governs. */
@@ -13,6 +20,8 @@ export interface TermsPeriod<Terms extends SourceTerms = SourceTerms> extends Da
   versionIndex: number;
   /** The `versionIndex` that governs each retained or released day, whatever the day ranges say. */
   reassignedDays: ReadonlyMap<number, number>;
+  /** The days of `reassignedDays` that this period governs. */
+  assignedDays: readonly number[];
 }
 
 const NO_REASSIGNED_DAYS: ReadonlyMap<number, number> = new Map();
@@ -43,10 +52,11 @@ export function listTermsPeriods<Terms extends SourceTerms>(
   parseTerms: TermsParser<Terms>,
 ): TermsPeriod<Terms>[] {
   if (currentTerms && unsortedVersions.length === 0) {
-    return [buildPeriod(currentTerms, unsortedVersions, 0, NO_REASSIGNED_DAYS)];
+    return [buildPeriod(currentTerms, unsortedVersions, 0, NO_REASSIGNED_DAYS, [])];
   }
   const versions = [...unsortedVersions].sort(compareVersions);
   const reassignedDays = mapReassignedDays(versions);
+  const daysByVersionIndex = groupBy([...reassignedDays.keys()], (day) => reassignedDays.get(day));
   const periods: TermsPeriod<Terms>[] = [];
   let terms = currentTerms;
   for (let versionIndex = versions.length; versionIndex >= 0; versionIndex--) {
@@ -55,7 +65,8 @@ export function listTermsPeriods<Terms extends SourceTerms>(
       terms = parseTerms(version.fields) ?? parseTerms({ ...terms, ...version.fields }) ?? terms;
     }
     if (terms) {
-      periods.push(buildPeriod(terms, versions, versionIndex, reassignedDays));
+      const assignedDays = daysByVersionIndex.get(versionIndex) ?? [];
+      periods.push(buildPeriod(terms, versions, versionIndex, reassignedDays, assignedDays));
     }
   }
   return periods.reverse();
@@ -74,11 +85,27 @@ export function listUnadjustedDays(period: TermsPeriod, range: DayRange): number
   if (reassignedDays.size === 0) {
     return days;
   }
-  const assignedDays = [...reassignedDays]
-    .filter(([day, index]) => index === period.versionIndex && day >= startDay && day <= endDay)
-    .flatMap(([day]) => listRecurrenceDays(schedule.recurrence, day, day));
+  const assignedDays = period.assignedDays.filter(
+    (day) => isDayInRange(day, range) && hasOccurrence(period, day),
+  );
   return [...days.filter((day) => !reassignedDays.has(day)), ...assignedDays].sort(
     (first, second) => first - second,
+  );
+}
+
+/** Returns whether `period` governs `unadjustedDay` and schedules an occurrence on it. */
+export function hasOccurrence(period: TermsPeriod, unadjustedDay: number): boolean {
+  const { recurrence, firstDay, lastDay } = period.schedule;
+  const assignedIndex = period.reassignedDays.get(unadjustedDay);
+  const isGoverned =
+    assignedIndex === undefined
+      ? isDayInRange(unadjustedDay, period)
+      : assignedIndex === period.versionIndex;
+  return (
+    isGoverned &&
+    unadjustedDay >= firstDay &&
+    unadjustedDay <= lastDay &&
+    listRecurrenceDays(recurrence, unadjustedDay, unadjustedDay).length > 0
   );
 }
 
@@ -87,6 +114,7 @@ function buildPeriod<Terms extends SourceTerms>(
   versions: readonly ScheduleVersion[],
   versionIndex: number,
   reassignedDays: TermsPeriod["reassignedDays"],
+  assignedDays: TermsPeriod["assignedDays"],
 ): TermsPeriod<Terms> {
   const version = versions[versionIndex];
   const previousVersion = versionIndex > 0 ? versions[versionIndex - 1] : undefined;
@@ -99,23 +127,35 @@ function buildPeriod<Terms extends SourceTerms>(
     lastShiftDay: version?.lastShiftDate ? toDayNumber(version.lastShiftDate) : endDay,
     versionIndex,
     reassignedDays,
+    assignedDays,
   };
 }
 
 /** A day belongs to the first version that covers it after the last version that released it. */
 function mapReassignedDays(versions: readonly ScheduleVersion[]): Map<number, number> {
   const versionIndexByDay = new Map<number, number>();
-  for (const { retainedDates, releasedDates } of versions) {
-    for (const date of [...retainedDates, ...releasedDates]) {
-      const releaseIndex = versions
-        .map((version) => version.releasedDates.includes(date))
-        .lastIndexOf(true);
-      const versionIndex = versions.findIndex(
-        (version, index) =>
-          index > releaseIndex && (date <= version.endDate || version.retainedDates.includes(date)),
-      );
-      versionIndexByDay.set(toDayNumber(date), versionIndex < 0 ? versions.length : versionIndex);
+  versions.forEach(({ endDate, retainedDates, releasedDates }, index) => {
+    for (const date of retainedDates) {
+      const day = toDayNumber(date);
+      if (date > endDate && !versionIndexByDay.has(day)) {
+        versionIndexByDay.set(day, index);
+      }
     }
-  }
+    for (const date of releasedDates) {
+      versionIndexByDay.set(toDayNumber(date), findCoveringIndex(versions, date, index + 1));
+    }
+  });
   return versionIndexByDay;
+}
+
+/** Searches from `startIndex`. Returns `versions.length` when only the live record covers `date`. */
+function findCoveringIndex(
+  versions: readonly ScheduleVersion[],
+  date: IsoDate,
+  startIndex: number,
+): number {
+  const offset = versions
+    .slice(startIndex)
+    .findIndex(({ endDate, retainedDates }) => date <= endDate || retainedDates.includes(date));
+  return offset < 0 ? versions.length : startIndex + offset;
 }

@@ -79,7 +79,6 @@ export function listBoundaryOccurrences(ledger: Ledger, sourceId: string): Occur
     ...source.exceptions.keys(),
     ...source.periods.flatMap((period) => [
       period.schedule.firstDay,
-      ...period.reassignedDays.keys(),
       ...listUnadjustedDays(period, nearbyDays),
     ]),
   ]);

@@ -20,12 +20,14 @@ export function computeVersionBoundary(
   earlierVersions: readonly ScheduleVersion[],
 ): VersionBoundary {
   const { today, oldTerms, newTerms, comparisons } = transition;
-  const retainedDates = listRetainedDates(transition);
+  const retainedDates = new Set(listRetainedDates(transition));
+  const earlierRetainedDates = new Set(earlierVersions.flatMap((version) => version.retainedDates));
   const newFirstDate = newTerms && fromDayNumber(buildSchedule(newTerms).firstDay);
   const releasedDates = comparisons
+    .filter(({ date }) => !retainedDates.has(date))
     .filter((comparison) => {
       const { date, actual } = comparison;
-      const wasRetained = earlierVersions.some((version) => version.retainedDates.includes(date));
+      const wasRetained = earlierRetainedDates.has(date);
       if (actual) {
         return (date < today || wasRetained) && shouldFollowEdit(actual, comparison, transition);
       }
@@ -36,8 +38,8 @@ export function computeVersionBoundary(
     })
     .map(({ date }) => date);
   return {
-    retainedDates: retainedDates.filter((date) => date >= today),
-    releasedDates: releasedDates.filter((date) => !retainedDates.includes(date)),
+    retainedDates: [...retainedDates].filter((date) => date >= today),
+    releasedDates,
     lastShiftDate:
       oldTerms.frequency === "roster" ? fromDayNumber(getLastShiftDay(transition)) : null,
   };
@@ -56,7 +58,7 @@ function listRetainedDates(transition: Transition): IsoDate[] {
     oldTerms.frequency === "roster"
       ? listOwedPayDays(transition, oldTerms)
       : listBridgingDays(transition);
-  return [...new Set([...settledDates, ...pendingDays.map(fromDayNumber)])].sort();
+  return [...settledDates, ...pendingDays.map(fromDayNumber)].sort();
 }
 
 /** Returns whether the new terms replace, or remove, the pending `occurrence`. */
