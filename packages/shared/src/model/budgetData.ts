@@ -46,7 +46,7 @@ export const budgetDataSchema = z.object({
   ),
   scheduleVersions: createListSchema(
     addDefaultId(RECORD_SCHEMAS.scheduleVersion, (version) =>
-      [version.sourceId, "until", version.endDate].join("_"),
+      [version.sourceId, "until", version.endDate, version.sequence].join("_"),
     ),
   ),
   setAsides: createListSchema(RECORD_SCHEMAS.setAside.extend(idShape).transform(clampSetAside)),

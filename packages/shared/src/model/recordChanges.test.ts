@@ -16,6 +16,15 @@ describe("applyRecordChanges", () => {
     expect(budgetData.bills).toMatchObject([{ amount: 30_000 }]);
   });
 
+  it("applies several changes to one record in order", () => {
+    const changedData = applyRecordChanges(budgetData, [
+      { recordType: "bill", recordId: "rent", fields: { name: "Board", amount: 35_000 } },
+      { recordType: "bill", recordId: "rent", fields: { amount: 40_000 } },
+    ]);
+
+    expect(changedData.bills).toMatchObject([{ name: "Board", amount: 40_000 }]);
+  });
+
   it("removes a deleted record", () => {
     expect(applyRecordChanges(budgetData, [buildDeleteChange("bill", "rent")]).bills).toEqual([]);
   });

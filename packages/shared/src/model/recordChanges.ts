@@ -27,27 +27,37 @@ export function applyRecordChanges(
   budgetData: BudgetData,
   changes: readonly RecordChange[],
 ): BudgetData {
-  return changes.reduce(applyRecordChange, budgetData);
+  let changedData = budgetData;
+  for (const recordType of new Set(changes.map((change) => change.recordType))) {
+    const typeChanges = changes.filter((change) => change.recordType === recordType);
+    changedData =
+      recordType === "budget"
+        ? typeChanges.reduce(applyBudgetChange, changedData)
+        : applyCollectionChanges(changedData, recordType, typeChanges);
+  }
+  return changedData;
 }
 
-function applyRecordChange(budgetData: BudgetData, change: RecordChange): BudgetData {
-  const { recordType, recordId, fields } = change;
-  if (recordType === "budget") {
-    const budget = budgetDataSchema.shape.budget.parse({ ...budgetData.budget, ...fields });
-    return { ...budgetData, budget };
-  }
+function applyBudgetChange(budgetData: BudgetData, { fields }: RecordChange): BudgetData {
+  const budget = budgetDataSchema.shape.budget.parse({ ...budgetData.budget, ...fields });
+  return { ...budgetData, budget };
+}
 
+function applyCollectionChanges(
+  budgetData: BudgetData,
+  recordType: Exclude<RecordType, "budget">,
+  changes: readonly RecordChange[],
+): BudgetData {
   const collectionName = COLLECTION_NAMES[recordType];
-  const records: BudgetRecord[] = budgetData[collectionName];
-  if (fields.isDeleted) {
-    return { ...budgetData, [collectionName]: records.filter(({ id }) => id !== recordId) };
-  }
-
-  const existingRecord = records.find(({ id }) => id === recordId);
   const recordSchema = budgetDataSchema.shape[collectionName].unwrap().element;
-  const changedRecord = recordSchema.parse({ ...existingRecord, ...fields, id: recordId });
-  const changedRecords = existingRecord
-    ? records.map((record) => (record === existingRecord ? changedRecord : record))
-    : [...records, changedRecord];
-  return { ...budgetData, [collectionName]: changedRecords };
+  const recordsById = new Map<string, BudgetRecord>();
+  budgetData[collectionName].forEach((record) => recordsById.set(record.id, record));
+  for (const { recordId: id, fields } of changes) {
+    if (fields.isDeleted) {
+      recordsById.delete(id);
+    } else {
+      recordsById.set(id, recordSchema.parse({ ...recordsById.get(id), ...fields, id }));
+    }
+  }
+  return { ...budgetData, [collectionName]: [...recordsById.values()] };
 }

@@ -39,12 +39,13 @@ export function applySimulation(
     (change) => !isAlreadyPaid(budgetData, change),
   );
   const droppedChanges: SimulatedSourceChange[] = [];
+  const purchases: RecordChange[] = [];
   // Applied last, because a received pay is protected from any further change.
   const receivedOverrides: RecordChange[] = [];
   let simulatedData = budgetData;
   for (const [index, change] of pendingChanges.entries()) {
     if (change.type === "purchase") {
-      simulatedData = applyRecordChanges(simulatedData, [planPurchase(change, index)]);
+      purchases.push(planPurchase(change, index));
     } else if (change.action === "add" || findChangedSource(simulatedData, change)) {
       simulatedData = applySourceChange(simulatedData, change);
       receivedOverrides.push(...planReceivedOverride(change));
@@ -52,7 +53,8 @@ export function applySimulation(
       droppedChanges.push(change);
     }
   }
-  return { budgetData: applyRecordChanges(simulatedData, receivedOverrides), droppedChanges };
+  simulatedData = applyRecordChanges(simulatedData, [...purchases, ...receivedOverrides]);
+  return { budgetData: simulatedData, droppedChanges };
 }
 
 function planPurchase({ date, name, amount }: SimulatedPurchase, index: number): RecordChange {
