@@ -1,4 +1,4 @@
-import { isDateInRange, toDayNumber } from "../calendar";
+import { addDays, isDateInRange, listDates, toDayNumber } from "../calendar";
 import type { DateRange, Transaction } from "../model";
 import { negateCents } from "../money";
 import { isInRecordedBalance, type Ledger } from "./ledger";
@@ -44,12 +44,9 @@ function isPaidInBalance(ledger: Ledger, bill: BillEvent, transaction: Transacti
     exceptions?.get(toDayNumber(bill.unadjustedDate))?.override?.status === "paid";
   return (
     isMarkedPaid &&
-    ledger.recordedBalances.some(
-      ({ snapshotId, date, includedEventIds }) =>
-        date > bill.date &&
-        date <= transaction.date &&
-        snapshotId !== null &&
-        !includedEventIds.includes(transaction.id),
-    )
+    listDates({ startDate: addDays(bill.date, 1), endDate: transaction.date }).some((date) => {
+      const balance = ledger.recordedBalancesByDay.get(toDayNumber(date));
+      return balance?.snapshotId && !balance.includedEventIds.includes(transaction.id);
+    })
   );
 }

@@ -56,7 +56,8 @@ export function planBalanceUpdate(
   budgetData: BudgetData,
   input: BalanceUpdateInput,
 ): RecordChange[] {
-  const { balance, selectedEventIds, today, snapshotId } = input;
+  const { balance, today, snapshotId } = input;
+  const selectedEventIds = new Set(input.selectedEventIds);
   const confirmedEvents = listCashflowEvents(budgetData, {
     today,
     startDate: today,
@@ -64,7 +65,7 @@ export function planBalanceUpdate(
   }).filter(isConfirmed);
   const selectedEvents = listBalanceChecklist(budgetData, { today })
     .map(({ event }) => event)
-    .filter(({ id }) => selectedEventIds.includes(id));
+    .filter(({ id }) => selectedEventIds.has(id));
   const includedEventIds = [...confirmedEvents, ...selectedEvents].map(({ id }) => id);
   const createdAt = getOrderedCreatedAt(budgetData, input);
   return [

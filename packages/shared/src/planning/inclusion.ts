@@ -3,10 +3,7 @@ import { listRecordedBalances } from "../forecast/recordedBalances";
 import type { BudgetData, IsoDate, RecordChange } from "../model";
 
 /** Returns the last balance that the user entered for `date`. */
-export function findEnteredBalance(
-  budgetData: BudgetData,
-  date: IsoDate,
-): RecordedBalance | undefined {
+function findEnteredBalance(budgetData: BudgetData, date: IsoDate): RecordedBalance | undefined {
   return listRecordedBalances(budgetData).find(
     (balance) => balance.date === date && balance.snapshotId !== null,
   );

@@ -61,6 +61,30 @@ describe("findInclusionQuestion", () => {
     expect(listAnswerBalances(changes)).toEqual([100_000, 70_000]);
   });
 
+  it("asks about an expense on the date of an earlier balance", () => {
+    const earlierSnapshot = buildBalanceSnapshot({
+      id: "earlier",
+      date: "2027-01-04",
+      balance: 70_000,
+    });
+    const historyData = buildBudgetData({
+      balanceSnapshots: [earlierSnapshot, buildBalanceSnapshot()],
+    });
+    const changes = planTransactionSave(historyData, {
+      transactionId: "coffee",
+      fields: { date: "2027-01-04", amount: 550 },
+      today,
+    });
+
+    const question = findInclusionQuestion(historyData, { changes, today });
+
+    expect(question).toMatchObject({
+      date: "2027-01-04",
+      balance: 70_000,
+      events: [{ id: "coffee" }],
+    });
+  });
+
   it("asks nothing about another date", () => {
     const changes = planTransactionSave(budgetData, {
       transactionId: "coffee",

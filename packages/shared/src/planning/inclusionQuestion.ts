@@ -1,4 +1,8 @@
-import { getLatestBalance, listCashflowEvents, type CashflowEvent } from "../forecast";
+import { toDayNumber } from "../calendar";
+import { groupBy, type CashflowEvent } from "../forecast";
+import { listLedgerEvents } from "../forecast/cashflowEvents";
+import { buildLedger, type Ledger } from "../forecast/ledger";
+import { selectBaseBalance } from "../forecast/recordedBalances";
 import {
   applyRecordChanges,
   type BudgetData,
@@ -7,7 +11,7 @@ import {
   type RecordChange,
 } from "../model";
 import { planIncludedOccurrences } from "./balanceUpdate";
-import { findEnteredBalance, planInclusion } from "./inclusion";
+import { planInclusion } from "./inclusion";
 
 /** "Does the `balance` that you entered on `date` already include `events`?" */
 export interface InclusionQuestion {
@@ -28,36 +32,60 @@ export function findInclusionQuestion(
   { changes, today }: { changes: readonly RecordChange[]; today: IsoDate },
 ): InclusionQuestion | null {
   const changedData = applyRecordChanges(budgetData, changes);
-  const dates = [getLatestBalance(budgetData, { today }).date, ...changes.flatMap(listEventDates)];
-  for (const date of new Set(dates)) {
-    const enteredBalance = findEnteredBalance(budgetData, date);
-    if (!enteredBalance) {
-      continue;
-    }
-    const query = { today, startDate: date, endDate: date };
+  const oldLedger = buildLedger(budgetData, today);
+  const newLedger = buildLedger(changedData, today);
+  const latestDate = selectBaseBalance(oldLedger.recordedBalances, today).date;
+  const otherDates = changes.flatMap(listEventDates).filter((date) => date !== latestDate);
+  // Two searches, so that a backdated event does not list every day up to `latestDate`.
+  const affectedBalance =
+    findAffectedBalance(oldLedger, newLedger, [latestDate]) ??
+    findAffectedBalance(oldLedger, newLedger, otherDates);
+  if (!affectedBalance) {
+    return null;
+  }
+  const { date, events } = affectedBalance;
+  const eventIds = events.map(({ id }) => id);
+  const occurrences = events.filter((event) => event.eventType !== "transaction");
+  return {
+    ...affectedBalance,
+    changesIfIncluded: [
+      ...changes,
+      ...planInclusion(changedData, { date, eventIds, isIncluded: true }),
+      ...planIncludedOccurrences(changedData, occurrences, date),
+    ],
+    changesIfNotIncluded: [
+      ...changes,
+      ...planInclusion(changedData, { date, eventIds, isIncluded: false }),
+    ],
+  };
+}
+
+/** Returns the first of `dates` that has an entered balance and gains events in `newLedger`. */
+function findAffectedBalance(
+  oldLedger: Ledger,
+  newLedger: Ledger,
+  dates: readonly IsoDate[],
+): Pick<InclusionQuestion, "date" | "balance" | "events"> | null {
+  const enteredBalances = [...new Set(dates)]
+    .flatMap((date) => oldLedger.recordedBalancesByDay.get(toDayNumber(date)) ?? [])
+    .filter(({ snapshotId }) => snapshotId !== null);
+  const sortedDates = enteredBalances.map(({ date }) => date).sort();
+  const startDate = sortedDates[0];
+  const endDate = sortedDates.at(-1);
+  if (!startDate || !endDate) {
+    return null;
+  }
+  const range = { startDate, endDate };
+  const oldEventsByDate = groupBy(listLedgerEvents(oldLedger, range), (event) => event.date);
+  const newEventsByDate = groupBy(listLedgerEvents(newLedger, range), (event) => event.date);
+  for (const { date, balance } of enteredBalances) {
     const events = selectNewEvents(
-      listCashflowEvents(budgetData, query),
-      listCashflowEvents(changedData, query),
+      oldEventsByDate.get(date) ?? [],
+      newEventsByDate.get(date) ?? [],
     );
-    if (events.length === 0) {
-      continue;
+    if (events.length > 0) {
+      return { date, balance, events };
     }
-    const eventIds = events.map(({ id }) => id);
-    const occurrences = events.filter((event) => event.eventType !== "transaction");
-    return {
-      date,
-      balance: enteredBalance.balance,
-      events,
-      changesIfIncluded: [
-        ...changes,
-        ...planInclusion(changedData, { date, eventIds, isIncluded: true }),
-        ...planIncludedOccurrences(changedData, occurrences, date),
-      ],
-      changesIfNotIncluded: [
-        ...changes,
-        ...planInclusion(changedData, { date, eventIds, isIncluded: false }),
-      ],
-    };
   }
   return null;
 }

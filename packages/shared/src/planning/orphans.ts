@@ -45,15 +45,18 @@ export function listOrphans(budgetData: BudgetData, query: OrphanQuery): Orphane
     .filter(({ id }) => findLedgerOccurrence(newLedger, id) === null)
     .sort((first, second) => compareDates(first.unadjustedDate, second.unadjustedDate));
 
+  const replacementIds = new Set<string>();
+  const isFree = (candidate: Occurrence): boolean =>
+    !isCustomized(candidate) &&
+    (canChangePast || !isSettled(candidate, today)) &&
+    !replacementIds.has(candidate.id);
   const orphans: OrphanedOccurrence[] = [];
   for (const occurrence of occurrences) {
-    const replacement = listNearestOccurrences(newLedger, occurrence).find(
-      (candidate) =>
-        !isCustomized(candidate) &&
-        (canChangePast || !isSettled(candidate, today)) &&
-        !orphans.some((orphan) => orphan.replacement?.id === candidate.id),
-    );
-    orphans.push({ occurrence, replacement: replacement ?? null });
+    const replacement = findNearestOccurrence(newLedger, occurrence, isFree);
+    if (replacement) {
+      replacementIds.add(replacement.id);
+    }
+    orphans.push({ occurrence, replacement });
   }
   return orphans;
 }
@@ -62,13 +65,14 @@ function isCustomized({ isOverridden, status }: Occurrence): boolean {
   return isOverridden || status === "replaced";
 }
 
-/** An occurrence over half an interval earlier is a different payment, so it is not listed. */
-function listNearestOccurrences(
+/** An occurrence over half an interval earlier is a different payment, so it is never returned. */
+function findNearestOccurrence(
   ledger: Ledger,
   { sourceId, unadjustedDate }: Occurrence,
-): Occurrence[] {
+  isMatch: (candidate: Occurrence) => boolean,
+): Occurrence | null {
   const originDay = toDayNumber(unadjustedDate);
-  return (findSource(ledger, sourceId)?.periods ?? [])
+  const days = (findSource(ledger, sourceId)?.periods ?? [])
     .flatMap((period) =>
       period.terms.frequency === "once"
         ? [period.schedule.firstDay]
@@ -77,8 +81,12 @@ function listNearestOccurrences(
             endDay: originDay + MAX_POSTPONEMENT_DAYS,
           }),
     )
-    .sort((first, second) => Math.abs(first - originDay) - Math.abs(second - originDay))
-    .flatMap(
-      (day) => findLedgerOccurrence(ledger, getOccurrenceId(sourceId, fromDayNumber(day))) ?? [],
-    );
+    .sort((first, second) => Math.abs(first - originDay) - Math.abs(second - originDay));
+  for (const day of days) {
+    const candidate = findLedgerOccurrence(ledger, getOccurrenceId(sourceId, fromDayNumber(day)));
+    if (candidate && isMatch(candidate)) {
+      return candidate;
+    }
+  }
+  return null;
 }

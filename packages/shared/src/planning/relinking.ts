@@ -11,11 +11,20 @@ export function planOrphanedOverrides(
   orphans: readonly OrphanedOccurrence[],
   action: OrphanedOverrideAction,
 ): RecordChange[] {
+  // Each orphan searches the overrides several times, so those of other sources are left out.
+  const sourceIds = new Set(orphans.map(({ occurrence }) => occurrence.sourceId));
+  const sourceData = {
+    ...budgetData,
+    billOverrides: budgetData.billOverrides.filter(({ billId }) => sourceIds.has(billId)),
+    payOverrides: budgetData.payOverrides.filter(({ incomeSourceId }) =>
+      sourceIds.has(incomeSourceId),
+    ),
+  };
   return orphans.flatMap(({ occurrence, replacement }) => [
     ...(action === "move" && replacement
-      ? buildCopyChanges(budgetData, occurrence, replacement)
+      ? buildCopyChanges(sourceData, occurrence, replacement)
       : []),
-    ...buildResetChanges(budgetData, occurrence),
+    ...buildResetChanges(sourceData, occurrence),
   ]);
 }
 
