@@ -63,10 +63,11 @@ export function indexPaySources(budgetData: BudgetData): Map<string, PaySource> 
     source?.exceptions.set(toDayNumber(override.payDate), toException(override));
   }
   return new Map(
-    [...sources].map(([id, source]) => [
-      id,
-      { ...source, leaveRanges: listLeaveRanges(leavePeriods, id) },
-    ]),
+    [...sources].map(([id, source]) => {
+      // Leave never scales a one-off, and a contractor has a source for each invoice.
+      const isOneOff = source.periods.every(({ terms }) => terms.frequency === "once");
+      return [id, { ...source, leaveRanges: isOneOff ? [] : listLeaveRanges(leavePeriods, id) }];
+    }),
   );
 }
 

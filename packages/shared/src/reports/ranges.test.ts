@@ -20,6 +20,12 @@ it.each([
   expect(getPresetRange(budgetData, { today, preset })).toEqual({ startDate, endDate });
 });
 
+it("resolves lastThreeCycles as calendar months without an income", () => {
+  const range = getPresetRange(buildBudgetData({}), { today: TODAY, preset: "lastThreeCycles" });
+
+  expect(range).toEqual({ startDate: "2026-11-01", endDate: "2027-01-31" });
+});
+
 it.each([
   ["cycles", "2027-01-15", "2027-02-11", { startDate: "2026-12-18", endDate: "2027-01-14" }],
   ["months", "2027-07-01", "2028-06-30", { startDate: "2026-07-01", endDate: "2027-06-30" }],

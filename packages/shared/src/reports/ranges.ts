@@ -13,6 +13,7 @@ export type ReportPreset =
   "thisCycle" | "lastThreeCycles" | "quarter" | "thisFinancialYear" | "lastFinancialYear";
 
 const JULY = 7;
+const INITIAL_DAYS_PER_CYCLE = 14;
 
 export function getPresetRange(
   budgetData: BudgetData,
@@ -63,10 +64,13 @@ function getCyclesUpTo(
   budgetData: BudgetData,
   { today, date, cycleCount }: { today: IsoDate; date: IsoDate; cycleCount: number },
 ): DateRange {
-  const lastCycle = getPayCycle(budgetData, { today, date });
-  let { startDate } = lastCycle;
-  for (let index = 1; index < cycleCount; index++) {
-    startDate = getPayCycle(budgetData, { today, date: addDays(startDate, -1) }).startDate;
+  for (let dayCount = cycleCount * INITIAL_DAYS_PER_CYCLE; ; dayCount *= 2) {
+    const startDate = addDays(date, -dayCount);
+    const cycles = listPayCycles(budgetData, { today, startDate, endDate: date });
+    const firstCycle = cycles.at(-cycleCount);
+    const lastCycle = cycles.at(-1);
+    if (firstCycle && lastCycle) {
+      return { startDate: firstCycle.startDate, endDate: lastCycle.endDate };
+    }
   }
-  return { startDate, endDate: lastCycle.endDate };
 }
