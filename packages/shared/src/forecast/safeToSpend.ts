@@ -4,6 +4,7 @@ import { negateCents, sumCents } from "../money";
 import { isBillUnpaid } from "./billEvents";
 import { listLedgerEvents } from "./cashflowEvents";
 import { computeDailyFigures } from "./dailyFigures";
+import { groupBy } from "./groupBy";
 import { buildLedger, isInRecordedBalance, type Ledger } from "./ledger";
 import { getNextTwoPaydays } from "./paydays";
 import { getProjectedLow, type ProjectedLow } from "./projectedLow";
@@ -126,15 +127,15 @@ function listBillItems(
   nextPayday: IsoDate,
   setAsides: readonly SetAsideState[],
 ): BillTermItem[] {
+  const setAsidesByOccurrenceId = groupBy(setAsides, ({ bill }) => bill?.id);
   return listLedgerEvents(ledger, { startDate: ledger.today, endDate: addDays(nextPayday, -1) })
     .filter((event) => event.eventType !== "income")
     .filter((event) => event.amount < 0 && isPending(ledger, event))
     .map((event) => {
       const occurrenceId =
         event.eventType === "bill" ? event.id : event.transaction.billOccurrenceId;
-      const linkedTarget = sumCents(setAsides, ({ bill, setAside }) =>
-        bill?.id === occurrenceId ? setAside.target : 0,
-      );
+      const linkedSetAsides = occurrenceId ? setAsidesByOccurrenceId.get(occurrenceId) : undefined;
+      const linkedTarget = sumCents(linkedSetAsides ?? [], ({ setAside }) => setAside.target);
       const dueAmount = negateCents(event.amount);
       const coveredAmount = Math.min(dueAmount, linkedTarget);
       return { event, amount: dueAmount - coveredAmount, coveredAmount };

@@ -6,6 +6,7 @@ import {
   type SetAside,
 } from "../model";
 import { isBillUnpaid } from "./billEvents";
+import { groupBy } from "./groupBy";
 import { buildLedger, type Ledger } from "./ledger";
 import { findLedgerOccurrence } from "./occurrences";
 import type { BillEvent } from "./types";
@@ -33,8 +34,11 @@ export function listSetAsideStates(
 }
 
 export function resolveSetAsides(ledger: Ledger): SetAsideState[] {
-  return ledger.budgetData.setAsides.map((setAside) => {
-    const bill = findLinkedBill(ledger, setAside);
+  const { bills, setAsides } = ledger.budgetData;
+  const billsBySetAsideId = groupBy(bills, (bill) => bill.setAsideId);
+  return setAsides.map((setAside) => {
+    const billId = setAside.billId ?? billsBySetAsideId.get(setAside.id)?.[0]?.id;
+    const bill = billId ? findBill(ledger, getOccurrenceId(billId, setAside.dueDate)) : null;
     const dueDate = bill?.linkedTransaction?.date ?? bill?.date ?? setAside.dueDate;
     const isSettled =
       bill !== null &&
@@ -51,11 +55,7 @@ export function resolveSetAsides(ledger: Ledger): SetAsideState[] {
   });
 }
 
-function findLinkedBill(ledger: Ledger, setAside: SetAside): BillEvent | null {
-  const billId =
-    setAside.billId ?? ledger.budgetData.bills.find((bill) => bill.setAsideId === setAside.id)?.id;
-  const occurrence = billId
-    ? findLedgerOccurrence(ledger, getOccurrenceId(billId, setAside.dueDate))
-    : null;
+function findBill(ledger: Ledger, occurrenceId: string): BillEvent | null {
+  const occurrence = findLedgerOccurrence(ledger, occurrenceId);
   return occurrence?.eventType === "bill" ? occurrence : null;
 }

@@ -41,9 +41,10 @@ export function listSettledSetAsides(
     ({ status, setAside, bill }) => (status === "settled" && bill ? [{ setAside, bill }] : []),
   );
   const nextBills = settledItems.length > 0 ? listNextBills(budgetData, { today }) : [];
+  const nextBillsBySourceId = new Map(nextBills.map((bill) => [bill.sourceId, bill]));
   return settledItems.map((item) => ({
     ...item,
-    nextBill: nextBills.find(({ sourceId }) => sourceId === item.bill.sourceId) ?? null,
+    nextBill: nextBillsBySourceId.get(item.bill.sourceId) ?? null,
   }));
 }
 

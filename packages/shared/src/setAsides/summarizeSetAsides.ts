@@ -32,12 +32,13 @@ export function summarizeSetAsides(
   const paydays = listPaydays(budgetData, { today, endDate });
   const [, paydayAfterNext] = getNextTwoPaydays(buildLedger(budgetData, today));
   const { days } = computeForecast(budgetData, { today, endDate });
+  const requiredAmounts = mapRequiredAmounts(states);
 
   const openSetAsides = states.map((state): SetAsideProgress => {
     // An overdue set-aside uses today's balance, and one past the horizon uses the last day's.
     const dayIndex = Math.min(Math.max(countDaysBetween(today, state.dueDate), 0), days.length - 1);
     const availableAmount = (days[dayIndex]?.balance ?? 0) - bufferAmount;
-    const requiredAmount = sumCents(states, (other) => getRequiredAmount(other, state.dueDate));
+    const requiredAmount = requiredAmounts.get(state.dueDate) ?? 0;
     const missingAmount = Math.max(requiredAmount - availableAmount, 0);
     const unaffordableAmount = Math.min(missingAmount, state.shortfallAmount);
     const payCount = paydays.filter((date) => date <= state.dueDate).length;
@@ -66,13 +67,20 @@ export function listOpenSetAsides(
     .sort((first, second) => compareDates(first.dueDate, second.dueDate));
 }
 
-/** Returns how much of the forecast balance of `date` the set-aside needs. */
-function getRequiredAmount(state: SetAsideState, date: IsoDate): Cents {
-  if (state.dueDate > date) {
-    return state.setAside.savedInAccountAmount;
+/**
+ * Returns, for each due date, how much of that day's forecast balance all the set-asides need.
+ * Until it is due, one needs only what it holds in this account. `states` is in due date order.
+ */
+function mapRequiredAmounts(states: readonly SetAsideState[]): Map<IsoDate, Cents> {
+  const amountsByDate = new Map<IsoDate, Cents>();
+  let amount = sumCents(states, ({ setAside }) => setAside.savedInAccountAmount);
+  for (const { setAside, bill, dueDate, savedElsewhereAmount } of states) {
+    // The forecast has already paid a linked bill, but holds none of the money kept elsewhere.
+    const amountWhenDue = (bill ? 0 : setAside.target) - savedElsewhereAmount;
+    amount += amountWhenDue - setAside.savedInAccountAmount;
+    amountsByDate.set(dueDate, amount);
   }
-  // The forecast has already paid a linked bill, but holds none of the money kept elsewhere.
-  return (state.bill ? 0 : state.setAside.target) - state.savedElsewhereAmount;
+  return amountsByDate;
 }
 
 function getFundingStatus(
