@@ -1,4 +1,5 @@
 import {
+  formatCentsForInput,
   formatDateFromToday,
   getLatestBalance,
   type Cents,
@@ -13,6 +14,7 @@ import { Badge, Column, Notice, useFormatAmount } from "@/components/ui";
 import { useBudgetData, useToday } from "@/store";
 
 import {
+  adjustAmountText,
   listShiftRates,
   toggleReceived,
   type OverrideFormInput,
@@ -40,6 +42,7 @@ export function OverrideFields({ form, pay, previewEndDate }: OverrideFieldsProp
   const today = useToday();
   const formatAmount = useFormatAmount();
   const [isMovingDate, setIsMovingDate] = useState(pay.date !== pay.scheduledDate);
+  const [adjustedAmount, setAdjustedAmount] = useState<string | null>(null);
   const [amount, date, isReceived] = useWatch({ control, name: ["amount", "date", "isReceived"] });
   const { before, after } = useOverridePreview(pay, { amount, date, isReceived }, previewEndDate);
 
@@ -52,8 +55,16 @@ export function OverrideFields({ form, pay, previewEndDate }: OverrideFieldsProp
   const latestBalance = getLatestBalance(budgetData, { today });
   const effectText = describeOverrideEffect(after.pay, latestBalance, { today, formatAmount });
 
+  function adjustPay(difference: Cents): void {
+    const amountText = adjustAmountText(form.getValues(), { pay, difference });
+    form.setValue("amount", amountText, USER_EDIT_OPTIONS);
+    setAdjustedAmount(amountText);
+  }
+
   function switchReceived(): void {
-    const input = toggleReceived(form.getValues(), { pay, today });
+    const isAmountAdjusted = amount === adjustedAmount;
+    const input = toggleReceived(form.getValues(), { pay, today, isAmountAdjusted });
+    setAdjustedAmount(isAmountAdjusted ? input.amount : null);
     form.setValue("isReceived", input.isReceived, USER_EDIT_OPTIONS);
     form.setValue("amount", input.amount, USER_EDIT_OPTIONS);
     form.setValue("date", input.date, USER_EDIT_OPTIONS);
@@ -75,8 +86,8 @@ export function OverrideFields({ form, pay, previewEndDate }: OverrideFieldsProp
       {!isOneOff && (
         <OverrideShortcuts
           shiftRates={listShiftRates(budgetData, pay)}
-          amountText={amount}
-          onChangeAmountText={(text) => form.setValue("amount", text, USER_EDIT_OPTIONS)}
+          onAdjustPay={adjustPay}
+          onClearPay={() => form.setValue("amount", formatCentsForInput(0), USER_EDIT_OPTIONS)}
           onMoveDate={isDateVisible ? undefined : () => setIsMovingDate(true)}
         />
       )}

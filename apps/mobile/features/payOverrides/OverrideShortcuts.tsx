@@ -1,22 +1,20 @@
-import { formatCentsForInput, type Cents } from "@paytide/shared";
+import type { Cents } from "@paytide/shared";
 import { Fragment, type ReactElement } from "react";
 
 import { Chip, ChipLayout, Column, useFormatAmount } from "@/components/ui";
 
-import { adjustAmountText } from "./overrideForm";
-
 interface OverrideShortcutsProps {
   shiftRates: readonly Cents[];
-  amountText: string;
-  onChangeAmountText: (text: string) => void;
+  onAdjustPay: (difference: Cents) => void;
+  onClearPay: () => void;
   /** Omitted while the date field is visible. */
   onMoveDate?: () => void;
 }
 
 export function OverrideShortcuts({
   shiftRates,
-  amountText,
-  onChangeAmountText,
+  onAdjustPay,
+  onClearPay,
   onMoveDate,
 }: OverrideShortcutsProps): ReactElement {
   const formatAmount = useFormatAmount();
@@ -25,14 +23,8 @@ export function OverrideShortcuts({
   function renderShiftChips(rate: Cents, label: string): ReactElement {
     return (
       <Fragment key={rate}>
-        <Chip
-          label={`− ${label}`}
-          onPress={() => onChangeAmountText(adjustAmountText(amountText, -rate))}
-        />
-        <Chip
-          label={`+ ${label}`}
-          onPress={() => onChangeAmountText(adjustAmountText(amountText, rate))}
-        />
+        <Chip label={`− ${label}`} onPress={() => onAdjustPay(-rate)} />
+        <Chip label={`+ ${label}`} onPress={() => onAdjustPay(rate)} />
       </Fragment>
     );
   }
@@ -47,7 +39,7 @@ export function OverrideShortcuts({
         ))}
       <ChipLayout>
         {!hasSeveralRates && shiftRates.map((rate) => renderShiftChips(rate, "1 shift"))}
-        <Chip label="No pay" onPress={() => onChangeAmountText(formatCentsForInput(0))} />
+        <Chip label="No pay" onPress={onClearPay} />
         {onMoveDate && <Chip label="Move date" onPress={onMoveDate} />}
       </ChipLayout>
     </Column>

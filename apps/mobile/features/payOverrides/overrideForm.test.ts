@@ -21,6 +21,11 @@ import {
 
 const incomeSources = [buildIncomeSource()];
 const halfPayLeave = [buildLeavePeriod({ kind: "partial", paidPct: 50 })];
+// 14 shifts at $650, one of them on unpaid leave: $9,100 before leave and $8,450 after it.
+const rosterWithLeave = buildBudgetData({
+  incomeSources: [buildRoster()],
+  leavePeriods: [buildLeavePeriod()],
+});
 
 function getFirstPay(budgetData: BudgetData) {
   return listPays(budgetData, { today, startDate: "2027-01-01", endDate: "2027-01-31" })[0];
@@ -66,6 +71,21 @@ describe("toggleReceived", () => {
     expect(input).toMatchObject({ isReceived: false, amount: "800.00", date: "2027-01-15" });
   });
 
+  it.each([
+    ["9800.00", false, "9100.00"],
+    ["9100.00", true, "9800.00"],
+  ])(
+    "converts the adjusted amount %s when isReceived was %s",
+    (amount, isReceived, expectedText) => {
+      const pay = getFirstPay(rosterWithLeave);
+      const adjustedInput = { ...buildOverrideFormInput(pay), amount, isReceived };
+
+      const input = toggleReceived(adjustedInput, { pay, today, isAmountAdjusted: true });
+
+      expect(input.amount).toBe(expectedText);
+    },
+  );
+
   it("keeps a typed amount", () => {
     const input = toggleFirstPay(buildBudgetData({ incomeSources }), { amount: "1,200" });
 
@@ -96,7 +116,49 @@ describe("adjustAmountText", () => {
     ["", 41_000, "410.00"],
     ["1.2.3", 41_000, "1.2.3"],
   ])("changes %j by %i cents to %j", (text, difference, expectedText) => {
-    expect(adjustAmountText(text, difference)).toBe(expectedText);
+    const pay = getFirstPay(buildBudgetData({ incomeSources: [buildRoster()] }));
+
+    const amount = adjustAmountText({ amount: text, isReceived: false }, { pay, difference });
+
+    expect(amount).toBe(expectedText);
+  });
+
+  it.each([
+    [65_000, 910_000],
+    [-65_000, 780_000],
+  ])("changes a pay that leave reduces by the whole %i cents", (difference, expectedAmount) => {
+    const pay = getFirstPay(rosterWithLeave);
+    const input = buildOverrideFormInput(pay);
+
+    const amount = adjustAmountText(input, { pay, difference });
+
+    const values = overrideFormSchema.parse({ ...input, amount });
+    const changes = planOverrideFromForm(rosterWithLeave, { pay, today, values });
+    expect(getFirstPay(applyRecordChanges(rosterWithLeave, changes)).amount).toBe(expectedAmount);
+  });
+
+  it("returns to the scheduled amount when an added shift is dropped", () => {
+    const pay = getFirstPay(rosterWithLeave);
+    const input = buildOverrideFormInput(pay);
+    const raisedInput = { ...input, amount: adjustAmountText(input, { pay, difference: 65_000 }) };
+
+    expect(adjustAmountText(raisedInput, { pay, difference: -65_000 })).toBe("9100.00");
+  });
+
+  it("does not scale the change to a received amount", () => {
+    const pay = getFirstPay(rosterWithLeave);
+    const input = { amount: "8450", isReceived: true };
+
+    expect(adjustAmountText(input, { pay, difference: 65_000 })).toBe("9100.00");
+  });
+
+  it("adds a shift to a pay without shifts", () => {
+    const roster = buildRoster({ payFrequency: "weekly", anchorDate: "2027-01-28" });
+    const pay = getFirstPay(buildBudgetData({ incomeSources: [roster] }));
+
+    const amount = adjustAmountText(buildOverrideFormInput(pay), { pay, difference: 65_000 });
+
+    expect(amount).toBe("650.00");
   });
 });
 

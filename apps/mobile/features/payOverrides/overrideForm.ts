@@ -1,4 +1,5 @@
 import {
+  applyRatio,
   formatCentsForInput,
   isoDateSchema,
   listRosterBlocks,
@@ -34,30 +35,51 @@ export function buildOverrideFormInput(pay: IncomeEvent): OverrideFormInput {
   };
 }
 
-/** Returns `input` with `isReceived` inverted. An amount or date that the user chose is kept. */
+interface ToggleContext {
+  pay: IncomeEvent;
+  today: IsoDate;
+  /** The amount came from `adjustAmountText`, so it is converted to or from its value after leave. */
+  isAmountAdjusted?: boolean;
+}
+
+/** Returns `input` with `isReceived` inverted. A typed amount or a chosen date is kept. */
 export function toggleReceived(
   input: OverrideFormInput,
-  { pay, today }: { pay: IncomeEvent; today: IsoDate },
+  { pay, today, isAmountAdjusted = false }: ToggleContext,
 ): OverrideFormInput {
   const isReceived = !input.isReceived;
   const hasDefaultAmount =
     input.amount === formatCentsForInput(getDefaultAmount(pay, input.isReceived));
   const hasDefaultDate = input.date === getDefaultDate(pay, input.isReceived, today);
   const date = hasDefaultDate ? getDefaultDate(pay, isReceived, today) : input.date;
+  const chosenAmount = isAmountAdjusted ? convertAdjustedAmount(input, pay) : input.amount;
   return {
     ...input,
     isReceived,
     amount: hasDefaultAmount
       ? formatCentsForInput(getDefaultAmount(pay, isReceived))
-      : input.amount,
+      : chosenAmount,
     date: isReceived && date > today ? today : date,
   };
 }
 
-/** Adds `difference` to a typed amount, down to $0. Text that is not an amount is left as typed. */
-export function adjustAmountText(text: string, difference: Cents): string {
-  const result = optionalAmountTextSchema.safeParse(text);
-  return result.success ? formatCentsForInput(Math.max(0, result.data + difference)) : text;
+/**
+ * Returns the amount text that changes the pay after leave by `difference`, down to $0. Text that
+ * is not an amount is left as typed.
+ */
+export function adjustAmountText(
+  input: Pick<OverrideFormInput, "amount" | "isReceived">,
+  { pay, difference }: { pay: IncomeEvent; difference: Cents },
+): string {
+  const { data: amount } = optionalAmountTextSchema.safeParse(input.amount);
+  if (amount === undefined) {
+    return input.amount;
+  }
+  if (input.isReceived) {
+    return formatCentsForInput(Math.max(0, amount + difference));
+  }
+  const amountAfterLeave = Math.max(0, applyLeaveRatio(amount, pay) + difference);
+  return formatCentsForInput(invertLeaveRatio(amountAfterLeave, pay));
 }
 
 /** Lists the rates of the shifts in `pay` or, for a pay without shifts, those of its roster. */
@@ -79,6 +101,21 @@ export function planOverrideFromForm(
   const followsSchedule = !values.isReceived && values.amount === pay.baseAmount;
   const amount = followsSchedule ? null : values.amount;
   return planPayOverride(budgetData, { ...values, amount, pay, today });
+}
+
+function convertAdjustedAmount(input: OverrideFormInput, pay: IncomeEvent): string {
+  const convertAmount = input.isReceived ? invertLeaveRatio : applyLeaveRatio;
+  const { data: amount } = optionalAmountTextSchema.safeParse(input.amount);
+  return amount === undefined ? input.amount : formatCentsForInput(convertAmount(amount, pay));
+}
+
+// A ratio of zero has no inverse, so both conversions return `amount` when `expectedAmount` is 0.
+function applyLeaveRatio(amount: Cents, { baseAmount, expectedAmount }: IncomeEvent): Cents {
+  return expectedAmount === 0 ? amount : applyRatio(amount, expectedAmount, baseAmount);
+}
+
+function invertLeaveRatio(amount: Cents, { baseAmount, expectedAmount }: IncomeEvent): Cents {
+  return expectedAmount === 0 ? amount : applyRatio(amount, baseAmount, expectedAmount);
 }
 
 function getDefaultAmount(pay: IncomeEvent, isReceived: boolean): Cents {
