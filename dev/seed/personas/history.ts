@@ -42,6 +42,7 @@ export function generateTransactions(today: IsoDate, patterns: SpendingPattern[]
       receiptPath: null,
       source: "manual",
       billOccurrenceId: null,
+      remainderBillId: null,
     }));
   });
 }

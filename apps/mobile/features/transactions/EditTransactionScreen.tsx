@@ -1,9 +1,9 @@
-import { buildDeleteChange, type Transaction } from "@paytide/shared";
+import { planTransactionDeletion, type Transaction } from "@paytide/shared";
 import { useLocalSearchParams } from "expo-router";
 import { useEffect, useState, type ReactElement } from "react";
 
 import { DeletedRecordScreen, IconButton, navigateBack } from "@/components/ui";
-import { useBudgetData, useSaveChanges } from "@/store";
+import { useBudgetData, useSaveChanges, useToday } from "@/store";
 
 import { TransactionEditor, useEntryForm } from "./TransactionEditor";
 
@@ -11,7 +11,7 @@ const TITLE = "Edit transaction";
 
 interface EditFormProps {
   transaction: Transaction;
-  onDelete: () => void;
+  onDelete: (transaction: Transaction) => void;
 }
 
 function EditForm({ transaction, onDelete }: EditFormProps): ReactElement {
@@ -22,7 +22,12 @@ function EditForm({ transaction, onDelete }: EditFormProps): ReactElement {
       form={form}
       transaction={transaction}
       actions={
-        <IconButton icon="trash-o" label="Delete transaction" color="red" onPress={onDelete} />
+        <IconButton
+          icon="trash-o"
+          label="Delete transaction"
+          color="red"
+          onPress={() => onDelete(transaction)}
+        />
       }
     />
   );
@@ -30,7 +35,9 @@ function EditForm({ transaction, onDelete }: EditFormProps): ReactElement {
 
 export function EditTransactionScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const transaction = useBudgetData().transactions.find((record) => record.id === id);
+  const budgetData = useBudgetData();
+  const today = useToday();
+  const transaction = budgetData.transactions.find((record) => record.id === id);
   const saveChanges = useSaveChanges();
   const [isDeleted, setIsDeleted] = useState(false);
 
@@ -41,9 +48,10 @@ export function EditTransactionScreen(): ReactElement {
     }
   }, [isDeleted]);
 
-  async function deleteTransaction(): Promise<void> {
+  async function deleteTransaction(record: Transaction): Promise<void> {
+    const changes = planTransactionDeletion(budgetData, { transaction: record, today });
     const options = { successMessage: "Transaction deleted", canUndo: true };
-    setIsDeleted(await saveChanges([buildDeleteChange("transaction", id)], options));
+    setIsDeleted(await saveChanges(changes, options));
   }
 
   if (transaction) {

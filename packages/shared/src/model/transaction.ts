@@ -22,5 +22,7 @@ export const transactionSchema = z.object({
   source: z.enum(["manual", "scan"]).default("manual"),
   /** The bill occurrence that this transaction replaces. */
   billOccurrenceId: idSchema.nullable().default(null),
+  /** The one-off bill for the part of that occurrence that this transaction left unpaid. */
+  remainderBillId: idSchema.nullable().default(null),
 });
 export type Transaction = WithId<z.infer<typeof transactionSchema>>;

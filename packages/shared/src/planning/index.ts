@@ -16,6 +16,7 @@ export {
   type PayOverrideInput,
 } from "./overrides";
 export type { OrphanedOverrideAction } from "./relinking";
+export { getBillRemainder } from "./remainders";
 export * from "./reservations";
 export type { SourceFields } from "./sourceChange";
 export * from "./sourceEdits";

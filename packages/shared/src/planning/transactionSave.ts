@@ -1,16 +1,17 @@
 import { addDays, countDaysBetween } from "../calendar";
-import { findOccurrence, listBillOccurrences, type BillEvent } from "../forecast";
+import { listBillOccurrences, type BillEvent } from "../forecast";
 import { isBillCounted } from "../forecast/billEvents";
 import {
+  buildDeleteChange,
   DEFAULT_CATEGORY,
-  LIMITS,
   type BudgetData,
-  type Cents,
   type IsoDate,
   type RecordChange,
   type RecordFields,
+  type Transaction,
 } from "../model";
 import { pickChangedFields } from "./changedFields";
+import { planRemainderCreation, planRemainderUpdate } from "./remainders";
 
 type TransactionFields = RecordFields<"transaction">;
 type Expense = Pick<TransactionFields, "date" | "amount" | "vendor" | "category">;
@@ -33,23 +34,34 @@ export interface TransactionSaveInput {
 /** Adds or edits a transaction. A remainder that is still due becomes a one-off bill. */
 export function planTransactionSave(
   budgetData: BudgetData,
-  input: TransactionSaveInput,
+  { transactionId, fields, remainderBillId, today }: TransactionSaveInput,
 ): RecordChange[] {
-  const { transactionId, fields } = input;
-  const transaction = budgetData.transactions.find(({ id }) => id === transactionId);
+  const oldPayment = budgetData.transactions.find(({ id }) => id === transactionId);
+  const payment = {
+    ...fields,
+    remainderBillId: remainderBillId ?? oldPayment?.remainderBillId ?? null,
+  };
+  const newPayment = { ...oldPayment, ...payment };
   return [
     {
       recordType: "transaction",
       recordId: transactionId,
-      fields: transaction ? pickChangedFields(transaction, fields) : fields,
+      fields: oldPayment ? pickChangedFields(oldPayment, payment) : payment,
     },
-    ...planRemainder(budgetData, input),
+    ...(oldPayment ? planRemainderUpdate(budgetData, { oldPayment, newPayment, today }) : []),
+    ...planRemainderCreation(budgetData, { payment, remainderBillId, today }),
   ];
 }
 
-/** Returns how much of this account's share of `bill` a payment of `paidAmount` leaves unpaid. */
-export function getBillRemainder(bill: BillEvent, paidAmount: Cents): Cents {
-  return Math.max(0, bill.shareAmount - paidAmount);
+/** Deletes a transaction and its unpaid remainder, since the whole linked bill counts again. */
+export function planTransactionDeletion(
+  budgetData: BudgetData,
+  { transaction, today }: { transaction: Transaction; today: IsoDate },
+): RecordChange[] {
+  return [
+    buildDeleteChange("transaction", transaction.id),
+    ...planRemainderUpdate(budgetData, { oldPayment: transaction, newPayment: null, today }),
+  ];
 }
 
 /** Returns the nearby bill occurrence that `expense` most likely pays. */
@@ -104,30 +116,4 @@ function scoreResemblance(expense: Expense, bill: BillEvent): number {
 function listWords(text: string): string[] {
   const words = text.toLowerCase().match(/[a-z0-9]{3,}/g) ?? [];
   return words.filter((word) => !STOP_WORDS.includes(word));
-}
-
-function planRemainder(
-  budgetData: BudgetData,
-  { fields, remainderBillId, today }: TransactionSaveInput,
-): RecordChange[] {
-  if (!remainderBillId || !fields.billOccurrenceId) {
-    return [];
-  }
-  const bill = findOccurrence(budgetData, { today, occurrenceId: fields.billOccurrenceId });
-  if (bill?.eventType !== "bill" || getBillRemainder(bill, fields.amount) === 0) {
-    return [];
-  }
-  return [
-    {
-      recordType: "bill",
-      recordId: remainderBillId,
-      fields: {
-        name: `Rest of ${bill.name}`.slice(0, LIMITS.maxNameLength),
-        amount: getBillRemainder(bill, fields.amount),
-        frequency: "once",
-        nextDue: bill.dueDate,
-        category: bill.category,
-      },
-    },
-  ];
 }

@@ -3,6 +3,7 @@ import {
   findEntryExpense,
   getEntryExpenseId,
   pickChangedFields,
+  planTransactionDeletion,
   planTransactionSave,
   transactionSchema,
   type RecordChange,
@@ -44,7 +45,10 @@ export function useEntryActions(
   const { noun, category } = ENTRY_KINDS[recordType];
   const transactionId = getEntryExpenseId(recordId);
   const expense = findEntryExpense(budgetData, recordId);
-  const expenseDeletion = buildDeleteChange("transaction", transactionId);
+
+  function planExpenseDeletion(): RecordChange[] {
+    return expense ? planTransactionDeletion(budgetData, { transaction: expense, today }) : [];
+  }
 
   /** Resolves to null when the user cancels. Edits made in Transactions are otherwise kept. */
   async function planExpense({ date, cost }: Payment): Promise<RecordChange[] | null> {
@@ -75,7 +79,7 @@ export function useEntryActions(
 
   return {
     async saveEntry({ isExpense, ...values }) {
-      const expenseChanges = isExpense ? await planExpense(values) : [expenseDeletion];
+      const expenseChanges = isExpense ? await planExpense(values) : planExpenseDeletion();
       const fields = entry
         ? pickChangedFields<Payment>(entry, values)
         : { ...values, vehicleId: vehicle.id };
@@ -96,7 +100,7 @@ export function useEntryActions(
             choices: [
               {
                 label: "Delete both",
-                value: [entryDeletion, expenseDeletion],
+                value: [entryDeletion, ...planExpenseDeletion()],
                 variant: "destructive",
               },
               { label: "Keep the expense", value: [entryDeletion], variant: "secondary" },
