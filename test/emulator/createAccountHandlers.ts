@@ -14,8 +14,8 @@ import { getCallerIpAddress } from "../../backend/src/callable/getCallerIpAddres
 import type { MailMessage } from "../../backend/src/mail/Mailer";
 
 /** Runs the signed-out functions in this process, with a clock, mailbox and caller of their own. */
-export function createAccountHandlers() {
-  let timeMs = Date.parse("2027-01-11T00:00:00Z");
+export function createAccountHandlers(startTime = new Date("2027-01-11T00:00:00Z")) {
+  let timeMs = startTime.getTime();
   const callerAddress = randomUUID();
   const messages: MailMessage[] = [];
   const sendMail = vi.fn(async (message: MailMessage) => void messages.push(message));

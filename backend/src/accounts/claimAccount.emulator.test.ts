@@ -34,7 +34,8 @@ async function registerUnverified() {
 }
 
 async function signInByCode({ backend, service }: Device, email: string, newPassword?: string) {
-  const { sendSignInCode, messages } = createAccountHandlers();
+  // The Functions emulator checks the expiry of the code against the system clock.
+  const { sendSignInCode, messages } = createAccountHandlers(new Date());
   await sendSignInCode({ email });
   const request = { email, code: findLatestCode(messages), newPassword };
   const { customToken } = await backend.callFunction(issueTokenContract, request);
