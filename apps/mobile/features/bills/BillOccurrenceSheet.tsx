@@ -1,4 +1,4 @@
-import { findOccurrence, formatDateFromToday, type BillOverride } from "@paytide/shared";
+import { findBillEvent, formatDateFromToday, type BillOverride } from "@paytide/shared";
 import { useEffect, useMemo, type ReactElement } from "react";
 
 import { getCategoryIcon, ItemRow, MoneyText, Notice, RowGroup, Sheet } from "@/components/ui";
@@ -25,18 +25,18 @@ export function BillOccurrenceSheet({
   const budgetData = useBudgetData();
   const today = useToday();
   const occurrence = useMemo(
-    () => findOccurrence(budgetData, { today, occurrenceId }),
+    () => findBillEvent(budgetData, { today, occurrenceId }),
     [budgetData, today, occurrenceId],
   );
-  const isBill = occurrence?.eventType === "bill";
+  const isDeleted = occurrence === null;
 
   useEffect(() => {
-    if (!isBill) {
+    if (isDeleted) {
       onClose();
     }
-  }, [isBill, onClose]);
+  }, [isDeleted, onClose]);
 
-  if (!isBill) {
+  if (isDeleted) {
     return null;
   }
   const transaction = occurrence.linkedTransaction;

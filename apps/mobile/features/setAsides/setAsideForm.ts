@@ -1,6 +1,6 @@
 import {
   centsSchema,
-  findOccurrence,
+  findBillEvent,
   formatCentsForInput,
   getOccurrenceId,
   idSchema,
@@ -117,8 +117,7 @@ export function findBillOccurrence(
     return undefined;
   }
   const occurrenceId = getOccurrenceId(billId, dueDate);
-  const occurrence = findOccurrence(budgetData, { today, occurrenceId });
-  return occurrence?.eventType === "bill" ? occurrence : undefined;
+  return findBillEvent(budgetData, { today, occurrenceId }) ?? undefined;
 }
 
 function findPrefilledBill(

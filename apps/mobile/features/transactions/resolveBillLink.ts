@@ -1,5 +1,5 @@
 import {
-  findOccurrence,
+  findBillEvent,
   getBillRemainder,
   type BillEvent,
   type BudgetData,
@@ -60,8 +60,7 @@ export function findLinkedBill(
   today: IsoDate,
   occurrenceId: string | null,
 ): BillEvent | null {
-  const occurrence = occurrenceId ? findOccurrence(budgetData, { today, occurrenceId }) : null;
-  return occurrence?.eventType === "bill" ? occurrence : null;
+  return occurrenceId ? findBillEvent(budgetData, { today, occurrenceId }) : null;
 }
 
 async function confirmLink(

@@ -3,7 +3,7 @@ import type { BudgetData, DateRange, IsoDate } from "../model";
 import { isBillCounted } from "./billEvents";
 import { groupBy } from "./groupBy";
 import { buildLedger, type Ledger } from "./ledger";
-import { collectBills, collectPays, findLedgerOccurrence } from "./occurrences";
+import { collectBills, collectPays, findLedgerBill, findLedgerOccurrence } from "./occurrences";
 import { collectTransactions } from "./transactionEvents";
 import type { BillEvent, CashflowEvent, IncomeEvent, Occurrence, RangeQuery } from "./types";
 
@@ -27,6 +27,13 @@ export function findOccurrence(
   { today, occurrenceId }: { today: IsoDate; occurrenceId: string },
 ): Occurrence | null {
   return findLedgerOccurrence(buildLedger(budgetData, today), occurrenceId);
+}
+
+export function findBillEvent(
+  budgetData: BudgetData,
+  { today, occurrenceId }: { today: IsoDate; occurrenceId: string },
+): BillEvent | null {
+  return findLedgerBill(buildLedger(budgetData, today), occurrenceId);
 }
 
 export function listLedgerEvents(ledger: Ledger, dateRange: DateRange): CashflowEvent[] {

@@ -2,6 +2,7 @@ export * from "./annualAmounts";
 export * from "./balances";
 export { getBillShareAmount, isBillUnpaid } from "./billEvents";
 export {
+  findBillEvent,
   findOccurrence,
   listBillOccurrences,
   listCashflowEvents,

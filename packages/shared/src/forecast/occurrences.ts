@@ -43,6 +43,12 @@ export function findLedgerOccurrence(ledger: Ledger, occurrenceId: string): Occu
   return null;
 }
 
+/** Returns null when no bill has an occurrence with the id `occurrenceId`. */
+export function findLedgerBill(ledger: Ledger, occurrenceId: string): BillEvent | null {
+  const occurrence = findLedgerOccurrence(ledger, occurrenceId);
+  return occurrence?.eventType === "bill" ? occurrence : null;
+}
+
 /** Splits `range` into consecutive ranges that double in length, for a search that stops early. */
 export function splitSearchRange(range: DayRange): DayRange[] {
   const ranges: DayRange[] = [];

@@ -8,7 +8,7 @@ import {
 import { isBillUnpaid } from "./billEvents";
 import { groupBy } from "./groupBy";
 import { buildLedger, type Ledger } from "./ledger";
-import { findLedgerOccurrence } from "./occurrences";
+import { findLedgerBill } from "./occurrences";
 import type { BillEvent } from "./types";
 
 export interface SetAsideState {
@@ -38,7 +38,7 @@ export function resolveSetAsides(ledger: Ledger): SetAsideState[] {
   const billsBySetAsideId = groupBy(bills, (bill) => bill.setAsideId);
   return setAsides.map((setAside) => {
     const billId = setAside.billId ?? billsBySetAsideId.get(setAside.id)?.[0]?.id;
-    const bill = billId ? findBill(ledger, getOccurrenceId(billId, setAside.dueDate)) : null;
+    const bill = billId ? findLedgerBill(ledger, getOccurrenceId(billId, setAside.dueDate)) : null;
     const dueDate = bill?.linkedTransaction?.date ?? bill?.date ?? setAside.dueDate;
     const isSettled =
       bill !== null &&
@@ -53,9 +53,4 @@ export function resolveSetAsides(ledger: Ledger): SetAsideState[] {
       savedElsewhereAmount: setAside.saved - setAside.savedInAccountAmount,
     };
   });
-}
-
-function findBill(ledger: Ledger, occurrenceId: string): BillEvent | null {
-  const occurrence = findLedgerOccurrence(ledger, occurrenceId);
-  return occurrence?.eventType === "bill" ? occurrence : null;
 }

@@ -2,7 +2,7 @@ import { addDays, isDateInRange, listDates, toDayNumber } from "../calendar";
 import type { DateRange, Transaction } from "../model";
 import { negateCents } from "../money";
 import { isInRecordedBalance, type Ledger } from "./ledger";
-import { findLedgerOccurrence } from "./occurrences";
+import { findLedgerBill } from "./occurrences";
 import type { BillEvent, TransactionEvent } from "./types";
 
 /** Returns the transactions that count in `range`, unsorted. */
@@ -18,8 +18,8 @@ export function collectTransactions(ledger: Ledger, range: DateRange): Transacti
 
 function buildTransactionEvent(ledger: Ledger, transaction: Transaction): TransactionEvent {
   const { id, date, vendor, category, amount, billOccurrenceId } = transaction;
-  const bill = billOccurrenceId === null ? null : findLedgerOccurrence(ledger, billOccurrenceId);
-  const isAlreadyPaid = bill?.eventType === "bill" && isPaidInBalance(ledger, bill, transaction);
+  const bill = billOccurrenceId === null ? null : findLedgerBill(ledger, billOccurrenceId);
+  const isAlreadyPaid = bill !== null && isPaidInBalance(ledger, bill, transaction);
   return {
     eventType: "transaction",
     id,

@@ -1,5 +1,4 @@
-import { findOccurrence, type BillEvent } from "../forecast";
-import { isBillUnpaid } from "../forecast/billEvents";
+import { findBillEvent, isBillUnpaid, type BillEvent } from "../forecast";
 import {
   getOccurrenceId,
   LIMITS,
@@ -31,8 +30,8 @@ export function planRemainderCreation(
   if (!remainderBillId || !payment.billOccurrenceId) {
     return [];
   }
-  const bill = findOccurrence(budgetData, { today, occurrenceId: payment.billOccurrenceId });
-  if (bill?.eventType !== "bill" || getBillRemainder(bill, payment.amount) === 0) {
+  const bill = findBillEvent(budgetData, { today, occurrenceId: payment.billOccurrenceId });
+  if (!bill || getBillRemainder(bill, payment.amount) === 0) {
     return [];
   }
   return [
@@ -80,6 +79,6 @@ export function planRemainderUpdate(
 
 function isUnpaidOneOff(budgetData: BudgetData, bill: Bill, today: IsoDate): boolean {
   const occurrenceId = getOccurrenceId(bill.id, bill.nextDue);
-  const occurrence = findOccurrence(budgetData, { today, occurrenceId });
-  return bill.frequency === "once" && occurrence?.eventType === "bill" && isBillUnpaid(occurrence);
+  const occurrence = findBillEvent(budgetData, { today, occurrenceId });
+  return bill.frequency === "once" && occurrence !== null && isBillUnpaid(occurrence);
 }

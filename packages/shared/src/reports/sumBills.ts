@@ -1,6 +1,6 @@
 import type { BillEvent, TimelineEntry } from "../forecast";
 import { buildLedger, type Ledger } from "../forecast/ledger";
-import { findLedgerOccurrence } from "../forecast/occurrences";
+import { findLedgerBill } from "../forecast/occurrences";
 import type { BudgetData, IsoDate } from "../model";
 import type { ReportBill } from "./types";
 
@@ -37,8 +37,8 @@ function toBillPayment(ledger: Ledger, event: TimelineEntry["event"]): BillPayme
     return null;
   }
   const { amount, billOccurrenceId } = event.transaction;
-  const bill = findLedgerOccurrence(ledger, billOccurrenceId);
-  if (bill?.eventType === "bill") {
+  const bill = findLedgerBill(ledger, billOccurrenceId);
+  if (bill) {
     const othersAmount = bill.fullAmount - bill.shareAmount;
     return { ...bill, fullAmount: othersAmount + amount, shareAmount: amount };
   }
