@@ -1,7 +1,8 @@
 import {
-  countDaysBetween,
+  countRangeDays,
   formatCount,
   getLeavePaidPercent,
+  joinCaptionParts,
   listShifts,
   type BudgetData,
   type DateRange,
@@ -16,13 +17,13 @@ export function getLeaveRange({ start, end }: LeaveFields): DateRange {
 
 /** Returns "5 days · 5 shifts of Mine site pay", or "5 days · Wages" for a regular pay. */
 export function describeLeaveExtent(budgetData: BudgetData, leave: LeaveFields): string {
-  const shifts = listShifts(budgetData, getLeaveRange(leave));
+  const range = getLeaveRange(leave);
+  const shifts = listShifts(budgetData, range);
   const incomeTexts = listChosenIncomes(budgetData, leave).map(({ id, name, frequency }) => {
     const shiftCount = shifts.filter(({ sourceId }) => sourceId === id).length;
     return frequency === "roster" ? `${formatCount(shiftCount, "shift")} of ${name}` : name;
   });
-  const dayCount = countDaysBetween(leave.start, leave.end) + 1;
-  return [formatCount(dayCount, "day"), ...incomeTexts].join(" · ");
+  return joinCaptionParts([formatCount(countRangeDays(range), "day"), ...incomeTexts]);
 }
 
 /** Explains why `leave` changes no pay. */

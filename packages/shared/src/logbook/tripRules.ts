@@ -1,4 +1,4 @@
-import { countDaysBetween, formatDate, formatDateRange, isDateInRange } from "../calendar";
+import { countRangeDays, formatDate, formatDateRange, isDateInRange } from "../calendar";
 import type { Logbook, Trip } from "../model";
 import { formatInteger } from "../money";
 import { formatKm } from "./formatMeasures";
@@ -30,7 +30,7 @@ export function describeTrip({ purpose, date, startOdo, endOdo }: Trip): string 
 export function isTripUnusuallyLong(
   trip: Pick<Trip, "date" | "endDate" | "startOdo" | "endOdo">,
 ): boolean {
-  const dayCount = countDaysBetween(trip.date, getTripEndDate(trip)) + 1;
+  const dayCount = countRangeDays({ startDate: trip.date, endDate: getTripEndDate(trip) });
   return getTripKm(trip) > dayCount * MAX_USUAL_DAILY_KM;
 }
 

@@ -2,7 +2,7 @@ import { formatDate } from "../calendar";
 import { groupBy } from "../forecast";
 import type { CurrencySymbol, IsoDate } from "../model";
 import { formatCents, sumCents } from "../money";
-import { formatCount } from "../text";
+import { formatCount, joinCaptionParts } from "../text";
 import type { ReminderItem } from "./reminderItems";
 
 /** Android cuts a notification's text at about 1,000 characters. */
@@ -64,11 +64,9 @@ function summarizeItems(items: readonly ReminderItem[], options: TextOptions): s
   const bills = items.filter(({ kind }) => kind === "bill");
   const billTotal = sumCents(bills, (bill) => bill.amount);
   const setAsideCount = items.filter(({ kind }) => kind === "setAside").length;
-  return [
+  return joinCaptionParts([
     items.some(({ kind }) => kind === "lowBalance") && "Low balance",
     bills.length > 0 && `${formatCount(bills.length, "bill")}, ${formatCents(billTotal, options)}`,
     setAsideCount > 0 && formatCount(setAsideCount, "set-aside"),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  ]);
 }
