@@ -1,20 +1,12 @@
-import type { RecordedBalance } from "../forecast";
 import { listRecordedBalances } from "../forecast/recordedBalances";
 import type { BudgetData, IsoDate, RecordChange } from "../model";
-
-/** Returns the last balance that the user entered for `date`. */
-function findEnteredBalance(budgetData: BudgetData, date: IsoDate): RecordedBalance | undefined {
-  return listRecordedBalances(budgetData).find(
-    (balance) => balance.date === date && balance.snapshotId !== null,
-  );
-}
 
 /** Records whether the balance entered on `date`, if there is one, reflects `eventIds`. */
 export function planInclusion(
   budgetData: BudgetData,
   { date, eventIds, isIncluded }: { date: IsoDate; eventIds: string[]; isIncluded: boolean },
 ): RecordChange[] {
-  const balance = findEnteredBalance(budgetData, date);
+  const balance = listRecordedBalances(budgetData).find((entry) => entry.date === date);
   if (!balance?.snapshotId) {
     return [];
   }

@@ -46,13 +46,13 @@ export function listOrphans(budgetData: BudgetData, query: OrphanQuery): Orphane
     .sort((first, second) => compareDates(first.unadjustedDate, second.unadjustedDate));
 
   const replacementIds = new Set<string>();
-  const isFree = (candidate: Occurrence): boolean =>
+  const isAvailable = (candidate: Occurrence): boolean =>
     !isCustomized(candidate) &&
     (canChangePast || !isSettled(candidate, today)) &&
     !replacementIds.has(candidate.id);
   const orphans: OrphanedOccurrence[] = [];
   for (const occurrence of occurrences) {
-    const replacement = findNearestOccurrence(newLedger, occurrence, isFree);
+    const replacement = findNearestOccurrence(newLedger, occurrence, isAvailable);
     if (replacement) {
       replacementIds.add(replacement.id);
     }
